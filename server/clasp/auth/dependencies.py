@@ -1,0 +1,68 @@
+"""Route parameters for the signed-in user, from the weakest access level to the strongest."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from clasp.auth import policy
+from clasp.auth.service import authenticate_session
+from clasp.auth.tokens import decode_token
+from clasp.dependencies import AppRuntime, RequestSession
+from clasp.errors import UnauthorizedError
+from clasp.users.models import User
+
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+async def get_client_ip(request: Request) -> str:
+    return request.client.host if request.client else ""
+
+
+async def get_auth_session_id(runtime: AppRuntime, credentials: Credentials) -> UUID:
+    if credentials is None:
+        raise UnauthorizedError
+    return decode_token(runtime.settings, credentials.credentials, "access").auth_session_id
+
+
+ClientIp = Annotated[str, Depends(get_client_ip)]
+AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]
+
+
+def require_account(auth_session_id: AuthSessionId, session: RequestSession) -> User:
+    return authenticate_session(session, auth_session_id)
+
+
+# Any signed-in user, including one who is suspended or has not passed the age check.
+Account = Annotated[User, Depends(require_account)]
+
+
+async def require_detached_account(auth_session_id: AuthSessionId, runtime: AppRuntime) -> User:
+    return await runtime.run_transaction(
+        lambda session: authenticate_session(session, auth_session_id)
+    )
+
+
+# As Account, but holds no database connection: for routes that wait on a client or a provider.
+DetachedAccount = Annotated[User, Depends(require_detached_account)]
+
+
+async def require_adult(user: Account) -> User:
+    policy.check_age_passed(user)
+    return user
+
+
+async def require_viewer(user: Account) -> User:
+    policy.check_community_access(user)
+    return user
+
+
+async def require_moderator(user: Account) -> User:
+    policy.check_moderator(user)
+    return user
+
+
+Adult = Annotated[User, Depends(require_adult)]
+Viewer = Annotated[User, Depends(require_viewer)]
+Moderator = Annotated[User, Depends(require_moderator)]

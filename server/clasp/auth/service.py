@@ -1,0 +1,99 @@
+"""Auth sessions: sign-in, token rotation, authentication and sign-out."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy.orm import Session
+
+from clasp.auth.codes import SIGN_IN_PURPOSE, consume_code
+from clasp.auth.models import AuthSession
+from clasp.auth.schemas import TokenPair, VerifyRequest
+from clasp.auth.tokens import create_token_pair, decode_token
+from clasp.clock import CURRENT_TIME, get_current_time
+from clasp.errors import UnauthorizedError
+from clasp.realtime.publisher import publish_access_change
+from clasp.runtime import get_runtime
+from clasp.users.models import User, UserStatus
+
+AUTH_SESSION_LIFETIME = timedelta(days=60)
+REFRESH_REUSE_WINDOW = timedelta(seconds=60)
+ACTIVITY_RESOLUTION = timedelta(minutes=1)
+
+SELECT_SESSION_USER = (
+    select(User)
+    .join(AuthSession, AuthSession.user_id == User.id)
+    .where(AuthSession.id == bindparam("auth_session_id"), User.status != UserStatus.DELETED)
+)
+# Losing this write in a crash is harmless, so its commit does not wait for the disk.
+UPDATE_LAST_ACTIVE = (
+    update(User)
+    .where(User.id == bindparam("user_id"))
+    .values(last_active_at=CURRENT_TIME)
+    .returning(func.set_config("synchronous_commit", "off", True))
+    .execution_options(synchronize_session=False)
+)
+
+
+def start_auth_session(session: Session, user_id: UUID) -> TokenPair:
+    auth_session = AuthSession(
+        user_id=user_id, expires_at=get_current_time() + AUTH_SESSION_LIFETIME
+    )
+    session.add(auth_session)
+    session.flush()
+    return create_token_pair(get_runtime(session).settings, auth_session)
+
+
+def sign_in(session: Session, request: VerifyRequest) -> TokenPair:
+    consume_code(session, email=request.email, purpose=SIGN_IN_PURPOSE, code=request.code)
+    user = session.scalar(select(User).where(User.email == request.email))
+    if user is None:
+        user = User(email=request.email, language=request.language)
+        session.add(user)
+        session.flush()
+    return start_auth_session(session, user.id)
+
+
+def refresh_tokens(session: Session, refresh_token: str) -> TokenPair:
+    """Rotate the refresh token. Reuse after REFRESH_REUSE_WINDOW revokes the auth session."""
+    settings = get_runtime(session).settings
+    claims = decode_token(settings, refresh_token, "refresh")
+    auth_session = session.get(AuthSession, claims.auth_session_id, with_for_update=True)
+    if auth_session is None:
+        raise UnauthorizedError
+
+    now = get_current_time()
+    generation_lag = auth_session.refresh_generation - claims.refresh_generation
+    if generation_lag == 0:
+        auth_session.refresh_generation += 1
+        auth_session.rotated_at = now
+        auth_session.expires_at = now + AUTH_SESSION_LIFETIME
+    elif generation_lag > 1 or now - auth_session.rotated_at > REFRESH_REUSE_WINDOW:
+        revoke_auth_session(session, auth_session.id)
+        session.commit()
+        raise UnauthorizedError
+    return create_token_pair(settings, auth_session)
+
+
+def revoke_auth_session(session: Session, auth_session_id: UUID) -> None:
+    user_id = session.scalar(
+        delete(AuthSession).where(AuthSession.id == auth_session_id).returning(AuthSession.user_id)
+    )
+    if user_id is not None:
+        publish_access_change(session, user_id)
+
+
+def sign_out(session: Session, refresh_token: str) -> None:
+    claims = decode_token(get_runtime(session).settings, refresh_token, "refresh")
+    revoke_auth_session(session, claims.auth_session_id)
+
+
+def authenticate_session(session: Session, auth_session_id: UUID) -> User:
+    """Return the auth session's user. Call first in a transaction: it may commit."""
+    user = session.scalar(SELECT_SESSION_USER, {"auth_session_id": auth_session_id})
+    if user is None:
+        raise UnauthorizedError
+    if get_current_time() - user.last_active_at >= ACTIVITY_RESOLUTION:
+        session.execute(UPDATE_LAST_ACTIVE, {"user_id": user.id})
+        session.commit()
+    return user

@@ -1,0 +1,52 @@
+"""Builds the ASGI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from clasp.errors import register_error_handlers
+from clasp.headers import SecurityHeadersMiddleware
+from clasp.logs import configure_logging
+from clasp.providers import Providers
+from clasp.realtime.router import webhook_router
+from clasp.realtime.server import SocketServer
+from clasp.routes import create_api_router
+from clasp.runtime import Runtime
+from clasp.settings import Settings
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    async with app.state.socket_server.listen_for_events():
+        yield
+    app.state.runtime.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Return the routes without a runtime, which is enough to generate the OpenAPI document."""
+    app = FastAPI(title="Clasp", version=version("clasp"), openapi_url=None, lifespan=run_lifespan)
+    app.include_router(create_api_router())
+    app.webhooks.include_router(webhook_router)
+    register_error_handlers(app)
+    return app
+
+
+def create_app(settings: Settings, providers: Providers) -> FastAPI:
+    configure_logging()
+    app = create_api()
+    app.state.runtime = Runtime(settings, providers)
+    app.state.socket_server = SocketServer(app.state.runtime)
+    app.mount("/socket.io", app.state.socket_server.asgi_app)
+    app.add_middleware(SecurityHeadersMiddleware)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.web_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Retry-After", "Content-Disposition"],
+        max_age=7200,
+    )
+    return app

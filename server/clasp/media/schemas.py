@@ -1,0 +1,21 @@
+from uuid import UUID
+
+from clasp.media.models import MediaKind, MediaState
+from clasp.schemas import ApiModel
+
+
+class MediaObject(ApiModel):
+    """`url` and `thumbnail_url` are signed paths, relative to the API's address."""
+
+    key: UUID
+    kind: MediaKind
+    state: MediaState
+    url: str | None
+    thumbnail_url: str | None
+    width: int | None
+    height: int | None
+    duration_ms: int | None
+
+
+class UploadedMedia(MediaObject):
+    media_key: UUID

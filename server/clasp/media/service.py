@@ -1,0 +1,102 @@
+"""Media operations for other domains: attach, describe, withhold and delete."""
+
+import shutil
+from collections.abc import Collection, Iterable, Sequence
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import Uuid, any_, bindparam, delete, select, update
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Session
+
+from clasp.clock import get_current_time
+from clasp.database import run_after_commit
+from clasp.errors import InvalidInputError
+from clasp.media.models import Media, MediaKind, MediaState
+from clasp.media.schemas import MediaObject
+from clasp.media.storage import MediaVariant, build_signed_path, get_media_directory
+from clasp.runtime import get_runtime
+from clasp.settings import Settings
+
+SELECT_MEDIA = select(Media).where(Media.key == any_(bindparam("keys", type_=ARRAY(Uuid))))
+
+
+def build_media_object(settings: Settings, media: Media) -> MediaObject:
+    has_file = media.state is MediaState.READY and media.is_served
+    has_thumbnail = has_file and media.kind is not MediaKind.AUDIO
+    build_path = partial(build_signed_path, settings, media.key)
+    return MediaObject(
+        key=media.key,
+        kind=media.kind,
+        state=media.state,
+        url=build_path(MediaVariant.DISPLAY) if has_file else None,
+        thumbnail_url=build_path(MediaVariant.THUMBNAIL) if has_thumbnail else None,
+        width=media.width,
+        height=media.height,
+        duration_ms=media.duration_ms,
+    )
+
+
+def load_media_objects(session: Session, keys: Iterable[UUID | None]) -> dict[UUID, MediaObject]:
+    """Sign the media in one statement. The caller has checked that the viewer may see it."""
+    present_keys = [key for key in keys if key is not None]
+    if not present_keys:
+        return {}
+    settings = get_runtime(session).settings
+    return {
+        media.key: build_media_object(settings, media)
+        for media in session.scalars(SELECT_MEDIA, {"keys": present_keys})
+    }
+
+
+def attach_media(
+    session: Session, *, uploader_id: UUID, keys: Sequence[UUID], kinds: Collection[MediaKind]
+) -> list[Media]:
+    """Claim ready, unattached uploads of `uploader_id` and return them in the order of `keys`."""
+    claimed_media = {
+        media.key: media
+        for media in session.scalars(
+            update(Media)
+            .where(
+                Media.key.in_(keys),
+                Media.uploader_id == uploader_id,
+                Media.kind.in_(kinds),
+                Media.state == MediaState.READY,
+                Media.attached_at.is_(None),
+            )
+            .values(attached_at=get_current_time())
+            .returning(Media)
+        )
+    }
+    if len(claimed_media) != len(keys):
+        raise InvalidInputError(
+            "invalid_media",
+            f"Each media key must be an own, ready, unused upload of kind {', '.join(kinds)}.",
+        )
+    return [claimed_media[key] for key in keys]
+
+
+def replace_images(
+    session: Session,
+    *,
+    uploader_id: UUID,
+    old_keys: Sequence[UUID | None],
+    new_keys: Sequence[UUID | None],
+) -> None:
+    """Attach the added images and delete the dropped ones, as for a photo list or a cover."""
+    added_keys = [key for key in new_keys if key and key not in old_keys]
+    attach_media(session, uploader_id=uploader_id, keys=added_keys, kinds=[MediaKind.IMAGE])
+    delete_media(session, [key for key in old_keys if key and key not in new_keys])
+
+
+def set_media_served(session: Session, keys: Collection[UUID], *, is_served: bool) -> None:
+    """Switch the signed paths of `keys` off or on again, keeping the files."""
+    session.execute(update(Media).where(Media.key.in_(keys)).values(is_served=is_served))
+
+
+def delete_media(session: Session, keys: Collection[UUID]) -> None:
+    """Delete the rows now and the files after the commit."""
+    settings = get_runtime(session).settings
+    for key in session.scalars(delete(Media).where(Media.key.in_(keys)).returning(Media.key)):
+        directory = get_media_directory(settings, key)
+        run_after_commit(session, partial(shutil.rmtree, directory, ignore_errors=True))

@@ -1,0 +1,3 @@
+from clasp.jobs import Job
+
+JOBS: list[Job] = []

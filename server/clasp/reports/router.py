@@ -1,0 +1,4 @@
+from fastapi import APIRouter
+
+router = APIRouter(tags=["reports"])
+self_gated_router = APIRouter(tags=["reports"])

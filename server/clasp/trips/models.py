@@ -1,0 +1,21 @@
+from datetime import date
+
+from sqlalchemy import CheckConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from clasp.database import Base, UserReference, UuidPrimaryKey
+
+
+class Trip(Base):
+    __tablename__ = "trips"
+    __table_args__ = (CheckConstraint("from_date <= to_date", name="ordered_dates"),)
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UserReference] = mapped_column(index=True)
+    city: Mapped[str]
+    # The centre of a grid cell; see clasp.geo.snap_to_grid.
+    lat: Mapped[float]
+    lng: Mapped[float]
+    time_zone: Mapped[str]
+    from_date: Mapped[date]
+    to_date: Mapped[date]

@@ -1,0 +1,36 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from clasp.database import Base, CreationTime, UuidPrimaryKey
+
+
+class VenueKind(StrEnum):
+    SHOP = "shop"
+    BAR = "bar"
+    VENUE = "venue"
+
+
+class VenueState(StrEnum):
+    SUGGESTED = "suggested"
+    LISTED = "listed"
+    REMOVED = "removed"
+
+
+class Venue(Base):
+    __tablename__ = "venues"
+
+    id: Mapped[UuidPrimaryKey]
+    kind: Mapped[VenueKind]
+    name: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    address: Mapped[str] = mapped_column(default="")
+    lat: Mapped[float]
+    lng: Mapped[float]
+    state: Mapped[VenueState]
+    suggester_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    created_at: Mapped[CreationTime]

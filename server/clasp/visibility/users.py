@@ -1,0 +1,53 @@
+"""`user` is `User` or an alias of it that the enclosing statement selects from."""
+
+from sqlalchemy import ColumnElement, and_, exists, func, or_
+from sqlalchemy.orm import aliased
+
+from clasp.database import inline_constant
+from clasp.reports.models import TargetType
+from clasp.users.models import ProfileField, User, UserStatus, VisibilityLevel
+from clasp.visibility import IdExpression
+from clasp.visibility.relationships import are_friends, is_blocked_between
+from clasp.visibility.reports import is_hidden_by_reports
+
+
+def is_active_user(user: type[User] = User) -> ColumnElement[bool]:
+    return and_(
+        user.status == inline_constant(UserStatus.ACTIVE), user.profile_completed_at.is_not(None)
+    )
+
+
+def can_see_user(viewer_id: IdExpression, user: type[User] = User) -> ColumnElement[bool]:
+    return and_(is_active_user(user), ~is_blocked_between(viewer_id, user.id))
+
+
+def can_see_user_id(viewer_id: IdExpression, user_id: IdExpression) -> ColumnElement[bool]:
+    """`can_see_user` for a statement that does not select from the users table."""
+    user = aliased(User)
+    return exists().where(user.id == user_id, can_see_user(viewer_id, user)).correlate_except(user)
+
+
+def can_discover_user(viewer_id: IdExpression, user: type[User] = User) -> ColumnElement[bool]:
+    """Whether Discover and search may list the user."""
+    return and_(
+        can_see_user(viewer_id, user),
+        or_(user.id == viewer_id, ~is_hidden_by_reports(TargetType.USER, user.id)),
+    )
+
+
+def is_field_shared(
+    field: ProfileField, is_friend: ColumnElement[bool], user: type[User] = User
+) -> ColumnElement[bool]:
+    """Whether the user shows `field` to another member, given whether that member is a friend."""
+    level = func.jsonb_extract_path_text(user.visibility, inline_constant(field))
+    return or_(
+        level == inline_constant(VisibilityLevel.EVERYONE),
+        and_(level == inline_constant(VisibilityLevel.FRIENDS), is_friend),
+    )
+
+
+def can_see_field(
+    viewer_id: IdExpression, field: ProfileField, user: type[User] = User
+) -> ColumnElement[bool]:
+    """Combine with `can_see_user`, which this predicate does not include."""
+    return or_(user.id == viewer_id, is_field_shared(field, are_friends(viewer_id, user.id), user))

@@ -1,0 +1,1 @@
+"""Development tooling: stand-in providers, the mail inbox and demo data. Never deployed."""

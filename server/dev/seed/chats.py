@@ -1,0 +1,7 @@
+from sqlalchemy.orm import Session
+
+from dev.seed.members import Members
+
+
+def seed_chats(session: Session, members: Members) -> None:
+    pass

@@ -1,0 +1,543 @@
+"""Create the tables."""
+
+# ruff: noqa: E501
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "cities",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("country_name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("population", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cities")),
+    )
+    op.create_index(op.f("ix_cities_lat"), "cities", ["lat"], unique=False)
+    op.create_table(
+        "email_codes",
+        sa.Column("subject_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("subject_hash", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
+        "kinks",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column(
+            "group",
+            sa.Enum("gear", "practices", "dynamics", "scenes", name="kinkgroup"),
+            nullable=False,
+        ),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_kinks")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("request_times", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+        prefixes=["UNLOGGED"],
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "status", sa.Enum("active", "suspended", "deleted", name="userstatus"), nullable=False
+        ),
+        sa.Column(
+            "age_status", sa.Enum("pending", "passed", "failed", name="agestatus"), nullable=False
+        ),
+        sa.Column("is_moderator", sa.Boolean(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "de", "fr", "es", "it", "nl", "pt", "pl", name="language"),
+            nullable=False,
+        ),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("pronouns", sa.Text(), nullable=False),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("birthday", sa.Date(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("home_lat", sa.Double(), nullable=True),
+        sa.Column("home_lng", sa.Double(), nullable=True),
+        sa.Column("photo_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("kink_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "message_policy",
+            sa.Enum("everyone", "friends", "verified", "nobody", name="messagepolicy"),
+            nullable=False,
+        ),
+        sa.Column("visibility", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("earned_rank", sa.Integer(), nullable=False),
+        sa.Column("member_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("profile_completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rules_accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sensitive_data_consent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "profile_completed_at IS NULL OR (age_status = 'passed' AND birthday IS NOT NULL AND home_lat IS NOT NULL AND home_lng IS NOT NULL)",
+            name=op.f("ck_users_complete_profile"),
+        ),
+        sa.CheckConstraint("cardinality(photo_keys) <= 6", name=op.f("ck_users_photo_count")),
+        sa.CheckConstraint("earned_rank BETWEEN 0 AND 2", name=op.f("ck_users_earned_rank_range")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(
+        "ix_users_display_name_trigram",
+        "users",
+        [sa.literal_column("normalize_text(display_name) gin_trgm_ops")],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_generation", sa.Integer(), nullable=False),
+        sa.Column("rotated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "city_aliases",
+        sa.Column("alias", sa.Text(collation="C"), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=False),
+        sa.Column("weight", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_city_aliases_city_id")),
+        sa.PrimaryKeyConstraint("alias", "city_id", name=op.f("pk_city_aliases")),
+    )
+    op.create_table(
+        "follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("followed_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("follower_id <> followed_id", name=op.f("ck_follows_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["followed_id"], ["users.id"], name=op.f("fk_follows_followed_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("follower_id", "followed_id", name=op.f("pk_follows")),
+    )
+    op.create_index(op.f("ix_follows_followed_id"), "follows", ["followed_id"], unique=False)
+    op.create_table(
+        "friendships",
+        sa.Column("user_a_id", sa.Uuid(), nullable=False),
+        sa.Column("user_b_id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status", sa.Enum("requested", "accepted", name="friendshipstatus"), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "requester_id IN (user_a_id, user_b_id)", name=op.f("ck_friendships_requester_in_pair")
+        ),
+        sa.CheckConstraint("user_a_id < user_b_id", name=op.f("ck_friendships_ordered_pair")),
+        sa.ForeignKeyConstraint(
+            ["requester_id"],
+            ["users.id"],
+            name=op.f("fk_friendships_requester_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_a_id"], ["users.id"], name=op.f("fk_friendships_user_a_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_b_id"], ["users.id"], name=op.f("fk_friendships_user_b_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_a_id", "user_b_id", name=op.f("pk_friendships")),
+    )
+    op.create_index(
+        op.f("ix_friendships_requester_id"), "friendships", ["requester_id"], unique=False
+    )
+    op.create_index(op.f("ix_friendships_user_b_id"), "friendships", ["user_b_id"], unique=False)
+    op.create_table(
+        "media",
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("image", "animation", "video", "audio", name="mediakind"),
+            nullable=False,
+        ),
+        sa.Column(
+            "state", sa.Enum("processing", "ready", "failed", name="mediastate"), nullable=False
+        ),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_ms", sa.Integer(), nullable=True),
+        sa.Column("is_served", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attached_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_media_uploader_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "friend_request",
+                "friend_accepted",
+                "new_follower",
+                "vouch_received",
+                "message",
+                "post_liked",
+                "post_commented",
+                "event_post",
+                "event_changed",
+                "event_cancelled",
+                "event_reminder",
+                "waitlist_promoted",
+                "club_join_requested",
+                "club_join_approved",
+                "club_role_changed",
+                "venue_listed",
+                "verification_approved",
+                "verification_rejected",
+                "moderation_notice",
+                "appeal_decided",
+                "report_actioned",
+                "report_dismissed",
+                name="notificationkind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["users.id"],
+            name=op.f("fk_notifications_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_recipient_id_created_at_id"),
+        "notifications",
+        ["recipient_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_target_id"), "notifications", ["target_id"], unique=False
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "post",
+                "comment",
+                "message",
+                "event",
+                "club",
+                "user",
+                "venue",
+                "gallery",
+                name="targettype",
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum("explicit", "harassment", "underage", "spam", "other", name="reportreason"),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status", sa.Enum("open", "actioned", "dismissed", name="reportstatus"), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "reporter_id",
+            "target_type",
+            "target_id",
+            name=op.f("uq_reports_reporter_id_target_type_target_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_reports_target_type_target_id"),
+        "reports",
+        ["target_type", "target_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "trips",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("from_date", sa.Date(), nullable=False),
+        sa.Column("to_date", sa.Date(), nullable=False),
+        sa.CheckConstraint("from_date <= to_date", name=op.f("ck_trips_ordered_dates")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_trips_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
+    )
+    op.create_index(op.f("ix_trips_user_id"), "trips", ["user_id"], unique=False)
+    op.create_table(
+        "venues",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("shop", "bar", "venue", name="venuekind"), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column(
+            "state", sa.Enum("suggested", "listed", "removed", name="venuestate"), nullable=False
+        ),
+        sa.Column("suggester_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["suggester_id"], ["users.id"], name=op.f("fk_venues_suggester_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_venues")),
+    )
+    op.create_index(op.f("ix_venues_suggester_id"), "venues", ["suggester_id"], unique=False)
+    op.create_table(
+        "clubs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("scope", sa.Enum("local", "international", name="clubscope"), nullable=False),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("cover_key", sa.Uuid(), nullable=True),
+        sa.Column("requires_approval", sa.Boolean(), nullable=False),
+        sa.Column(
+            "state", sa.Enum("active", "archived", "removed", name="clubstate"), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["cover_key"], ["media.key"], name=op.f("fk_clubs_cover_key"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_clubs_owner_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
+    )
+    op.create_index(op.f("ix_clubs_cover_key"), "clubs", ["cover_key"], unique=False)
+    op.create_index(op.f("ix_clubs_owner_id"), "clubs", ["owner_id"], unique=False)
+    op.create_table(
+        "club_members",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Enum("owner", "admin", "member", name="clubrole"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_club_members_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_club_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("club_id", "user_id", name=op.f("pk_club_members")),
+    )
+    op.create_index(op.f("ix_club_members_user_id"), "club_members", ["user_id"], unique=False)
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organiser_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=True),
+        sa.Column("is_club_only", sa.Boolean(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("party", "social", "workshop", "festival", name="eventtype"),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("dress_code", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("cover_key", sa.Uuid(), nullable=True),
+        sa.Column("ticket_url", sa.Text(), nullable=True),
+        sa.Column("capacity", sa.Integer(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum("draft", "published", "cancelled", "removed", name="eventstate"),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("start_at < end_at", name=op.f("ck_events_positive_duration")),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_events_club_id")),
+        sa.ForeignKeyConstraint(
+            ["cover_key"], ["media.key"], name=op.f("fk_events_cover_key"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organiser_id"], ["users.id"], name=op.f("fk_events_organiser_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_events_venue_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_club_id"), "events", ["club_id"], unique=False)
+    op.create_index(op.f("ix_events_cover_key"), "events", ["cover_key"], unique=False)
+    op.create_index(op.f("ix_events_organiser_id"), "events", ["organiser_id"], unique=False)
+    op.create_index(op.f("ix_events_venue_id"), "events", ["venue_id"], unique=False)
+    op.create_table(
+        "gallery_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("media_key", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "hidden", "removed", name="galleryitemstate"),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_gallery_items_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_key"],
+            ["media.key"],
+            name=op.f("fk_gallery_items_media_key"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["users.id"],
+            name=op.f("fk_gallery_items_uploader_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gallery_items")),
+        sa.UniqueConstraint("media_key", name=op.f("uq_gallery_items_media_key")),
+    )
+    op.create_index(
+        op.f("ix_gallery_items_uploader_id"), "gallery_items", ["uploader_id"], unique=False
+    )
+    op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Enum("post", "moment", name="postkind"), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("media_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "audience",
+            sa.Enum("public", "friends", "club", "event", name="postaudience"),
+            nullable=False,
+        ),
+        sa.Column("club_id", sa.Uuid(), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("state", sa.Enum("visible", "removed", name="poststate"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_posts_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_posts_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_posts_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_posts_author_id_client_id")),
+    )
+    op.create_table(
+        "rsvps",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("going", "interested", "not", "waitlisted", name="rsvpstatus"),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_rsvps_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_rsvps_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_rsvps")),
+    )
+    op.create_index(op.f("ix_rsvps_user_id"), "rsvps", ["user_id"], unique=False)
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("state", sa.Enum("visible", "removed", name="poststate"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_comments_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_comments_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_comments_author_id_client_id")),
+    )
