@@ -24,7 +24,9 @@ def upload_media(
 ) -> UploadedMedia:
     media = store_upload(runtime.settings, user.id, file.file)
     session.add(media)
-    return UploadedMedia(media_key=media.key, **dict(build_media_object(runtime.settings, media)))
+    return UploadedMedia(
+        media_key=media.key, failure_code=None, **dict(build_media_object(runtime.settings, media))
+    )
 
 
 @public_router.get("/files/{key}/{variant}")

@@ -1,7 +1,7 @@
 from uuid import UUID
 
-from clasp.media.models import MediaKind, MediaState
-from clasp.schemas import ApiModel
+from clasp.media.models import MediaFailure, MediaKind, MediaState
+from clasp.schemas import ApiModel, Omittable
 
 
 class MediaObject(ApiModel):
@@ -15,7 +15,9 @@ class MediaObject(ApiModel):
     width: int | None
     height: int | None
     duration_ms: int | None
+    waveform: Omittable[list[int]] = None
 
 
 class UploadedMedia(MediaObject):
     media_key: UUID
+    failure_code: MediaFailure | None

@@ -1,9 +1,9 @@
-"""Media operations for other domains: attach, describe, withhold and delete."""
+"""Media operations for other domains: attach, describe, copy, withhold and delete."""
 
 import shutil
 from collections.abc import Collection, Iterable, Sequence
 from functools import partial
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import Uuid, any_, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -34,6 +34,7 @@ def build_media_object(settings: Settings, media: Media) -> MediaObject:
         width=media.width,
         height=media.height,
         duration_ms=media.duration_ms,
+        waveform=media.waveform if has_file else None,
     )
 
 
@@ -87,6 +88,35 @@ def replace_images(
     added_keys = [key for key in new_keys if key and key not in old_keys]
     attach_media(session, uploader_id=uploader_id, keys=added_keys, kinds=[MediaKind.IMAGE])
     delete_media(session, [key for key in old_keys if key and key not in new_keys])
+
+
+def copy_media(session: Session, key: UUID, *, owner_id: UUID) -> Media:
+    """Return an attached, served duplicate of ready media that outlives the original.
+
+    The duplicate is deleted by `delete_media`, or with the account `owner_id`.
+    """
+    settings = get_runtime(session).settings
+    original = session.get_one(Media, key, with_for_update={"read": True})
+    duplicate = Media(
+        key=uuid4(),
+        uploader_id=owner_id,
+        kind=original.kind,
+        state=original.state,
+        width=original.width,
+        height=original.height,
+        duration_ms=original.duration_ms,
+        waveform=original.waveform,
+        sha256=original.sha256,
+        attached_at=get_current_time(),
+    )
+    shutil.copytree(
+        get_media_directory(settings, key),
+        get_media_directory(settings, duplicate.key),
+        copy_function=shutil.copyfile,
+    )
+    session.add(duplicate)
+    session.flush()
+    return duplicate
 
 
 def set_media_served(session: Session, keys: Collection[UUID], *, is_served: bool) -> None:

@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 
 from clasp.media.images import convert_image
 from clasp.media.models import Media, MediaKind, MediaState
-from clasp.media.storage import get_media_directory
+from clasp.media.storage import MediaVariant, compute_file_digest, get_media_directory
 from clasp.settings import Settings
 
 
@@ -20,5 +20,6 @@ def store_upload(settings: Settings, uploader_id: UUID, source: BinaryIO) -> Med
         state=MediaState.READY,
         width=width,
         height=height,
+        sha256=compute_file_digest(output_directory / MediaVariant.DISPLAY),
         is_served=True,
     )

@@ -204,6 +204,25 @@ def upgrade() -> None:
         sa.Column("width", sa.Integer(), nullable=True),
         sa.Column("height", sa.Integer(), nullable=True),
         sa.Column("duration_ms", sa.Integer(), nullable=True),
+        sa.Column("waveform", postgresql.ARRAY(sa.SmallInteger()), nullable=True),
+        sa.Column("sha256", sa.Text(), nullable=True),
+        sa.Column(
+            "failure_code",
+            sa.Enum(
+                "unsupported_media",
+                "image_too_large",
+                "animation_too_long",
+                "video_too_large",
+                "video_too_long",
+                "resolution_too_high",
+                "audio_too_long",
+                "processing_failed",
+                name="mediafailure",
+            ),
+            nullable=True,
+        ),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("is_served", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attached_at", sa.DateTime(timezone=True), nullable=True),
@@ -211,6 +230,20 @@ def upgrade() -> None:
             ["uploader_id"], ["users.id"], name=op.f("fk_media_uploader_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("key", name=op.f("pk_media")),
+    )
+    op.create_index(
+        "ix_media_lease_expires_at",
+        "media",
+        ["lease_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("lease_expires_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_media_unattached",
+        "media",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("attached_at IS NULL"),
     )
     op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
     op.create_table(
