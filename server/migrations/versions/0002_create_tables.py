@@ -25,6 +25,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_cities_lat"), "cities", ["lat"], unique=False)
     op.create_table(
+        "content_reviews",
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("target_id", name=op.f("pk_content_reviews")),
+    )
+    op.create_table(
         "email_codes",
         sa.Column("subject_hash", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -247,6 +253,55 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
     op.create_table(
+        "moderation_cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "post",
+                "comment",
+                "message",
+                "event",
+                "club",
+                "user",
+                "venue",
+                "gallery",
+                name="targettype",
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("priority", sa.SmallInteger(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["subject_id"], ["users.id"], name=op.f("fk_moderation_cases_subject_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_cases")),
+    )
+    op.create_index(
+        op.f("ix_moderation_cases_priority_created_at_id"),
+        "moderation_cases",
+        ["priority", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_moderation_cases_subject_id"), "moderation_cases", ["subject_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_moderation_cases_target_id"), "moderation_cases", ["target_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_moderation_cases_target_type_target_id"),
+        "moderation_cases",
+        ["target_type", "target_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recipient_id", sa.Uuid(), nullable=False),
@@ -331,6 +386,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("is_reporter_pictured", sa.Boolean(), nullable=False),
         sa.Column(
             "status", sa.Enum("open", "actioned", "dismissed", name="reportstatus"), nullable=False
         ),
@@ -391,6 +447,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_venues_suggester_id"), "venues", ["suggester_id"], unique=False)
     op.create_table(
+        "case_snapshots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("original_media_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("media_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_disappearing", sa.Boolean(), nullable=False),
+        sa.Column("preceding_messages", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"],
+            ["moderation_cases.id"],
+            name=op.f("fk_case_snapshots_case_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_case_snapshots")),
+    )
+    op.create_index(op.f("ix_case_snapshots_case_id"), "case_snapshots", ["case_id"], unique=False)
+    op.create_table(
         "clubs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -416,6 +492,111 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_clubs_cover_key"), "clubs", ["cover_key"], unique=False)
     op.create_index(op.f("ix_clubs_owner_id"), "clubs", ["owner_id"], unique=False)
+    op.create_table(
+        "moderation_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "hide",
+                "dismiss",
+                "remove",
+                "warn",
+                "suspend",
+                "unsuspend",
+                "appeal_granted",
+                "appeal_rejected",
+                "verification_approved",
+                "verification_rejected",
+                "venue_listed",
+                "venue_edited",
+                "venue_removed",
+                name="actionkind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("case_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "post",
+                "comment",
+                "message",
+                "event",
+                "club",
+                "user",
+                "venue",
+                "gallery",
+                name="targettype",
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum("explicit", "harassment", "underage", "spam", "other", name="reportreason"),
+            nullable=True,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "removed_values",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["moderation_cases.id"], name=op.f("fk_moderation_actions_case_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_moderation_actions_moderator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"], ["users.id"], name=op.f("fk_moderation_actions_subject_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_case_id"), "moderation_actions", ["case_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_created_at_id"),
+        "moderation_actions",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_subject_id_created_at_id"),
+        "moderation_actions",
+        ["subject_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_target_id"), "moderation_actions", ["target_id"], unique=False
+    )
+    op.create_table(
+        "appeals",
+        sa.Column("action_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "status", sa.Enum("pending", "granted", "rejected", name="appealstatus"), nullable=False
+        ),
+        sa.Column("response", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["action_id"], ["moderation_actions.id"], name=op.f("fk_appeals_action_id")
+        ),
+        sa.PrimaryKeyConstraint("action_id", name=op.f("pk_appeals")),
+    )
+    op.create_index(
+        op.f("ix_appeals_created_at_action_id"),
+        "appeals",
+        ["created_at", "action_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
     op.create_table(
         "club_members",
         sa.Column("club_id", sa.Uuid(), nullable=False),
