@@ -31,6 +31,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("target_id", name=op.f("pk_content_reviews")),
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "cardinality(member_ids) = 2 AND member_ids[1] < member_ids[2]",
+            name=op.f("ck_conversations_ordered_pair"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("member_ids", name=op.f("uq_conversations_member_ids")),
+    )
+    op.create_table(
         "email_codes",
         sa.Column("subject_hash", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -148,6 +161,46 @@ def upgrade() -> None:
         sa.Column("weight", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_city_aliases_city_id")),
         sa.PrimaryKeyConstraint("alias", "city_id", name=op.f("pk_city_aliases")),
+    )
+    op.create_table(
+        "conversation_participants",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("peer_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("cleared_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("focused_until", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_conversation_participants_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["peer_id"],
+            ["users.id"],
+            name=op.f("fk_conversation_participants_peer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_conversation_participants_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "conversation_id", "user_id", name=op.f("pk_conversation_participants")
+        ),
+        sa.UniqueConstraint(
+            "user_id", "peer_id", name=op.f("uq_conversation_participants_user_id_peer_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversation_participants_peer_id"),
+        "conversation_participants",
+        ["peer_id"],
+        unique=False,
     )
     op.create_table(
         "follows",
@@ -492,6 +545,68 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_clubs_cover_key"), "clubs", ["cover_key"], unique=False)
     op.create_index(op.f("ix_clubs_owner_id"), "clubs", ["owner_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("text", "image", "video", "gif", "voice", name="messagekind"),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("media_key", sa.Uuid(), nullable=True),
+        sa.Column("media_sha256", sa.Text(), nullable=True),
+        sa.Column("disappearing", sa.Boolean(), nullable=False),
+        sa.Column("viewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "state", sa.Enum("sent", "expired", "removed", name="messagestate"), nullable=False
+        ),
+        sa.CheckConstraint(
+            "NOT disappearing OR kind IN ('image', 'video')",
+            name=op.f("ck_messages_disappearing_kind"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_key"], ["media.key"], name=op.f("fk_messages_media_key"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "sequence_number",
+            name=op.f("uq_messages_conversation_id_sequence_number"),
+        ),
+        sa.UniqueConstraint(
+            "sender_id",
+            "conversation_id",
+            "client_id",
+            name=op.f("uq_messages_sender_id_conversation_id_client_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_created_at"),
+        "messages",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("disappearing AND state = 'sent'"),
+    )
+    op.create_index(
+        op.f("ix_messages_media_key"),
+        "messages",
+        ["media_key"],
+        unique=False,
+        postgresql_where=sa.text("media_key IS NOT NULL"),
+    )
     op.create_table(
         "moderation_actions",
         sa.Column("id", sa.Uuid(), nullable=False),
