@@ -83,6 +83,17 @@ class User(Base):
             text("normalize_text(display_name) gin_trgm_ops"),
             postgresql_using="gin",
         ),
+        Index(None, "home_lat", "home_lng", "id"),
+        # Lets the map count the members whom a stranger sees with an index-only scan.
+        Index(
+            "ix_users_public_home",
+            "home_lat",
+            "home_lng",
+            postgresql_where=text(
+                "status = 'active' AND profile_completed_at IS NOT NULL"
+                " AND jsonb_extract_path_text(visibility, 'distance') = 'everyone'"
+            ),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

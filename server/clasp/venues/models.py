@@ -27,6 +27,11 @@ class Venue(Base):
     name: Mapped[str]
     description: Mapped[str] = mapped_column(default="")
     address: Mapped[str] = mapped_column(default="")
+    opening_hours: Mapped[str] = mapped_column(default="")
+    website_url: Mapped[str | None]
+    # The name and the time zone of the nearest city.
+    city: Mapped[str] = mapped_column(default="")
+    time_zone: Mapped[str] = mapped_column(default="UTC")
     lat: Mapped[float]
     lng: Mapped[float]
     state: Mapped[VenueState]

@@ -52,6 +52,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("subject_hash", name=op.f("pk_email_codes")),
     )
     op.create_table(
+        "home_cells",
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("lat", "lng", name=op.f("pk_home_cells")),
+    )
+    op.create_index(
+        "ix_home_cells_unit_vector",
+        "home_cells",
+        [
+            sa.literal_column(
+                "CUBE(CUBE(CUBE(cosd(lat) * cosd(lng)), cosd(lat) * sind(lng)), sind(lat))"
+            )
+        ],
+        unique=False,
+        postgresql_using="gist",
+    )
+    op.create_table(
         "kinks",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("name_key", sa.Text(), nullable=False),
@@ -125,6 +142,18 @@ def upgrade() -> None:
         [sa.literal_column("normalize_text(display_name) gin_trgm_ops")],
         unique=False,
         postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_users_home_lat_home_lng_id"), "users", ["home_lat", "home_lng", "id"], unique=False
+    )
+    op.create_index(
+        "ix_users_public_home",
+        "users",
+        ["home_lat", "home_lng"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status = 'active' AND profile_completed_at IS NOT NULL AND jsonb_extract_path_text(visibility, 'distance') = 'everyone'"
+        ),
     )
     op.create_table(
         "auth_sessions",
@@ -486,6 +515,10 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("opening_hours", sa.Text(), nullable=False),
+        sa.Column("website_url", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column(

@@ -1,0 +1,65 @@
+"""The moderators' operations on the venue catalogue."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select, tuple_
+from sqlalchemy.orm import Session
+
+from clasp.errors import NotFoundError
+from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.search import contains_text
+from clasp.users.summaries import load_user_summaries
+from clasp.venues.models import Venue, VenueState
+from clasp.venues.schemas import ModeratedVenue, VenueDetail, VenueInput
+from clasp.venues.service import apply_venue_input
+
+
+def build_moderated_venues(
+    session: Session, moderator_id: UUID, venues: Sequence[Venue]
+) -> list[ModeratedVenue]:
+    suggester_ids = [venue.suggester_id for venue in venues if venue.suggester_id]
+    suggesters = load_user_summaries(session, moderator_id, suggester_ids)
+    return [
+        ModeratedVenue(
+            **dict(VenueDetail.model_validate(venue)),
+            suggester=suggesters.get(venue.suggester_id) if venue.suggester_id else None,
+            created_at=venue.created_at,
+        )
+        for venue in venues
+    ]
+
+
+def list_venues_in_state(
+    session: Session, moderator_id: UUID, state: VenueState, query: str, paging: PageRequest
+) -> Page[ModeratedVenue]:
+    """List venues oldest first, so that suggestions are decided in order of arrival."""
+    statement = select(Venue).where(Venue.state == state, contains_text(Venue.name, query))
+    if paging.cursor:
+        last_key = TIME_CURSOR.decode_cursor(paging.cursor)
+        statement = statement.where(tuple_(Venue.created_at, Venue.id) > last_key)
+    statement = statement.order_by(Venue.created_at, Venue.id).limit(paging.limit + 1)
+    venues, next_cursor = TIME_CURSOR.split_page(
+        session.scalars(statement).all(), paging.limit, lambda venue: (venue.created_at, venue.id)
+    )
+    items = build_moderated_venues(session, moderator_id, venues)
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def lock_venue(session: Session, venue_id: UUID) -> Venue:
+    venue = session.get(Venue, venue_id, with_for_update={"key_share": True})
+    if venue is None:
+        raise NotFoundError("Venue")
+    return venue
+
+
+def edit_venue(session: Session, venue_id: UUID, venue_input: VenueInput) -> Venue:
+    venue = lock_venue(session, venue_id)
+    apply_venue_input(session, venue, venue_input)
+    return venue
+
+
+def change_venue_state(session: Session, venue_id: UUID, state: VenueState) -> Venue:
+    venue = lock_venue(session, venue_id)
+    venue.state = state
+    return venue
