@@ -777,7 +777,23 @@ def upgrade() -> None:
         sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column(
+            "first_date",
+            sa.Date(),
+            sa.Computed("timezone(time_zone, start_at)::date", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "last_date",
+            sa.Date(),
+            sa.Computed(
+                "(timezone(time_zone, end_at) - interval '1 microsecond')::date", persisted=True
+            ),
+            nullable=False,
+        ),
         sa.Column("venue_id", sa.Uuid(), nullable=True),
+        sa.Column("address", sa.Text(), server_default="", nullable=False),
+        sa.Column("city", sa.Text(), server_default="", nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("cover_key", sa.Uuid(), nullable=True),
@@ -788,7 +804,12 @@ def upgrade() -> None:
             sa.Enum("draft", "published", "cancelled", "removed", name="eventstate"),
             nullable=False,
         ),
+        sa.Column("cancellation_note", sa.Text(), server_default="", nullable=False),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "club_id IS NOT NULL OR NOT is_club_only", name=op.f("ck_events_club_only_has_club")
+        ),
         sa.CheckConstraint("start_at < end_at", name=op.f("ck_events_positive_duration")),
         sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_events_club_id")),
         sa.ForeignKeyConstraint(
@@ -803,7 +824,67 @@ def upgrade() -> None:
     op.create_index(op.f("ix_events_club_id"), "events", ["club_id"], unique=False)
     op.create_index(op.f("ix_events_cover_key"), "events", ["cover_key"], unique=False)
     op.create_index(op.f("ix_events_organiser_id"), "events", ["organiser_id"], unique=False)
+    op.create_index(op.f("ix_events_start_at_id"), "events", ["start_at", "id"], unique=False)
     op.create_index(op.f("ix_events_venue_id"), "events", ["venue_id"], unique=False)
+    op.create_table(
+        "event_announcements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "friend_request",
+                "friend_accepted",
+                "new_follower",
+                "vouch_received",
+                "message",
+                "post_liked",
+                "post_commented",
+                "event_post",
+                "event_changed",
+                "event_cancelled",
+                "event_reminder",
+                "waitlist_promoted",
+                "club_join_requested",
+                "club_join_approved",
+                "club_role_changed",
+                "venue_listed",
+                "verification_approved",
+                "verification_rejected",
+                "moderation_notice",
+                "appeal_decided",
+                "report_actioned",
+                "report_dismissed",
+                name="notificationkind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_event_announcements_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_event_announcements")),
+    )
+    op.create_index(
+        op.f("ix_event_announcements_event_id"), "event_announcements", ["event_id"], unique=False
+    )
+    op.create_table(
+        "event_bans",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_event_bans_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_event_bans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_event_bans")),
+    )
+    op.create_index(op.f("ix_event_bans_user_id"), "event_bans", ["user_id"], unique=False)
     op.create_table(
         "gallery_items",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -884,7 +965,21 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_rsvps")),
     )
+    op.create_index(
+        "ix_rsvps_going",
+        "rsvps",
+        ["event_id", "user_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'going'"),
+    )
     op.create_index(op.f("ix_rsvps_user_id"), "rsvps", ["user_id"], unique=False)
+    op.create_index(
+        "ix_rsvps_waitlist",
+        "rsvps",
+        ["event_id", "updated_at", "user_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'waitlisted'"),
+    )
     op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
