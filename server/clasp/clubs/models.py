@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clasp.database import Base, CreationTime, UserReference, UuidPrimaryKey
@@ -19,6 +19,8 @@ class ClubState(StrEnum):
 
 
 class ClubRole(StrEnum):
+    """Member lists sort by this declaration order."""
+
     OWNER = "owner"
     ADMIN = "admin"
     MEMBER = "member"
@@ -26,6 +28,12 @@ class ClubRole(StrEnum):
 
 class Club(Base):
     __tablename__ = "clubs"
+    __table_args__ = (
+        CheckConstraint(
+            "scope <> 'local' OR (city IS NOT NULL AND lat IS NOT NULL AND lng IS NOT NULL)",
+            name="local_club_location",
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     name: Mapped[str]
@@ -34,7 +42,7 @@ class Club(Base):
     city: Mapped[str | None]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
-    # NULL for an archived club whose owner deleted their account.
+    # NULL for an archived club whose owner left it or deleted their account.
     owner_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
@@ -50,10 +58,39 @@ class ClubMember(Base):
     """A current member. Join requests and bans have their own tables."""
 
     __tablename__ = "club_members"
+    __table_args__ = (
+        Index(None, "club_id", "role", "created_at", "user_id"),
+        Index(
+            "ix_club_members_single_owner",
+            "club_id",
+            unique=True,
+            postgresql_where=text("role = 'owner'"),
+        ),
+    )
 
     club_id: Mapped[UUID] = mapped_column(
         ForeignKey("clubs.id", ondelete="CASCADE"), primary_key=True
     )
     user_id: Mapped[UserReference] = mapped_column(primary_key=True, index=True)
     role: Mapped[ClubRole] = mapped_column(default=ClubRole.MEMBER)
+    created_at: Mapped[CreationTime]
+
+
+class ClubJoinRequest(Base):
+    __tablename__ = "club_join_requests"
+
+    club_id: Mapped[UUID] = mapped_column(
+        ForeignKey("clubs.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UserReference] = mapped_column(primary_key=True, index=True)
+    created_at: Mapped[CreationTime]
+
+
+class ClubBan(Base):
+    __tablename__ = "club_bans"
+
+    club_id: Mapped[UUID] = mapped_column(
+        ForeignKey("clubs.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UserReference] = mapped_column(primary_key=True, index=True)
     created_at: Mapped[CreationTime]

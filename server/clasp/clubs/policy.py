@@ -5,8 +5,10 @@ from sqlalchemy.orm import aliased
 
 from clasp.clubs.models import Club, ClubMember, ClubRole, ClubState
 from clasp.reports.models import TargetType
+from clasp.users.models import ProfileField, User
 from clasp.visibility import IdExpression
 from clasp.visibility.reports import is_hidden_by_reports
+from clasp.visibility.users import can_see_field, can_see_user
 
 
 def has_club_role(
@@ -33,4 +35,14 @@ def can_see_club(viewer_id: IdExpression, club: type[Club] = Club) -> ColumnElem
     return or_(
         club.owner_id == viewer_id,
         and_(club.state != ClubState.REMOVED, ~is_hidden_by_reports(TargetType.CLUB, club.id)),
+    )
+
+
+def can_see_club_member(
+    viewer_id: IdExpression, club_id: IdExpression, user: type[User] = User
+) -> ColumnElement[bool]:
+    """Whether the club's member list names `user`. Admins also see members who hide their clubs."""
+    return and_(
+        can_see_user(viewer_id, user),
+        or_(can_see_field(viewer_id, ProfileField.CLUBS, user), is_club_admin(viewer_id, club_id)),
     )

@@ -568,6 +568,10 @@ def upgrade() -> None:
             "state", sa.Enum("active", "archived", "removed", name="clubstate"), nullable=False
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "scope <> 'local' OR (city IS NOT NULL AND lat IS NOT NULL AND lng IS NOT NULL)",
+            name=op.f("ck_clubs_local_club_location"),
+        ),
         sa.ForeignKeyConstraint(
             ["cover_key"], ["media.key"], name=op.f("fk_clubs_cover_key"), ondelete="SET NULL"
         ),
@@ -746,6 +750,42 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
+        "club_bans",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_club_bans_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_club_bans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("club_id", "user_id", name=op.f("pk_club_bans")),
+    )
+    op.create_index(op.f("ix_club_bans_user_id"), "club_bans", ["user_id"], unique=False)
+    op.create_table(
+        "club_join_requests",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"],
+            ["clubs.id"],
+            name=op.f("fk_club_join_requests_club_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_club_join_requests_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("club_id", "user_id", name=op.f("pk_club_join_requests")),
+    )
+    op.create_index(
+        op.f("ix_club_join_requests_user_id"), "club_join_requests", ["user_id"], unique=False
+    )
+    op.create_table(
         "club_members",
         sa.Column("club_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -758,6 +798,19 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_club_members_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("club_id", "user_id", name=op.f("pk_club_members")),
+    )
+    op.create_index(
+        op.f("ix_club_members_club_id_role_created_at_user_id"),
+        "club_members",
+        ["club_id", "role", "created_at", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_club_members_single_owner",
+        "club_members",
+        ["club_id"],
+        unique=True,
+        postgresql_where=sa.text("role = 'owner'"),
     )
     op.create_index(op.f("ix_club_members_user_id"), "club_members", ["user_id"], unique=False)
     op.create_table(

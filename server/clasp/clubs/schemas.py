@@ -1,0 +1,110 @@
+from enum import StrEnum
+from typing import Annotated, Literal, Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from clasp.clubs.models import ClubRole, ClubScope, ClubState
+from clasp.media.schemas import MediaObject
+from clasp.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
+from clasp.schemas import (
+    ApiModel,
+    CityName,
+    Latitude,
+    Longitude,
+    Omittable,
+    SearchQuery,
+    limit_text_length,
+)
+from clasp.users.schemas import UserSummary
+
+ClubName = Annotated[str, limit_text_length(60, min_length=2)]
+ClubDescription = Annotated[str, limit_text_length(2000)]
+
+
+class ClubViewerStatus(StrEnum):
+    NONE = "none"
+    REQUESTED = "requested"
+    JOINED = "joined"
+    BANNED = "banned"
+
+
+class ClubCreation(ApiModel):
+    """A local club needs `city`, `lat` and `lng`; an international club stores none of them."""
+
+    name: ClubName
+    description: ClubDescription = ""
+    scope: ClubScope
+    city: CityName | None = None
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    cover_key: UUID | None = None
+    requires_approval: bool = False
+
+
+class ClubUpdate(ApiModel):
+    """Absent fields stay unchanged. Null removes the cover and leaves other fields unchanged."""
+
+    name: ClubName | None = None
+    description: ClubDescription | None = None
+    scope: ClubScope | None = None
+    city: CityName | None = None
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    cover_key: UUID | None = None
+    requires_approval: bool | None = None
+
+
+class ClubSearch(ApiModel):
+    query: SearchQuery = ""
+    scope: ClubScope | None = None
+    is_joined: bool | None = None
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    cursor: Annotated[str | None, Field(max_length=8192)] = None
+    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
+
+    @model_validator(mode="after")
+    def require_both_coordinates(self) -> Self:
+        if (self.lat is None) != (self.lng is None):
+            raise ValueError("lat and lng must be given together")
+        return self
+
+
+class ClubRoleChange(ApiModel):
+    role: Literal[ClubRole.ADMIN, ClubRole.MEMBER]
+
+
+class ClubOwnerChange(ApiModel):
+    user_id: UUID
+
+
+class ClubSummary(ApiModel):
+    """`member_count` includes hidden members, so it is the same for every viewer."""
+
+    id: UUID
+    name: str
+    scope: ClubScope
+    state: ClubState
+    city: str | None
+    cover: MediaObject | None
+    requires_approval: bool
+    member_count: int
+    viewer_status: ClubViewerStatus
+    viewer_role: ClubRole | None
+    distance_km: Omittable[int] = None
+
+
+class ClubDetail(ClubSummary):
+    description: str
+    lat: float | None
+    lng: float | None
+    # Absent when the member list would not name the owner.
+    owner: Omittable[UserSummary] = None
+    # Present for admins only.
+    join_request_count: Omittable[int] = None
+
+
+class ClubMemberEntry(ApiModel):
+    user: UserSummary
+    role: ClubRole
