@@ -987,7 +987,18 @@ def upgrade() -> None:
         sa.Column("club_id", sa.Uuid(), nullable=True),
         sa.Column("event_id", sa.Uuid(), nullable=True),
         sa.Column("state", sa.Enum("visible", "removed", name="poststate"), nullable=False),
+        sa.Column("is_announcement_pending", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(audience = 'club') = (club_id IS NOT NULL)", name=op.f("ck_posts_club_audience")
+        ),
+        sa.CheckConstraint(
+            "(audience = 'event') = (event_id IS NOT NULL)", name=op.f("ck_posts_event_audience")
+        ),
+        sa.CheckConstraint(
+            "kind = 'post' OR audience IN ('public', 'friends')",
+            name=op.f("ck_posts_moment_audience"),
+        ),
         sa.ForeignKeyConstraint(
             ["author_id"], ["users.id"], name=op.f("fk_posts_author_id"), ondelete="CASCADE"
         ),
@@ -999,6 +1010,45 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
         sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_posts_author_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_posts_author_id_created_at_id"),
+        "posts",
+        ["author_id", "created_at", "id"],
+        unique=False,
+        postgresql_include=["audience"],
+        postgresql_where=sa.text("kind = 'post'"),
+    )
+    op.create_index(
+        op.f("ix_posts_club_id_created_at_id"),
+        "posts",
+        ["club_id", "created_at", "id"],
+        unique=False,
+        postgresql_include=["author_id"],
+        postgresql_where=sa.text("club_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_posts_event_id_created_at_id"),
+        "posts",
+        ["event_id", "created_at", "id"],
+        unique=False,
+        postgresql_include=["author_id"],
+        postgresql_where=sa.text("event_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_posts_moments",
+        "posts",
+        ["author_id"],
+        unique=False,
+        postgresql_where=sa.text("kind = 'moment'"),
+    )
+    op.create_index(
+        "ix_posts_unannounced",
+        "posts",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("is_announcement_pending"),
     )
     op.create_table(
         "rsvps",
@@ -1051,3 +1101,36 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
         sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_comments_author_id_client_id")),
     )
+    op.create_index(
+        op.f("ix_comments_post_id_created_at_id"),
+        "comments",
+        ["post_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "moment_views",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_moment_views_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_moment_views_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_moment_views")),
+    )
+    op.create_index(op.f("ix_moment_views_user_id"), "moment_views", ["user_id"], unique=False)
+    op.create_table(
+        "post_likes",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_post_likes_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_post_likes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_post_likes")),
+    )
+    op.create_index(op.f("ix_post_likes_user_id"), "post_likes", ["user_id"], unique=False)
