@@ -1,6 +1,6 @@
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint
+from sqlalchemy import CheckConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clasp.database import Base, CreationTime, UserReference
@@ -29,10 +29,13 @@ class Friendship(Base):
 
 class Follow(Base):
     __tablename__ = "follows"
-    __table_args__ = (CheckConstraint("follower_id <> followed_id", name="distinct_users"),)
+    __table_args__ = (
+        CheckConstraint("follower_id <> followed_id", name="distinct_users"),
+        Index(None, "followed_id", "created_at", "follower_id"),
+    )
 
     follower_id: Mapped[UserReference] = mapped_column(primary_key=True)
-    followed_id: Mapped[UserReference] = mapped_column(primary_key=True, index=True)
+    followed_id: Mapped[UserReference] = mapped_column(primary_key=True)
     created_at: Mapped[CreationTime]
 
 

@@ -11,6 +11,7 @@ from clasp.media.service import load_media_objects, replace_images
 from clasp.users.models import User
 from clasp.users.presets import PRESET_MESSAGE_POLICY, PRESET_VISIBILITY
 from clasp.users.schemas import OwnProfile, ProfileCreation, ProfileUpdate
+from clasp.verification.ranks import revoke_outdated_verification
 
 MINIMUM_AGE = 18
 COPIED_FIELDS = {
@@ -56,6 +57,7 @@ def apply_changes(session: Session, user: User, changes: ProfileUpdate) -> None:
             session, uploader_id=user.id, old_keys=user.photo_keys, new_keys=changes.photo_keys
         )
         user.photo_keys = changes.photo_keys
+        revoke_outdated_verification(session, user)
 
 
 def update_profile(session: Session, user: User, changes: ProfileUpdate) -> None:

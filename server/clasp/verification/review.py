@@ -1,0 +1,88 @@
+"""The moderators' queue of selfies."""
+
+from uuid import UUID
+
+from sqlalchemy import select, tuple_
+from sqlalchemy.orm import Session
+
+from clasp.database import inline_constant
+from clasp.errors import ForbiddenError, NotFoundError
+from clasp.media.service import delete_media, load_media_objects
+from clasp.notifications.models import NotificationKind
+from clasp.notifications.service import create_notifications
+from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.users.locks import lock_users
+from clasp.users.models import User
+from clasp.verification.models import PhotoVerification, SelfieState
+from clasp.verification.ranks import set_photo_verified
+from clasp.verification.schemas import PendingVerification, VerificationDecision
+from clasp.visibility.users import is_active_user
+
+SELECT_PENDING = (
+    select(PhotoVerification, User.display_name)
+    .join(User, User.id == PhotoVerification.user_id)
+    .where(PhotoVerification.state == inline_constant(SelfieState.PENDING), is_active_user())
+)
+
+
+def list_pending_verifications(
+    session: Session, moderator_id: UUID, paging: PageRequest
+) -> Page[PendingVerification]:
+    """List the oldest submissions first, without the moderator's own."""
+    sort_columns = PhotoVerification.submitted_at, PhotoVerification.id
+    statement = SELECT_PENDING.where(User.id != moderator_id).order_by(*sort_columns)
+    if paging.cursor:
+        statement = statement.where(tuple_(*sort_columns) > TIME_CURSOR.decode_cursor(paging.cursor))
+    rows, next_cursor = TIME_CURSOR.split_page(
+        session.execute(statement.limit(paging.limit + 1)).all(),
+        paging.limit,
+        lambda row: (row.PhotoVerification.submitted_at, row.PhotoVerification.id),
+    )
+    media = load_media_objects(
+        session, (key for attempt, _ in rows for key in [attempt.selfie_key, *attempt.photo_keys])
+    )
+    items = [
+        PendingVerification(
+            id=attempt.id,
+            user_id=attempt.user_id,
+            display_name=display_name,
+            pose=attempt.pose,
+            selfie=media[attempt.selfie_key],
+            photos=[media[key] for key in attempt.photo_keys if key in media],
+            submitted_at=attempt.submitted_at,
+        )
+        for attempt, display_name in rows
+        if attempt.selfie_key in media and attempt.submitted_at
+    ]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def lock_pending_verification(session: Session, verification_id: UUID) -> PhotoVerification:
+    """Lock the user first, as photo changes do, and then read the attempt."""
+    has_id = PhotoVerification.id == verification_id
+    lock_users(session, session.scalars(select(PhotoVerification.user_id).where(has_id)).all())
+    attempt = session.scalar(SELECT_PENDING.where(has_id))
+    if attempt is None:
+        raise NotFoundError("Verification")
+    return attempt
+
+
+def decide_verification(
+    session: Session, moderator_id: UUID, verification_id: UUID, decision: VerificationDecision
+) -> None:
+    attempt = lock_pending_verification(session, verification_id)
+    if attempt.user_id == moderator_id:
+        raise ForbiddenError("own_case", "A moderator cannot decide a case about themselves.")
+    if attempt.selfie_key:
+        delete_media(session, [attempt.selfie_key])
+    if decision.is_approved:
+        attempt.state = SelfieState.APPROVED
+        set_photo_verified(session, attempt.user_id, is_verified=True)
+        kind = NotificationKind.VERIFICATION_APPROVED
+    else:
+        attempt.state = SelfieState.REJECTED
+        attempt.rejection_reason = decision.rejection_reason
+        kind = NotificationKind.VERIFICATION_REJECTED
+    create_notifications(
+        session, recipient_ids=[attempt.user_id], kind=kind, target_id=attempt.user_id
+    )
