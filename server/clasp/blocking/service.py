@@ -10,6 +10,7 @@ from clasp.blocking.schemas import BlockedMember
 from clasp.chat.policy import select_conversation_id
 from clasp.chat.service import refresh_conversation_between
 from clasp.errors import NotFoundError
+from clasp.events.rsvps import withdraw_rsvps_between
 from clasp.notifications.models import Notification
 from clasp.pagination import TIME_CURSOR, Page, PageRequest
 from clasp.relationships.models import Block
@@ -47,6 +48,7 @@ def block_user(session: Session, blocker_id: UUID, blocked_id: UUID) -> None:
     for first_id, second_id in ((blocker_id, blocked_id), (blocked_id, blocker_id)):
         remove_follow(session, follower_id=first_id, followed_id=second_id)
         session.execute(delete(Notification).filter_by(actor_id=first_id, recipient_id=second_id))
+    withdraw_rsvps_between(session, blocker_id, blocked_id)
     refresh_conversation_between(session, blocker_id, blocked_id)
 
 

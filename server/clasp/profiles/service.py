@@ -12,6 +12,7 @@ from clasp.errors import NotFoundError
 from clasp.geo import compute_distance_km
 from clasp.media.service import load_media_objects
 from clasp.profiles.schemas import (
+    DayOfYear,
     FriendsOverview,
     MemberProfile,
     PreviewAudience,
@@ -79,13 +80,14 @@ def build_visible_values(session: Session, row: ProfileRow) -> dict[str, object]
     shared_fields = get_shared_fields(row)
     photo_keys = user.photo_keys if ProfileField.PHOTOS in shared_fields else []
     photos = load_media_objects(session, photo_keys)
+    birthday = DayOfYear(month=user.birthday.month, day=user.birthday.day)
     private_values = [
         (ProfileField.BIO, "bio", user.bio),
         (ProfileField.CITY, "city", user.city),
         (ProfileField.PHOTOS, "photos", [photos[key] for key in photo_keys if key in photos]),
         (ProfileField.KINKS, "kink_ids", user.kink_ids),
         (ProfileField.AGE, "age", row.age),
-        (ProfileField.BIRTHDAY, "birthday", user.birthday),
+        (ProfileField.BIRTHDAY, "birthday", birthday),
         (ProfileField.LAST_ACTIVE, "last_active", row.last_active),
     ]
     return {

@@ -8,9 +8,12 @@ from sqlalchemy.orm import Session
 from clasp.database import inline_constant
 from clasp.errors import ForbiddenError, NotFoundError
 from clasp.media.service import delete_media, load_media_objects
+from clasp.moderation.audit import record_action
+from clasp.moderation.models import ActionKind
 from clasp.notifications.models import NotificationKind
 from clasp.notifications.service import create_notifications
 from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.reports.models import TargetType
 from clasp.users.locks import lock_users
 from clasp.users.models import User
 from clasp.verification.models import PhotoVerification, SelfieState
@@ -18,6 +21,16 @@ from clasp.verification.ranks import set_photo_verified
 from clasp.verification.schemas import PendingVerification, VerificationDecision
 from clasp.visibility.users import is_active_user
 
+DECISION_KINDS = {
+    SelfieState.APPROVED: (
+        ActionKind.VERIFICATION_APPROVED,
+        NotificationKind.VERIFICATION_APPROVED,
+    ),
+    SelfieState.REJECTED: (
+        ActionKind.VERIFICATION_REJECTED,
+        NotificationKind.VERIFICATION_REJECTED,
+    ),
+}
 SELECT_PENDING = (
     select(PhotoVerification, User.display_name)
     .join(User, User.id == PhotoVerification.user_id)
@@ -32,7 +45,9 @@ def list_pending_verifications(
     sort_columns = PhotoVerification.submitted_at, PhotoVerification.id
     statement = SELECT_PENDING.where(User.id != moderator_id).order_by(*sort_columns)
     if paging.cursor:
-        statement = statement.where(tuple_(*sort_columns) > TIME_CURSOR.decode_cursor(paging.cursor))
+        statement = statement.where(
+            tuple_(*sort_columns) > TIME_CURSOR.decode_cursor(paging.cursor)
+        )
     rows, next_cursor = TIME_CURSOR.split_page(
         session.execute(statement.limit(paging.limit + 1)).all(),
         paging.limit,
@@ -61,10 +76,25 @@ def lock_pending_verification(session: Session, verification_id: UUID) -> PhotoV
     """Lock the user first, as photo changes do, and then read the attempt."""
     has_id = PhotoVerification.id == verification_id
     lock_users(session, session.scalars(select(PhotoVerification.user_id).where(has_id)).all())
-    attempt = session.scalar(SELECT_PENDING.where(has_id))
+    attempt: PhotoVerification | None = session.scalar(SELECT_PENDING.where(has_id))
     if attempt is None:
         raise NotFoundError("Verification")
     return attempt
+
+
+def announce_decision(session: Session, moderator_id: UUID, attempt: PhotoVerification) -> None:
+    action_kind, notification_kind = DECISION_KINDS[attempt.state]
+    record_action(
+        session,
+        kind=action_kind,
+        moderator_id=moderator_id,
+        subject_id=attempt.user_id,
+        target_type=TargetType.USER,
+        target_id=attempt.user_id,
+    )
+    create_notifications(
+        session, recipient_ids=[attempt.user_id], kind=notification_kind, target_id=attempt.user_id
+    )
 
 
 def decide_verification(
@@ -75,14 +105,7 @@ def decide_verification(
         raise ForbiddenError("own_case", "A moderator cannot decide a case about themselves.")
     if attempt.selfie_key:
         delete_media(session, [attempt.selfie_key])
-    if decision.is_approved:
-        attempt.state = SelfieState.APPROVED
-        set_photo_verified(session, attempt.user_id, is_verified=True)
-        kind = NotificationKind.VERIFICATION_APPROVED
-    else:
-        attempt.state = SelfieState.REJECTED
-        attempt.rejection_reason = decision.rejection_reason
-        kind = NotificationKind.VERIFICATION_REJECTED
-    create_notifications(
-        session, recipient_ids=[attempt.user_id], kind=kind, target_id=attempt.user_id
-    )
+    attempt.state = SelfieState.APPROVED if decision.is_approved else SelfieState.REJECTED
+    attempt.rejection_reason = decision.rejection_reason
+    set_photo_verified(session, attempt.user_id, is_verified=decision.is_approved)
+    announce_decision(session, moderator_id, attempt)

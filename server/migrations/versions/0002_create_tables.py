@@ -245,7 +245,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("follower_id", "followed_id", name=op.f("pk_follows")),
     )
-    op.create_index(op.f("ix_follows_followed_id"), "follows", ["followed_id"], unique=False)
+    op.create_index(
+        op.f("ix_follows_followed_id_created_at_follower_id"),
+        "follows",
+        ["followed_id", "created_at", "follower_id"],
+        unique=False,
+    )
     op.create_table(
         "friendships",
         sa.Column("user_a_id", sa.Uuid(), nullable=False),
@@ -533,6 +538,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_venues_suggester_id"), "venues", ["suggester_id"], unique=False)
     op.create_table(
+        "vouches",
+        sa.Column("voucher_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("voucher_id <> recipient_id", name=op.f("ck_vouches_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_vouches_recipient_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["voucher_id"], ["users.id"], name=op.f("fk_vouches_voucher_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("voucher_id", "recipient_id", name=op.f("pk_vouches")),
+    )
+    op.create_index(op.f("ix_vouches_recipient_id"), "vouches", ["recipient_id"], unique=False)
+    op.create_table(
         "case_snapshots",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("case_id", sa.Uuid(), nullable=False),
@@ -727,6 +747,66 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_moderation_actions_target_id"), "moderation_actions", ["target_id"], unique=False
+    )
+    op.create_table(
+        "photo_verifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "pose",
+            sa.Enum(
+                "thumbs_up",
+                "peace_sign",
+                "open_palm",
+                "fist",
+                "point_up",
+                "hand_on_head",
+                "touch_ear",
+                "touch_chin",
+                name="selfiepose",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum("not_submitted", "pending", "approved", "rejected", name="selfiestate"),
+            nullable=False,
+        ),
+        sa.Column("selfie_key", sa.Uuid(), nullable=True),
+        sa.Column("photo_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "rejection_reason",
+            sa.Enum("wrong_pose", "face_unclear", "photo_mismatch", name="selfierejectionreason"),
+            nullable=True,
+        ),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["selfie_key"],
+            ["media.key"],
+            name=op.f("fk_photo_verifications_selfie_key"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_photo_verifications_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photo_verifications")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_photo_verifications_user_id")),
+    )
+    op.create_index(
+        op.f("ix_photo_verifications_selfie_key"),
+        "photo_verifications",
+        ["selfie_key"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_photo_verifications_submitted_at_id"),
+        "photo_verifications",
+        ["submitted_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending'"),
     )
     op.create_table(
         "appeals",
