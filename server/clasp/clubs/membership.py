@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 from clasp.clubs.access import ClubAccess
 from clasp.clubs.models import ClubBan, ClubJoinRequest, ClubMember, ClubRole, ClubState
 from clasp.errors import ConflictError, ForbiddenError, NotFoundError
+from clasp.events.rsvps import withdraw_club_only_rsvps
 from clasp.notifications.models import NotificationKind
 from clasp.notifications.service import create_notifications, delete_notifications
 from clasp.users.models import User
@@ -42,6 +43,7 @@ def admit_member(session: Session, club_id: UUID, user_id: UUID) -> None:
 
 def end_membership(session: Session, member: ClubMember) -> None:
     session.delete(member)
+    withdraw_club_only_rsvps(session, member.club_id, member.user_id)
     delete_notifications(session, target_id=member.club_id, recipient_id=member.user_id)
 
 

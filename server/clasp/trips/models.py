@@ -1,6 +1,6 @@
 from datetime import date
 
-from sqlalchemy import CheckConstraint
+from sqlalchemy import CheckConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clasp.database import Base, UserReference, UuidPrimaryKey
@@ -8,7 +8,11 @@ from clasp.database import Base, UserReference, UuidPrimaryKey
 
 class Trip(Base):
     __tablename__ = "trips"
-    __table_args__ = (CheckConstraint("from_date <= to_date", name="ordered_dates"),)
+    __table_args__ = (
+        CheckConstraint("from_date <= to_date", name="ordered_dates"),
+        Index(None, "to_date"),
+        Index(None, "lat", "to_date"),
+    )
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UserReference] = mapped_column(index=True)

@@ -512,6 +512,8 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
     )
+    op.create_index(op.f("ix_trips_lat_to_date"), "trips", ["lat", "to_date"], unique=False)
+    op.create_index(op.f("ix_trips_to_date"), "trips", ["to_date"], unique=False)
     op.create_index(op.f("ix_trips_user_id"), "trips", ["user_id"], unique=False)
     op.create_table(
         "venues",
