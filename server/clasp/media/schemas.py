@@ -1,7 +1,19 @@
+from dataclasses import dataclass
 from uuid import UUID
 
 from clasp.media.models import MediaFailure, MediaKind, MediaState
 from clasp.schemas import ApiModel, Omittable
+
+
+@dataclass(frozen=True)
+class MediaProperties:
+    """What a converter measured in the files that it wrote."""
+
+    kind: MediaKind
+    width: int | None = None
+    height: int | None = None
+    duration_ms: int | None = None
+    waveform: list[int] | None = None
 
 
 class MediaObject(ApiModel):

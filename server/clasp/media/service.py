@@ -13,8 +13,13 @@ from clasp.clock import get_current_time
 from clasp.database import run_after_commit
 from clasp.errors import InvalidInputError
 from clasp.media.models import Media, MediaKind, MediaState
-from clasp.media.schemas import MediaObject
-from clasp.media.storage import MediaVariant, build_signed_path, get_media_directory
+from clasp.media.schemas import MediaObject, UploadedMedia
+from clasp.media.storage import (
+    MediaVariant,
+    build_signed_path,
+    get_media_directory,
+    remove_media_files,
+)
 from clasp.runtime import get_runtime
 from clasp.settings import Settings
 
@@ -36,6 +41,11 @@ def build_media_object(settings: Settings, media: Media) -> MediaObject:
         duration_ms=media.duration_ms,
         waveform=media.waveform if has_file else None,
     )
+
+
+def build_uploaded_media(settings: Settings, media: Media) -> UploadedMedia:
+    media_object = build_media_object(settings, media)
+    return UploadedMedia(media_key=media.key, failure_code=media.failure_code, **dict(media_object))
 
 
 def load_media_objects(session: Session, keys: Iterable[UUID | None]) -> dict[UUID, MediaObject]:
@@ -128,5 +138,4 @@ def delete_media(session: Session, keys: Collection[UUID]) -> None:
     """Delete the rows now and the files after the commit."""
     settings = get_runtime(session).settings
     for key in session.scalars(delete(Media).where(Media.key.in_(keys)).returning(Media.key)):
-        directory = get_media_directory(settings, key)
-        run_after_commit(session, partial(shutil.rmtree, directory, ignore_errors=True))
+        run_after_commit(session, partial(remove_media_files, settings, key))
