@@ -7,7 +7,12 @@ from sqlalchemy import select, tuple_
 from sqlalchemy.orm import Session
 
 from clasp.errors import NotFoundError
+from clasp.moderation.audit import record_action
+from clasp.moderation.models import ActionKind
+from clasp.notifications.models import NotificationKind
+from clasp.notifications.service import create_notifications
 from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.reports.models import TargetType
 from clasp.search import contains_text
 from clasp.users.summaries import load_user_summaries
 from clasp.venues.models import Venue, VenueState
@@ -53,13 +58,44 @@ def lock_venue(session: Session, venue_id: UUID) -> Venue:
     return venue
 
 
-def edit_venue(session: Session, venue_id: UUID, venue_input: VenueInput) -> Venue:
+def record_venue_action(
+    session: Session, moderator_id: UUID, venue: Venue, kind: ActionKind
+) -> None:
+    record_action(
+        session,
+        kind=kind,
+        moderator_id=moderator_id,
+        subject_id=venue.suggester_id,
+        target_type=TargetType.VENUE,
+        target_id=venue.id,
+    )
+
+
+def edit_venue(
+    session: Session, moderator_id: UUID, venue_id: UUID, venue_input: VenueInput
+) -> Venue:
     venue = lock_venue(session, venue_id)
     apply_venue_input(session, venue, venue_input)
+    record_venue_action(session, moderator_id, venue, ActionKind.VENUE_EDITED)
     return venue
 
 
-def change_venue_state(session: Session, venue_id: UUID, state: VenueState) -> Venue:
+def change_venue_state(
+    session: Session, moderator_id: UUID, venue_id: UUID, state: VenueState
+) -> Venue:
     venue = lock_venue(session, venue_id)
+    if venue.state is state:
+        return venue
     venue.state = state
+    is_listed = state is VenueState.LISTED
+    kind = ActionKind.VENUE_LISTED if is_listed else ActionKind.VENUE_REMOVED
+    record_venue_action(session, moderator_id, venue, kind)
+    if is_listed and venue.suggester_id:
+        create_notifications(
+            session,
+            recipient_ids=[venue.suggester_id],
+            kind=NotificationKind.VENUE_LISTED,
+            target_id=venue.id,
+            subject=venue.name,
+        )
     return venue

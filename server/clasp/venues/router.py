@@ -53,12 +53,15 @@ def list_moderated_venues(
 
 
 @moderator_router.put("/{venueId}")
-def edit_venue(session: RequestSession, venue_id: VenueId, body: VenueInput) -> VenueDetail:
-    return VenueDetail.model_validate(curation.edit_venue(session, venue_id, body))
+def edit_venue(
+    session: RequestSession, moderator: Moderator, venue_id: VenueId, body: VenueInput
+) -> VenueDetail:
+    return VenueDetail.model_validate(curation.edit_venue(session, moderator.id, venue_id, body))
 
 
 @moderator_router.put("/{venueId}/state")
 def change_venue_state(
-    session: RequestSession, venue_id: VenueId, body: VenueStateChange
+    session: RequestSession, moderator: Moderator, venue_id: VenueId, body: VenueStateChange
 ) -> VenueDetail:
-    return VenueDetail.model_validate(curation.change_venue_state(session, venue_id, body.state))
+    venue = curation.change_venue_state(session, moderator.id, venue_id, body.state)
+    return VenueDetail.model_validate(venue)
