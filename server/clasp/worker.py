@@ -9,6 +9,7 @@ from clasp.chat import tasks as chat_tasks
 from clasp.events import tasks as event_tasks
 from clasp.jobs import Job
 from clasp.media import tasks as media_tasks
+from clasp.moderation import tasks as moderation_tasks
 from clasp.notifications import tasks as notification_tasks
 from clasp.posts import tasks as post_tasks
 from clasp.providers import Providers
@@ -21,6 +22,7 @@ JOBS: list[Job] = [
     *event_tasks.JOBS,
     *maintenance.JOBS,
     *media_tasks.JOBS,
+    *moderation_tasks.JOBS,
     *notification_tasks.JOBS,
     *post_tasks.JOBS,
 ]

@@ -1,0 +1,7 @@
+from clasp.schemas import ApiModel
+
+
+class OperatorContact(ApiModel):
+    name: str
+    email: str
+    address: str

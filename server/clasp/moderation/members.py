@@ -1,0 +1,72 @@
+"""Member look-up for moderators."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import or_, select, tuple_
+from sqlalchemy.orm import Session
+
+from clasp.errors import ConflictError, NotFoundError
+from clasp.moderation.audit import record_action
+from clasp.moderation.models import ActionKind, AppealStatus
+from clasp.moderation.sanctions import (
+    check_not_subject,
+    end_sanction,
+    list_active_suspensions,
+    set_suspended,
+)
+from clasp.moderation.schemas import MemberRecord, MemberReference
+from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.reports.models import TargetType
+from clasp.schemas import normalize_email
+from clasp.search import contains_text
+from clasp.users.models import User, UserStatus
+
+
+def load_member_references(
+    session: Session, user_ids: Iterable[UUID | None]
+) -> dict[UUID | None, MemberReference]:
+    statement = select(User.id, User.display_name, User.status).where(User.id.in_(set(user_ids)))
+    return {row.id: MemberReference.model_validate(row) for row in session.execute(statement)}
+
+
+def search_members(session: Session, query: str, paging: PageRequest) -> Page[MemberRecord]:
+    """Match a part of the name or the whole address. An empty `query` lists suspended members."""
+    is_match = (
+        or_(contains_text(User.display_name, query), User.email == normalize_email(query))
+        if query
+        else User.status == UserStatus.SUSPENDED
+    )
+    statement = (
+        select(User)
+        .where(is_match, User.status != UserStatus.DELETED, User.profile_completed_at.is_not(None))
+        .order_by(User.created_at.desc(), User.id.desc())
+        .limit(paging.limit + 1)
+    )
+    if paging.cursor:
+        last_key = TIME_CURSOR.decode_cursor(paging.cursor)
+        statement = statement.where(tuple_(User.created_at, User.id) < last_key)
+    users, next_cursor = TIME_CURSOR.split_page(
+        session.scalars(statement).all(), paging.limit, lambda user: (user.created_at, user.id)
+    )
+    return Page(items=list(map(MemberRecord.model_validate, users)), next_cursor=next_cursor)
+
+
+def unsuspend_member(session: Session, moderator_id: UUID, user_id: UUID) -> None:
+    check_not_subject(moderator_id, user_id)
+    user = session.get(User, user_id, with_for_update={"key_share": True})
+    if user is None:
+        raise NotFoundError("User")
+    if user.status is not UserStatus.SUSPENDED:
+        raise ConflictError("not_suspended", "The member is not suspended.")
+    for suspension in list_active_suspensions(session, user_id):
+        end_sanction(session, suspension, AppealStatus.GRANTED)
+    set_suspended(session, user_id, is_suspended=False)
+    record_action(
+        session,
+        kind=ActionKind.UNSUSPEND,
+        moderator_id=moderator_id,
+        subject_id=user_id,
+        target_type=TargetType.USER,
+        target_id=user_id,
+    )

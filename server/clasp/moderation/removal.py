@@ -1,0 +1,86 @@
+"""Removal and restoration of a target in its own domain's tables."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from clasp.chat.models import Message
+from clasp.galleries.models import GalleryItem, GalleryItemState
+from clasp.media.service import delete_media, set_media_served
+from clasp.notifications.service import delete_notifications
+from clasp.reports.models import TargetType
+from clasp.reports.targets import TARGET_MODELS, Target, extract_content, is_disappearing_message
+from clasp.users.models import User, UserStatus
+
+# The value that the state enumerations of all targets share.
+REMOVED_STATE = "removed"
+MAX_PROFILE_PHOTOS = 6
+
+
+def lock_target(session: Session, target_type: TargetType, target_id: UUID) -> Target | None:
+    """Return None if the author has deleted the target."""
+    return session.get(
+        TARGET_MODELS[target_type],
+        target_id,
+        with_for_update={"key_share": True},
+        populate_existing=True,
+    )
+
+
+def set_target_state(session: Session, target: Any, state: str) -> None:
+    target.state = type(target.state)(state)
+    is_served = state != REMOVED_STATE and not is_disappearing_message(target)
+    set_media_served(session, extract_content(target).media_keys, is_served=is_served)
+    if isinstance(target, Message):
+        publish_message_change(session, target)
+
+
+def clear_profile(session: Session, user: User) -> dict[str, Any]:
+    removed_values = {"bio": user.bio, "photo_keys": list(map(str, user.photo_keys))}
+    set_media_served(session, user.photo_keys, is_served=False)
+    user.bio, user.photo_keys = "", []
+    return removed_values
+
+
+def restore_profile(session: Session, user: User, removed_values: dict[str, Any]) -> None:
+    """Restore the bio and photos without overwriting what the member has added since."""
+    if user.status is UserStatus.DELETED:
+        return
+    photo_keys = [*user.photo_keys, *map(UUID, removed_values["photo_keys"])]
+    user.bio = user.bio or removed_values["bio"]
+    user.photo_keys = photo_keys[:MAX_PROFILE_PHOTOS]
+    set_media_served(session, user.photo_keys, is_served=True)
+    delete_media(session, photo_keys[MAX_PROFILE_PHOTOS:])
+
+
+def remove_target(
+    session: Session, target_type: TargetType, target_id: UUID
+) -> dict[str, Any] | None:
+    """Return the values that `restore_target` needs, or None if nothing was left to remove."""
+    target = lock_target(session, target_type, target_id)
+    if isinstance(target, User):
+        return clear_profile(session, target)
+    if target is None or target.state == REMOVED_STATE:
+        return None
+    removed_values = {"state": target.state.value}
+    set_target_state(session, target, REMOVED_STATE)
+    delete_notifications(session, target_id=target_id)
+    return removed_values
+
+
+def restore_target(
+    session: Session, target_type: TargetType, target_id: UUID, removed_values: dict[str, Any]
+) -> None:
+    target = lock_target(session, target_type, target_id)
+    if isinstance(target, User):
+        restore_profile(session, target, removed_values)
+    elif target is not None and target.state == REMOVED_STATE:
+        set_target_state(session, target, removed_values["state"])
+
+
+def unhide_gallery_item(session: Session, item_id: UUID) -> None:
+    item = session.get(GalleryItem, item_id)
+    if item is not None and item.state is GalleryItemState.HIDDEN:
+        set_target_state(session, item, GalleryItemState.VISIBLE)
+        session.flush()
