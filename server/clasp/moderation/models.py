@@ -8,7 +8,10 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clasp.database import Base, CreationTime, UuidPrimaryKey
+from clasp.galleries.models import GalleryItem
+from clasp.posts.models import Comment
 from clasp.reports.models import ReportReason, TargetType
+from clasp.users.models import User
 
 
 class ActionKind(StrEnum):
@@ -84,3 +87,9 @@ class ContentReview(Base):
 
     target_id: Mapped[UUID] = mapped_column(primary_key=True)
     created_at: Mapped[CreationTime]
+
+
+# Content review pages through these large tables by age, across all authors.
+Index(None, Comment.created_at, Comment.id)
+Index(None, GalleryItem.created_at, GalleryItem.id)
+Index(None, User.created_at, User.id)

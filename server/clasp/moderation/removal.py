@@ -6,11 +6,12 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from clasp.chat.models import Message
+from clasp.chat.service import set_message_removed
 from clasp.galleries.models import GalleryItem, GalleryItemState
 from clasp.media.service import delete_media, set_media_served
 from clasp.notifications.service import delete_notifications
 from clasp.reports.models import TargetType
-from clasp.reports.targets import TARGET_MODELS, Target, extract_content, is_disappearing_message
+from clasp.reports.targets import TARGET_MODELS, Target, extract_content
 from clasp.users.models import User, UserStatus
 
 # The value that the state enumerations of all targets share.
@@ -29,11 +30,12 @@ def lock_target(session: Session, target_type: TargetType, target_id: UUID) -> T
 
 
 def set_target_state(session: Session, target: Any, state: str) -> None:
-    target.state = type(target.state)(state)
-    is_served = state != REMOVED_STATE and not is_disappearing_message(target)
-    set_media_served(session, extract_content(target).media_keys, is_served=is_served)
+    is_removed = state == REMOVED_STATE
     if isinstance(target, Message):
-        publish_message_change(session, target)
+        set_message_removed(session, target.id, is_removed=is_removed)
+    else:
+        target.state = type(target.state)(state)
+        set_media_served(session, extract_content(target).media_keys, is_served=not is_removed)
 
 
 def clear_profile(session: Session, user: User) -> dict[str, Any]:

@@ -21,7 +21,7 @@ from clasp.moderation.models import ContentReview
 from clasp.moderation.sanctions import check_not_subject
 from clasp.moderation.schemas import CaseDecision, ContentPreview, DecisionAction, NewContent
 from clasp.pagination import TIME_CURSOR, Page, PageRequest
-from clasp.posts.models import Comment, CommentState, Post, PostState
+from clasp.posts.models import Comment, Post, PostState
 from clasp.reports.models import ModerationCase, TargetType
 from clasp.reports.service import open_case
 from clasp.reports.targets import TARGET_MODELS, extract_content
@@ -44,7 +44,7 @@ def is_reviewable(review_type: ReviewType, moderator_id: UUID) -> ColumnElement[
     """Match published content whose author is not the moderator."""
     is_published, author_id = {
         ReviewType.POST: (Post.state == PostState.VISIBLE, Post.author_id),
-        ReviewType.COMMENT: (Comment.state == CommentState.VISIBLE, Comment.author_id),
+        ReviewType.COMMENT: (Comment.state == PostState.VISIBLE, Comment.author_id),
         ReviewType.GALLERY: (
             GalleryItem.state == GalleryItemState.VISIBLE,
             GalleryItem.uploader_id,

@@ -2,7 +2,7 @@
 
 from sqlalchemy import ColumnElement, func, or_, select
 
-from clasp.chat.policy import can_report_message
+from clasp.chat.policy import is_received_message
 from clasp.clubs.policy import can_see_club
 from clasp.events.policy import can_see_event
 from clasp.galleries.policy import can_see_gallery_item
@@ -17,7 +17,7 @@ from clasp.visibility.users import can_see_user
 CAN_REPORT_TARGET: dict[TargetType, ColumnElement[bool]] = {
     TargetType.POST: can_see_post(VIEWER_ID),
     TargetType.COMMENT: can_see_comment(VIEWER_ID),
-    TargetType.MESSAGE: can_report_message(VIEWER_ID),
+    TargetType.MESSAGE: is_received_message(VIEWER_ID),
     TargetType.EVENT: can_see_event(VIEWER_ID),
     TargetType.CLUB: can_see_club(VIEWER_ID),
     # A blocker still sees the member, in the blocked list.

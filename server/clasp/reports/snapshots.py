@@ -7,27 +7,18 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import Session
 
-from clasp.chat.models import Message, MessageState
+from clasp.chat.models import Message
+from clasp.chat.service import list_preceding_messages
 from clasp.media.models import Media, MediaState
 from clasp.media.service import copy_media, delete_media
 from clasp.reports.models import CaseSnapshot, ModerationCase
 from clasp.reports.schemas import ContextMessage
-from clasp.reports.targets import Target, extract_content, is_disappearing_message
+from clasp.reports.targets import Target, extract_content
 
 PRECEDING_MESSAGE_COUNT = 5
 
 
 def load_preceding_messages(session: Session, message: Message) -> list[dict[str, Any]]:
-    newest_first = session.scalars(
-        select(Message)
-        .where(
-            Message.conversation_id == message.conversation_id,
-            Message.sequence_number < message.sequence_number,
-            Message.state != MessageState.REMOVED,
-        )
-        .order_by(Message.sequence_number.desc())
-        .limit(PRECEDING_MESSAGE_COUNT)
-    ).all()
     return [
         ContextMessage(
             is_from_subject=preceding.sender_id == message.sender_id,
@@ -35,7 +26,7 @@ def load_preceding_messages(session: Session, message: Message) -> list[dict[str
             body=preceding.body or "",
             created_at=preceding.created_at,
         ).model_dump(mode="json")
-        for preceding in reversed(newest_first)
+        for preceding in list_preceding_messages(session, message, PRECEDING_MESSAGE_COUNT)
     ]
 
 
@@ -67,7 +58,7 @@ def store_snapshot(session: Session, case: ModerationCase, target: Target) -> No
         CaseSnapshot(
             **version,
             media_keys=copy_evidence(session, content.media_keys),
-            is_disappearing=is_disappearing_message(target),
+            is_disappearing=isinstance(target, Message) and target.disappearing,
             preceding_messages=(
                 load_preceding_messages(session, target) if isinstance(target, Message) else []
             ),

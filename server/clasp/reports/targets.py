@@ -44,10 +44,6 @@ def wrap_optional_key(key: UUID | None) -> list[UUID]:
     return [key] if key else []
 
 
-def is_disappearing_message(target: Target) -> bool:
-    return isinstance(target, Message) and target.disappearing
-
-
 def extract_content(target: Target) -> TargetContent:
     match target:
         case Post():
