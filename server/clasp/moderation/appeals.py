@@ -51,7 +51,6 @@ def list_pending_appeals(
         PendingAppeal(
             id=action.id,
             action=entry,
-            case_id=action.case_id,
             text=appeal.text,
             created_at=appeal.created_at,
         )

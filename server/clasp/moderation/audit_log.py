@@ -20,6 +20,7 @@ def build_audit_entries(session: Session, actions: Sequence[ModerationAction]) -
     return [
         AuditEntry(
             id=action.id,
+            case_id=action.case_id,
             kind=action.kind,
             moderator=members.get(action.moderator_id),
             subject=members.get(action.subject_id),

@@ -13,6 +13,7 @@ from clasp.notifications.service import delete_notifications
 from clasp.reports.models import TargetType
 from clasp.reports.targets import TARGET_MODELS, Target, extract_content
 from clasp.users.models import User, UserStatus
+from clasp.verification.ranks import revoke_outdated_verification
 
 # The value that the state enumerations of all targets share.
 REMOVED_STATE = "removed"
@@ -42,6 +43,7 @@ def clear_profile(session: Session, user: User) -> dict[str, Any]:
     removed_values = {"bio": user.bio, "photo_keys": list(map(str, user.photo_keys))}
     set_media_served(session, user.photo_keys, is_served=False)
     user.bio, user.photo_keys = "", []
+    revoke_outdated_verification(session, user)
     return removed_values
 
 

@@ -56,7 +56,9 @@ def is_reviewable(review_type: ReviewType, moderator_id: UUID) -> ColumnElement[
     return is_published & (author_id != moderator_id)
 
 
-def select_unreviewed(review_type: ReviewType, moderator_id: UUID, cursor: str | None) -> Select[Any]:
+def select_unreviewed(
+    review_type: ReviewType, moderator_id: UUID, cursor: str | None
+) -> Select[Any]:
     model = TARGET_MODELS[TargetType(review_type)]
     statement = select(model).where(
         is_reviewable(review_type, moderator_id),

@@ -22,12 +22,16 @@ from clasp.moderation.schemas import (
 )
 from clasp.pagination import Page, Paging
 from clasp.schemas import SearchQuery
+from clasp.users.dependencies import UserId
 
 account_router = APIRouter(tags=["moderation"])
 moderator_router = APIRouter(tags=["moderation"])
 
-PathId = Annotated[UUID, Path(alias="id")]
-PathReviewType = Annotated[ReviewType, Path(alias="type")]
+AppealId = Annotated[UUID, Path(alias="appealId")]
+CaseId = Annotated[UUID, Path(alias="caseId")]
+NoticeId = Annotated[UUID, Path(alias="noticeId")]
+TargetId = Annotated[UUID, Path(alias="targetId")]
+PathReviewType = Annotated[ReviewType, Path(alias="targetType")]
 
 
 @account_router.get("/me/standing")
@@ -35,9 +39,9 @@ def get_account_standing(session: RequestSession, user: Account) -> AccountStand
     return AccountStanding(status=user.status, notices=standing.list_notices(session, user.id))
 
 
-@account_router.post("/me/notices/{id}/appeal", status_code=201)
+@account_router.post("/me/notices/{noticeId}/appeal", status_code=201)
 def create_appeal(
-    session: RequestSession, user: Account, notice_id: PathId, creation: AppealCreation
+    session: RequestSession, user: Account, notice_id: NoticeId, creation: AppealCreation
 ) -> OwnAppeal:
     appeal = standing.create_appeal(session, user.id, notice_id, creation.text)
     return OwnAppeal.model_validate(appeal)
@@ -48,31 +52,31 @@ def list_cases(session: RequestSession, moderator: Moderator, paging: Paging) ->
     return cases.list_open_cases(session, moderator.id, paging)
 
 
-@moderator_router.get("/cases/{id}")
-def get_case(session: RequestSession, moderator: Moderator, case_id: PathId) -> CaseDetail:
+@moderator_router.get("/cases/{caseId}")
+def get_case(session: RequestSession, moderator: Moderator, case_id: CaseId) -> CaseDetail:
     return cases.get_case_detail(session, moderator.id, case_id)
 
 
-@moderator_router.post("/cases/{id}/decision", status_code=204)
+@moderator_router.post("/cases/{caseId}/decision", status_code=204)
 def decide_case(
-    session: RequestSession, moderator: Moderator, case_id: PathId, decision: CaseDecision
+    session: RequestSession, moderator: Moderator, case_id: CaseId, decision: CaseDecision
 ) -> None:
     decisions.decide_case(session, moderator.id, case_id, decision)
 
 
-@moderator_router.get("/content/{type}")
+@moderator_router.get("/content/{targetType}")
 def list_new_content(
     session: RequestSession, moderator: Moderator, review_type: PathReviewType, paging: Paging
 ) -> Page[NewContent]:
     return review.list_new_content(session, moderator.id, review_type, paging)
 
 
-@moderator_router.post("/content/{type}/{id}/decision", status_code=204)
+@moderator_router.post("/content/{targetType}/{targetId}/decision", status_code=204)
 def decide_new_content(
     session: RequestSession,
     moderator: Moderator,
     review_type: PathReviewType,
-    target_id: PathId,
+    target_id: TargetId,
     decision: CaseDecision,
 ) -> None:
     review.decide_new_content(session, moderator.id, review_type, target_id, decision)
@@ -85,9 +89,9 @@ def list_appeals(
     return appeals.list_pending_appeals(session, moderator.id, paging)
 
 
-@moderator_router.post("/appeals/{id}/decision", status_code=204)
+@moderator_router.post("/appeals/{appealId}/decision", status_code=204)
 def decide_appeal(
-    session: RequestSession, moderator: Moderator, appeal_id: PathId, decision: AppealDecision
+    session: RequestSession, moderator: Moderator, appeal_id: AppealId, decision: AppealDecision
 ) -> None:
     appeals.decide_appeal(session, moderator.id, appeal_id, decision)
 
@@ -99,8 +103,8 @@ def search_member_records(
     return members.search_members(session, query.strip(), paging)
 
 
-@moderator_router.delete("/members/{id}/suspension", status_code=204)
-def unsuspend_member(session: RequestSession, moderator: Moderator, user_id: PathId) -> None:
+@moderator_router.delete("/members/{userId}/suspension", status_code=204)
+def unsuspend_member(session: RequestSession, moderator: Moderator, user_id: UserId) -> None:
     members.unsuspend_member(session, moderator.id, user_id)
 
 

@@ -54,6 +54,7 @@ class MemberRecord(MemberReference):
 
 class AuditEntry(ApiModel):
     id: UUID
+    case_id: UUID | None
     kind: ActionKind
     moderator: MemberReference | None
     subject: MemberReference | None
@@ -113,7 +114,6 @@ class PendingAppeal(ApiModel):
 
     id: UUID
     action: AuditEntry
-    case_id: UUID
     text: str
     created_at: datetime
 

@@ -9,7 +9,7 @@ from clasp.errors import ConflictError, NotFoundError
 from clasp.moderation.excerpts import get_case_excerpt
 from clasp.moderation.models import SANCTION_KINDS, Appeal, ModerationAction
 from clasp.moderation.schemas import ModerationNotice, OwnAppeal
-from clasp.reports.models import TargetType
+from clasp.reports.models import ReportReason, TargetType
 
 SELECT_NOTICES = (
     select(ModerationAction, Appeal, get_case_excerpt(ModerationAction.case_id))
@@ -30,7 +30,7 @@ def list_notices(session: Session, user_id: UUID) -> list[ModerationNotice]:
             target_type=action.target_type,
             # A message has one recipient, so quoting it would name the reporter.
             excerpt="" if action.target_type is TargetType.MESSAGE else excerpt,
-            reason=action.reason,
+            reason=action.reason or ReportReason.OTHER,
             note=action.note,
             is_active=action.ended_at is None,
             appeal=OwnAppeal.model_validate(appeal) if appeal else None,

@@ -136,6 +136,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"], unique=False)
     op.create_index(
         "ix_users_display_name_trigram",
         "users",
@@ -1051,6 +1052,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("media_key", name=op.f("uq_gallery_items_media_key")),
     )
     op.create_index(
+        op.f("ix_gallery_items_created_at_id"), "gallery_items", ["created_at", "id"], unique=False
+    )
+    op.create_index(
         op.f("ix_gallery_items_uploader_id"), "gallery_items", ["uploader_id"], unique=False
     )
     op.create_table(
@@ -1182,6 +1186,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
         sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_comments_author_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_comments_created_at_id"), "comments", ["created_at", "id"], unique=False
     )
     op.create_index(
         op.f("ix_comments_post_id_created_at_id"),

@@ -4,12 +4,11 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from clasp.chat.models import Message
 from clasp.clock import get_current_time
-from clasp.media.service import attach_media
-from clasp.venues.models import Venue
+from tests.support.chat import open_conversation, store_message
 from tests.support.clubs import create_club
 from tests.support.members import insert_rows
+from tests.support.venues import insert_venue
 
 TEXT = "Buy cheap boots"
 
@@ -71,9 +70,8 @@ def create_club_target(author):
 
 
 def create_venue(author):
-    venue = Venue(kind="bar", name="Boot bar", description=TEXT, lat=52.5, lng=13.4, state="listed")
-    insert_rows(author.runtime, venue)
-    return Target("venue", str(venue.id), f"/venues/{venue.id}")
+    venue_id = insert_venue(author.runtime, description=TEXT)
+    return Target("venue", venue_id, f"/venues/{venue_id}")
 
 
 def get_profile_target(author):
@@ -81,13 +79,9 @@ def get_profile_target(author):
 
 
 def create_message(sender, recipient, body=TEXT, **fields):
-    conversation_id = create_resource(sender, "/conversations", {"userId": recipient.id})
-    request = {"conversationId": conversation_id, "clientId": uuid4().hex, "kind": "text"}
-    with sender.runtime.open_transaction() as session:
-        message = send_message(
-            session, session.get_one(User, sender.uuid), MessageCreation(**request | {"body": body} | fields)
-        )
-    return Target("message", str(message.id), f"/conversations/{conversation_id}/messages")
+    conversation_id = open_conversation(sender, recipient)
+    message = store_message(sender, conversation_id, body=body, **fields)
+    return Target("message", message["id"], f"/conversations/{conversation_id}/messages")
 
 
 CONTENT_BUILDERS = {
