@@ -20,6 +20,8 @@ from dev.settings import DevSettings
 from tests.support.members import insert_member
 from tests.support.servers import find_free_port, run_server
 
+pytest_plugins = ["tests.support.sockets"]
+
 REFERENCE_TABLES = {"kinks", "cities", "city_aliases"}
 
 

@@ -6,9 +6,13 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from clasp.chat.models import MessageKind, MessageState
+from clasp.chat.policy import SendRefusal
 from clasp.media.schemas import MediaObject
 from clasp.realtime.events import Acknowledgement
+from clasp.reports.models import ReportReason
 from clasp.schemas import ApiModel, ClientId, Omittable, limit_text_length
+from clasp.users.schemas import UserSummary
+from clasp.visibility.fields import ActivityStatus
 
 MAX_BODY_LENGTH = 2000
 MAX_SEQUENCE_NUMBER = 2**31 - 1
@@ -60,6 +64,26 @@ class ChatMessage(ApiModel):
     viewed_at: datetime | None
     created_at: datetime
     state: MessageState
+    removal_reason: Omittable[ReportReason] = None
+
+
+class ChatConversation(ApiModel):
+    """A conversation as one member sees it. `peer` is absent if blocked, suspended or deleted."""
+
+    id: UUID
+    member_ids: list[UUID]
+    last_message_at: datetime | None
+    last_message: ChatMessage | None
+    peer_id: UUID
+    peer: Omittable[UserSummary] = None
+    is_peer_deleted: bool
+    peer_activity: Omittable[ActivityStatus] = None
+    peer_read_sequence_number: Omittable[int] = None
+    unread_count: int
+    is_muted: bool
+    send_refusal: SendRefusal | None
+    # False when the viewer's own message policy would refuse the peer's reply.
+    accepts_reply: bool
 
 
 class MessageAcknowledgement(Acknowledgement):
