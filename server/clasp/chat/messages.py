@@ -19,7 +19,7 @@ from clasp.reports.models import TargetType
 from clasp.runtime import get_runtime
 from clasp.visibility import VIEWER_ID
 
-SEQUENCE_CURSOR: CursorCodec[int] = CursorCodec(SequenceNumber)  # type: ignore[arg-type]
+SEQUENCE_CURSOR: CursorCodec[int] = CursorCodec(SequenceNumber)
 
 SELECT_MESSAGES = select(Message, Media).outerjoin(Media, Media.key == Message.media_key)
 SELECT_MESSAGES_BY_ID = SELECT_MESSAGES.where(
