@@ -32,12 +32,12 @@ POST_CASES = [
      ["This threatens to out someone.", "Please act quickly.", ""]),
     ("Kai", "What a crowd on Saturday!", "party-3", OTHER, ["Cameras were banned at this party."]),
     ("Luca", "Earn 500 a day from home. Ask me how.", "", SPAM, [""]),
-    ("Selin", "Some people should learn to iron a uniform.", "", HARASSMENT, ["I think she means me."]),
+    ("Selin", "Some people should learn to iron a uniform.", "", HARASSMENT, ["Aimed at me."]),
 ]  # fmt: skip
 COMMENT_CASES = [
-    ("Omar", "Nobody wants you here. Stay at home next time.", HARASSMENT, ["Under every post.", ""]),
+    ("Omar", "Nobody wants you here. Stay at home next time.", HARASSMENT, ["Every time.", ""]),
     ("Luca", "Nice! See my profile for crypto tips.", SPAM, [""]),
-    ("Bruno", "That outfit is a crime and I am calling the police.", OTHER, ["Not sure it is a joke."]),
+    ("Bruno", "That outfit is a crime and I am calling the police.", OTHER, ["Is this a joke?"]),
 ]  # fmt: skip
 MESSAGE_CASES = [
     ("Tom", HARASSMENT, "I said no twice.",
@@ -118,7 +118,9 @@ def seed_appeals(session: Session, members: Members) -> None:
         decision = CaseDecision(action=action, reason=SPAM, note="Clasp is not for advertising.")
         decide_case(session, members["Noor"].id, case_id, decision)
         if appeal_text:
-            notice_id = session.scalars(select(ModerationAction.id).filter_by(case_id=case_id)).one()
+            notice_id = session.scalars(
+                select(ModerationAction.id).filter_by(case_id=case_id)
+            ).one()
             create_appeal(session, members[name].id, notice_id, appeal_text)
 
 

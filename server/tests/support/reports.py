@@ -2,13 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from uuid import UUID, uuid4
 
 from clasp.clock import get_current_time
 from tests.support import posts
 from tests.support.chat import open_conversation, store_message
 from tests.support.clubs import create_club
-from tests.support.members import insert_rows
 from tests.support.venues import insert_venue
 
 TEXT = "Buy cheap boots"
