@@ -105,11 +105,8 @@ def build_time_bounds(filters: EventFilters) -> dict[str, datetime]:
 
 def build_parameters(viewer: User, filters: EventFilters) -> dict[str, Any]:
     defaults = {"viewer_id": viewer.id, "lat": viewer.home_lat, "lng": viewer.home_lng}
-    return (
-        defaults
-        | filters.model_dump(by_alias=False, exclude_defaults=True)
-        | build_time_bounds(filters)
-    )
+    given_filters = filters.model_dump(by_alias=False, exclude_defaults=True)
+    return defaults | given_filters | build_time_bounds(filters)
 
 
 def get_filter_names(parameters: dict[str, Any]) -> tuple[str, ...]:

@@ -9,6 +9,7 @@ from pydantic import AfterValidator, AwareDatetime, Field, HttpUrl, model_valida
 from clasp.events.models import MAX_EVENT_DURATION, EventState, EventType, RsvpStatus
 from clasp.media.schemas import MediaObject
 from clasp.pagination import Page
+from clasp.reports.models import ReportReason
 from clasp.schemas import (
     ApiModel,
     Latitude,
@@ -86,7 +87,7 @@ class EventFilters(ApiModel):
     radius_km: Annotated[float, Field(gt=0, le=20_100)] | None = None
     from_date: EventDate | None = None
     to_date: EventDate | None = None
-    type: Annotated[list[EventType], Field(max_length=len(EventType))] = []
+    type: list[EventType] = Field(default=[], max_length=len(EventType))
     query: SearchQuery = ""
     club_id: UUID | None = None
     venue_id: UUID | None = None
@@ -148,6 +149,7 @@ class EventDetail(EventSummary):
     waitlist_position: int | None
     is_banned: bool
     can_add_photos: bool
+    removal_reason: Omittable[ReportReason] = None
 
 
 class EventDay(ApiModel):

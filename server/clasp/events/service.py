@@ -1,7 +1,7 @@
 """An event's life cycle: create, edit, publish, duplicate, cancel and delete."""
 
 import math
-from datetime import timedelta
+from datetime import UTC, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -17,7 +17,7 @@ from clasp.events.models import Event, EventState
 from clasp.events.rsvps import promote_waitlist
 from clasp.events.schemas import EventInput
 from clasp.events.validation import check_input, check_published_update, get_listed_venue
-from clasp.media.service import delete_media, replace_images
+from clasp.media.service import copy_media, delete_media, replace_images
 from clasp.notifications.models import NotificationKind
 
 WEEK = timedelta(weeks=1)
@@ -71,7 +71,9 @@ def duplicate_event(session: Session, viewer_id: UUID, event_id: UUID) -> Event:
     if source.state is EventState.REMOVED:
         raise ConflictError("event_closed", "A removed event cannot be duplicated.")
     week_count = max(math.ceil((get_current_time() - source.start_at) / WEEK), 1)
-    start_at = source.start_at.astimezone(ZoneInfo(source.time_zone)) + week_count * WEEK
+    local_start_at = source.start_at.astimezone(ZoneInfo(source.time_zone)) + week_count * WEEK
+    start_at = local_start_at.astimezone(UTC)
+    cover = copy_media(session, source.cover_key, owner_id=viewer_id) if source.cover_key else None
     draft = Event(
         **{name: getattr(source, name) for name in EventInput.model_fields}
         | {
@@ -80,7 +82,7 @@ def duplicate_event(session: Session, viewer_id: UUID, event_id: UUID) -> Event:
             "city": source.city,
             "start_at": start_at,
             "end_at": start_at + (source.end_at - source.start_at),
-            "cover_key": None,
+            "cover_key": cover.key if cover else None,
         }
     )
     session.add(draft)

@@ -22,7 +22,7 @@ from clasp.clubs.models import Club
 from clasp.clubs.policy import can_see_club
 from clasp.database import inline_constant
 from clasp.errors import NotFoundError
-from clasp.events.models import Event, Rsvp, RsvpStatus
+from clasp.events.models import Event, EventState, Rsvp, RsvpStatus
 from clasp.events.policy import (
     can_manage_event,
     can_see_attendance,
@@ -34,6 +34,8 @@ from clasp.galleries.policy import can_add_gallery_items
 from clasp.geo import compute_distance_km
 from clasp.media.models import Media
 from clasp.media.service import build_media_object
+from clasp.moderation.audit import load_removal_reasons
+from clasp.reports.models import TargetType
 from clasp.runtime import get_runtime
 from clasp.users.models import User
 from clasp.users.schemas import UserSummary
@@ -172,11 +174,14 @@ def load_event_detail(session: Session, viewer_id: UUID, event_id: UUID) -> Even
     if row is None:
         raise NotFoundError("Event")
     users = load_user_summaries(session, viewer_id, [row.organiser_id, *get_preview_ids(row)])
+    removed_ids = [event_id] if row.state is EventState.REMOVED else []
+    removal_reasons = load_removal_reasons(session, TargetType.EVENT, removed_ids)
     is_waitlisted = row.rsvp_status is RsvpStatus.WAITLISTED
     return EventDetail.model_validate(
         build_summary_fields(session, row, users)
         | {
             "organiser": users[row.organiser_id],
             "waitlist_position": row.waitlist_rank if is_waitlisted else None,
+            "removal_reason": removal_reasons.get(event_id),
         }
     )

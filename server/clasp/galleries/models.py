@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clasp.database import Base, CreationTime, UserReference, UuidPrimaryKey
@@ -16,6 +16,7 @@ class GalleryItemState(StrEnum):
 
 class GalleryItem(Base):
     __tablename__ = "gallery_items"
+    __table_args__ = (Index(None, "event_id", "created_at", "id"),)
 
     id: Mapped[UuidPrimaryKey]
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id", ondelete="CASCADE"))

@@ -1,0 +1,104 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import DateTime, Integer, Uuid, bindparam, select, tuple_
+from sqlalchemy.orm import Session
+
+from clasp.errors import ForbiddenError, NotFoundError
+from clasp.events.access import check_manager, get_visible_event
+from clasp.events.models import Event
+from clasp.galleries.models import GalleryItem, GalleryItemState
+from clasp.galleries.policy import can_add_gallery_items, can_see_gallery_item
+from clasp.galleries.schemas import GalleryPhoto
+from clasp.media.models import MediaKind
+from clasp.media.service import attach_media, delete_media, load_media_objects
+from clasp.moderation.audit import load_removal_reasons
+from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.reports.models import TargetType
+from clasp.users.summaries import load_user_summaries
+from clasp.visibility import VIEWER_ID
+
+SELECT_FIRST_PAGE = (
+    select(GalleryItem)
+    .where(GalleryItem.event_id == bindparam("event_id"), can_see_gallery_item(VIEWER_ID))
+    .order_by(GalleryItem.created_at.desc(), GalleryItem.id.desc())
+    .limit(bindparam("row_limit", type_=Integer))
+)
+SELECT_NEXT_PAGE = SELECT_FIRST_PAGE.where(
+    tuple_(GalleryItem.created_at, GalleryItem.id)
+    < tuple_(
+        bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid)
+    )
+)
+
+
+def build_photos(
+    session: Session, viewer_id: UUID, items: Sequence[GalleryItem], *, is_manager: bool
+) -> list[GalleryPhoto]:
+    media = load_media_objects(session, [item.media_key for item in items])
+    uploader_ids = [item.uploader_id for item in items] if is_manager else []
+    uploaders = load_user_summaries(session, viewer_id, uploader_ids)
+    removed_ids = [item.id for item in items if item.state is GalleryItemState.REMOVED]
+    removal_reasons = load_removal_reasons(session, TargetType.GALLERY, removed_ids)
+    return [
+        GalleryPhoto(
+            id=item.id,
+            media=media[item.media_key],
+            state=item.state,
+            created_at=item.created_at,
+            is_own=item.uploader_id == viewer_id,
+            can_remove=is_manager or item.uploader_id == viewer_id,
+            uploader=uploaders.get(item.uploader_id),
+            removal_reason=removal_reasons.get(item.id),
+        )
+        for item in items
+        if item.media_key in media
+    ]
+
+
+def list_photos(
+    session: Session, viewer_id: UUID, event_id: UUID, page: PageRequest
+) -> Page[GalleryPhoto]:
+    _, is_manager = get_visible_event(session, viewer_id, event_id)
+    statement = SELECT_FIRST_PAGE
+    parameters = {"viewer_id": viewer_id, "event_id": event_id, "row_limit": page.limit + 1}
+    if page.cursor:
+        statement = SELECT_NEXT_PAGE
+        parameters["cursor_time"], parameters["cursor_id"] = TIME_CURSOR.decode_cursor(page.cursor)
+    items, next_cursor = TIME_CURSOR.split_page(
+        session.scalars(statement, parameters).all(),
+        page.limit,
+        lambda item: (item.created_at, item.id),
+    )
+    photos = build_photos(session, viewer_id, items, is_manager=is_manager)
+    return Page(items=photos, next_cursor=next_cursor)
+
+
+def add_photo(session: Session, viewer_id: UUID, event_id: UUID, media_key: UUID) -> GalleryPhoto:
+    """A repeated `media_key` returns the existing photo, so a retry is safe."""
+    _, is_manager = get_visible_event(session, viewer_id, event_id)
+    if not session.scalar(select(can_add_gallery_items(viewer_id)).where(Event.id == event_id)):
+        raise ForbiddenError(
+            "gallery_guests_only", "Only the organiser and members who are going can add photos."
+        )
+    columns = {"event_id": event_id, "uploader_id": viewer_id, "media_key": media_key}
+    item = session.scalar(select(GalleryItem).filter_by(**columns))
+    if item is None:
+        attach_media(session, uploader_id=viewer_id, keys=[media_key], kinds=[MediaKind.IMAGE])
+        item = GalleryItem(**columns)
+        session.add(item)
+        session.flush()
+    return build_photos(session, viewer_id, [item], is_manager=is_manager)[0]
+
+
+def remove_photo(session: Session, viewer_id: UUID, item_id: UUID) -> None:
+    item = session.scalar(
+        select(GalleryItem).where(GalleryItem.id == item_id, can_see_gallery_item(viewer_id))
+    )
+    if item is None:
+        raise NotFoundError("Photo")
+    if item.uploader_id != viewer_id:
+        _, is_manager = get_visible_event(session, viewer_id, item.event_id)
+        check_manager(is_manager)
+    # The foreign key cascades from the media to the item.
+    delete_media(session, [item.media_key])
