@@ -21,12 +21,12 @@ from clasp.events.schemas import (
 )
 from clasp.events.summaries import load_event_detail
 from clasp.pagination import Page, Paging
+from clasp.users.dependencies import UserId
 from clasp.users.schemas import UserSummary
 
 router = APIRouter(prefix="/events", tags=["events"])
 
 EventId = Annotated[UUID, Path(alias="eventId")]
-UserId = Annotated[UUID, Path(alias="userId")]
 Filters = Annotated[EventFilters, Query()]
 
 
