@@ -25,16 +25,16 @@ WEEK = timedelta(weeks=1)
 
 def apply_input(session: Session, viewer_id: UUID, event: Event, fields: EventInput) -> None:
     check_input(session, viewer_id, event, fields)
+    venue = get_listed_venue(session, fields.venue_id) if fields.venue_id else None
     replace_images(
         session, uploader_id=viewer_id, old_keys=[event.cover_key], new_keys=[fields.cover_key]
     )
-    columns = dict(fields) | {"ticket_url": str(fields.ticket_url) if fields.ticket_url else None}
-    if fields.venue_id:
-        venue = get_listed_venue(session, fields.venue_id)
-        columns |= {"lat": venue.lat, "lng": venue.lng, "address": ""}
-    columns["city"] = find_nearest_city(session, columns["lat"], columns["lng"]).name
-    for name, value in columns.items():
+    for name, value in fields.model_dump(by_alias=False, exclude={"ticket_url"}).items():
         setattr(event, name, value)
+    event.ticket_url = str(fields.ticket_url) if fields.ticket_url else None
+    if venue:
+        event.lat, event.lng, event.address = venue.lat, venue.lng, ""
+    event.city = find_nearest_city(session, event.lat, event.lng).name
     session.add(event)
     session.flush()
 

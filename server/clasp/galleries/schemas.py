@@ -13,7 +13,7 @@ class GalleryItemCreation(ApiModel):
 
 
 class GalleryPhoto(ApiModel):
-    """`uploader` is for the event's managers. Only its uploader gets a photo that is not visible."""
+    """`uploader` is for managers. A hidden or removed photo is for its uploader."""
 
     id: UUID
     media: MediaObject

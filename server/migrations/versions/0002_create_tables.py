@@ -1055,6 +1055,12 @@ def upgrade() -> None:
         op.f("ix_gallery_items_created_at_id"), "gallery_items", ["created_at", "id"], unique=False
     )
     op.create_index(
+        op.f("ix_gallery_items_event_id_created_at_id"),
+        "gallery_items",
+        ["event_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_gallery_items_uploader_id"), "gallery_items", ["uploader_id"], unique=False
     )
     op.create_table(
