@@ -33,6 +33,10 @@ class Settings(DatabaseSettings):
     smtp_security: SmtpSecurity = "starttls"
     mail_sender: str
 
+    operator_name: str
+    operator_email: str
+    operator_address: str
+
     code_requests_per_ip_per_hour: Annotated[int, Field(gt=0)] = 100
 
     # Import paths ("package.module:factory") of callables that take Settings.

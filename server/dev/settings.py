@@ -19,6 +19,9 @@ class DevSettings(Settings):
     smtp_port: int = 1025
     smtp_security: SmtpSecurity = "none"
     mail_sender: str = "Clasp <hello@clasp.example>"
+    operator_name: str = "Clasp Community Example"
+    operator_email: str = "hello@clasp.example"
+    operator_address: str = "Beispielstraße 1, 10115 Berlin, Germany"
     code_requests_per_ip_per_hour: int = 10_000
 
     api_port: int = 8000
