@@ -10,11 +10,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from clasp.errors import ConflictError, ForbiddenError, NotFoundError
+from clasp.moderation.audit import load_removal_reasons
 from clasp.notifications.models import NotificationKind
 from clasp.notifications.service import create_notifications, delete_notifications
 from clasp.pagination import TIME_CURSOR, Page, PageRequest
 from clasp.posts.details import CURSOR_KEY, ROW_LIMIT, build_page_parameters
-from clasp.posts.models import Comment, Post
+from clasp.posts.models import Comment, Post, PostState
 from clasp.posts.policy import can_see_comment, can_see_comment_on_visible_post
 from clasp.posts.schemas import CommentCreation, CommentDetail
 from clasp.posts.service import get_visible_post
@@ -46,8 +47,14 @@ def build_comment_details(
     session: Session, viewer_id: UUID, rows: Sequence[Row[*tuple[Any, ...]]]
 ) -> list[CommentDetail]:
     authors = load_user_summaries(session, viewer_id, (row.author_id for row in rows))
+    removed_ids = [row.id for row in rows if row.state is PostState.REMOVED]
+    removal_reasons = load_removal_reasons(session, TargetType.COMMENT, removed_ids)
     return [
-        CommentDetail(**row._asdict(), author=authors[row.author_id])
+        CommentDetail(
+            **row._asdict(),
+            author=authors[row.author_id],
+            removal_reason=removal_reasons.get(row.id),
+        )
         for row in rows
         if row.author_id in authors
     ]

@@ -12,8 +12,9 @@ from clasp.clubs.models import Club
 from clasp.errors import NotFoundError
 from clasp.events.models import Event
 from clasp.media.service import load_media_objects
+from clasp.moderation.audit import load_removal_reasons
 from clasp.pagination import TIME_CURSOR, Page, PageRequest
-from clasp.posts.models import Comment, Post, PostLike
+from clasp.posts.models import Comment, Post, PostLike, PostState
 from clasp.posts.policy import can_see_comment_on_visible_post, can_see_post
 from clasp.posts.schemas import PostDetail
 from clasp.reports.models import TargetType
@@ -78,11 +79,14 @@ def build_post_details(
 ) -> list[PostDetail]:
     authors = load_user_summaries(session, viewer_id, (row.author_id for row in rows))
     media = load_media_objects(session, (key for row in rows for key in row.media_keys))
+    removed_ids = [row.id for row in rows if row.state is PostState.REMOVED]
+    removal_reasons = load_removal_reasons(session, TargetType.POST, removed_ids)
     return [
         PostDetail(
             **row._asdict(),
             author=authors[row.author_id],
             media=[media[key] for key in row.media_keys if key in media],
+            removal_reason=removal_reasons.get(row.id),
         )
         for row in rows
         # A block can commit between the statement that selected `rows` and this one.

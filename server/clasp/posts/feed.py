@@ -29,6 +29,7 @@ from sqlalchemy.orm import Session
 
 from clasp.clubs.models import ClubMember
 from clasp.events.models import Event, Rsvp
+from clasp.events.policy import ATTENDING_STATUSES
 from clasp.pagination import Page, PageRequest
 from clasp.posts.details import (
     IS_OLDER_THAN_CURSOR,
@@ -41,7 +42,7 @@ from clasp.posts.details import (
     decode_newest_first_cursor,
 )
 from clasp.posts.models import Post, PostAudience, PostKind
-from clasp.posts.policy import has_audience, has_kind, is_positive_rsvp
+from clasp.posts.policy import has_audience, has_kind
 from clasp.posts.schemas import PostDetail
 from clasp.relationships.models import Follow
 from clasp.visibility import VIEWER_ID
@@ -61,7 +62,7 @@ FRIEND_IDS = select_friend_ids(VIEWER_ID)
 FOLLOWED_IDS = select(Follow.followed_id).where(Follow.follower_id == VIEWER_ID)
 CLUB_IDS = select(ClubMember.club_id).where(ClubMember.user_id == VIEWER_ID)
 EVENT_IDS = union(
-    select(Rsvp.event_id).where(Rsvp.user_id == VIEWER_ID, is_positive_rsvp()),
+    select(Rsvp.event_id).where(Rsvp.user_id == VIEWER_ID, Rsvp.status.in_(ATTENDING_STATUSES)),
     select(Event.id).where(Event.organiser_id == VIEWER_ID),
 )
 

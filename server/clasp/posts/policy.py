@@ -5,8 +5,8 @@ from clasp.clock import CURRENT_TIME
 from clasp.clubs.models import Club, ClubState
 from clasp.clubs.policy import can_see_club, is_club_member
 from clasp.database import inline_constant
-from clasp.events.models import Event, EventState, Rsvp, RsvpStatus
-from clasp.events.policy import can_manage_event, can_see_event
+from clasp.events.models import Event, EventState
+from clasp.events.policy import ATTENDING_STATUSES, can_manage_event, can_see_event, has_rsvp
 from clasp.posts.models import MOMENT_LIFETIME, Comment, Post, PostAudience, PostKind, PostState
 from clasp.reports.models import TargetType
 from clasp.visibility import IdExpression
@@ -29,10 +29,6 @@ def is_expired_moment(post: type[Post] = Post) -> ColumnElement[bool]:
     return and_(has_kind(PostKind.MOMENT, post), post.created_at + MOMENT_LIFETIME <= CURRENT_TIME)
 
 
-def is_positive_rsvp(rsvp: type[Rsvp] = Rsvp) -> ColumnElement[bool]:
-    return rsvp.status != inline_constant(RsvpStatus.NOT)
-
-
 def is_in_club_audience(viewer_id: IdExpression, club: type[Club] = Club) -> ColumnElement[bool]:
     return and_(is_club_member(viewer_id, club.id), can_see_club(viewer_id, club))
 
@@ -40,14 +36,9 @@ def is_in_club_audience(viewer_id: IdExpression, club: type[Club] = Club) -> Col
 def is_in_event_audience(
     viewer_id: IdExpression, event: type[Event] = Event
 ) -> ColumnElement[bool]:
-    rsvp = aliased(Rsvp)
-    has_positive_rsvp = (
-        exists()
-        .where(rsvp.event_id == event.id, rsvp.user_id == viewer_id, is_positive_rsvp(rsvp))
-        .correlate_except(rsvp)
-    )
+    is_attending = has_rsvp(viewer_id, event.id, ATTENDING_STATUSES)
     return and_(
-        or_(has_positive_rsvp, can_manage_event(viewer_id, event)), can_see_event(viewer_id, event)
+        or_(is_attending, can_manage_event(viewer_id, event)), can_see_event(viewer_id, event)
     )
 
 
