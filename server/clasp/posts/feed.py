@@ -14,7 +14,6 @@ from sqlalchemy import (
     ColumnElement,
     CompoundSelect,
     Select,
-    SelectBase,
     SQLColumnExpression,
     Uuid,
     any_,
@@ -68,7 +67,7 @@ EVENT_IDS = union(
 
 
 def select_newest_per_source(
-    source_ids: SelectBase[*tuple[Any, ...]],
+    source_ids: Select[UUID] | CompoundSelect[UUID],
     source_column: SQLColumnExpression[Any],
     condition: ColumnElement[bool],
 ) -> Select[datetime, UUID]:
