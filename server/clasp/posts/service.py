@@ -10,6 +10,7 @@ from clasp.errors import ForbiddenError, InvalidInputError, NotFoundError
 from clasp.events.models import Event
 from clasp.events.policy import can_manage_event
 from clasp.jobs import enqueue_job
+from clasp.media.limits import DURATION_TOLERANCE_SECONDS
 from clasp.media.models import MediaKind
 from clasp.media.service import attach_media, delete_media
 from clasp.notifications.models import NotificationKind
@@ -23,8 +24,6 @@ from clasp.visibility import VIEWER_ID
 ANNOUNCE_JOB = "posts.announce_event_posts"
 POST_MEDIA_KINDS = [MediaKind.IMAGE, MediaKind.ANIMATION, MediaKind.VIDEO]
 MAX_MOMENT_SECONDS = 15
-# Cameras stop a few frames after the requested duration.
-DURATION_TOLERANCE_MS = 500
 
 SELECT_VISIBLE_POST = select(Post).where(Post.id == bindparam("post_id"), can_see_post(VIEWER_ID))
 LOCK_VISIBLE_POST = SELECT_VISIBLE_POST.with_for_update(read=True, key_share=True, of=Post)
@@ -50,7 +49,7 @@ def attach_post_media(session: Session, post: Post) -> None:
         return
     if len(media) > 1:
         raise InvalidInputError("invalid_media", "A video must be the only item of mediaKeys.")
-    max_duration_ms = MAX_MOMENT_SECONDS * 1000 + DURATION_TOLERANCE_MS
+    max_duration_ms = (MAX_MOMENT_SECONDS + DURATION_TOLERANCE_SECONDS) * 1000
     if post.kind is PostKind.MOMENT and (video.duration_ms or 0) > max_duration_ms:
         raise InvalidInputError(
             "moment_too_long", f"A moment's video is limited to {MAX_MOMENT_SECONDS} s."

@@ -45,12 +45,12 @@ def test_friends_filter_omits_followed_non_friends(alice, bob, carol):
     assert list_texts(alice, "/feed", filter="friends") == ["friend"]
 
 
-def test_post_that_matches_several_sources_appears_once(alice, bob, club, join_club):
+def test_post_that_matches_several_sources_appears_once(alice, bob, club_id, join_club):
     insert_follow(alice, bob)
     join_club(bob)
     create_post(bob, text="public")
-    create_post(bob, text="club", audience="club", clubId=str(club.id))
-    create_post(alice, text="own", audience="club", clubId=str(club.id))
+    create_post(bob, text="club", audience="club", clubId=club_id)
+    create_post(alice, text="own", audience="club", clubId=club_id)
 
     assert list_texts(alice, "/feed") == ["own", "club", "public"]
 

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.media import upload_ready_video
 from tests.support.members import insert_follow, insert_friendship
 from tests.support.posts import create_moment, create_post, list_texts, submit_post
 
@@ -33,9 +34,9 @@ def test_view_is_recorded_per_viewer(alice, bob):
     assert not alice.get("/moments").json()["items"][0]["isViewed"]
 
 
-@pytest.mark.parametrize(("duration_ms", "expected_status"), [(15_000, 201), (16_000, 422)])
-def test_video_is_limited_to_15_seconds(alice, insert_video, duration_ms, expected_status):
-    response = submit_post(alice, kind="moment", mediaKeys=[insert_video(alice, duration_ms)])
+@pytest.mark.parametrize(("seconds", "expected_status"), [(15, 201), (17, 422)])
+def test_video_is_limited_to_15_seconds(alice, seconds, expected_status):
+    response = submit_post(alice, kind="moment", mediaKeys=[upload_ready_video(alice, seconds)])
 
     assert response.status_code == expected_status
 

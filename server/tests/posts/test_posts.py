@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.media import upload_ready_video
 from tests.support.posts import create_post, list_texts, submit_post
 
 
@@ -51,8 +52,8 @@ def test_upload_of_another_member_is_refused(alice, bob):
     assert submit_post(alice, mediaKeys=[bob.upload_image()]).json()["code"] == "invalid_media"
 
 
-def test_video_with_a_photo_is_refused(alice, insert_video):
-    keys = [insert_video(alice, 5000), alice.upload_image()]
+def test_video_with_a_photo_is_refused(alice):
+    keys = [upload_ready_video(alice), alice.upload_image()]
 
     assert submit_post(alice, mediaKeys=keys).json()["code"] == "invalid_media"
 
