@@ -1,11 +1,11 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const excludeDirectory = name =>
+  new RegExp(`^${path.join(__dirname, name).replace(/\W/g, '\\$&')}[\\\\/]`);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Metro caches transformed files, which contain these values inline.
+  cacheVersion: `${process.env.CLASP_API_URL} ${process.env.CLASP_WEB_URL}`,
+  resolver: {blockList: ['server', '.data', 'dist'].map(excludeDirectory)},
+});

@@ -1,0 +1,3 @@
+import type {Providers} from '../src/services/providers';
+
+export const fakeProviders: Providers = {};

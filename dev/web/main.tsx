@@ -1,0 +1,4 @@
+import {renderBrowserApp} from '../../web/renderBrowserApp';
+import {fakeProviders} from '../providers';
+
+renderBrowserApp(fakeProviders);

@@ -1,0 +1,53 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect, type Page} from '@playwright/test';
+import path from 'node:path';
+import {projectDirectory} from '../support/stack';
+
+const ANIMATION_DURATION_MS = 400;
+const EXTRA_VIEWPORTS = {
+  narrow: {width: 320, height: 640},
+  wide: {width: 1280, height: 800},
+};
+
+const saveScreenshot = async (page: Page, fileName: string) => {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.waitForFunction(() =>
+    [...document.images].every(
+      image =>
+        image.complete || !image.checkVisibility() || image.loading === 'lazy',
+    ),
+  );
+  await page.screenshot({
+    path: path.join(projectDirectory, 'screenshots', `${fileName}.png`),
+  });
+};
+
+const checkAccessibility = async (page: Page, name: string) => {
+  const {violations} = await new AxeBuilder({page}).analyze();
+  const severeViolations = violations
+    .filter(({impact}) => impact === 'serious' || impact === 'critical')
+    .map(({id, nodes}) => `${id}: ${nodes[0].html.slice(0, 300)}`);
+  expect.soft(severeViolations, `axe on ${name}`).toEqual([]);
+};
+
+/**
+ * Saves the screen in light and dark. Unless QUICK is set, it also runs axe on
+ * both and saves a narrow and a wide window.
+ */
+export const captureScreen = async (page: Page, name: string) => {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({colorScheme});
+    await saveScreenshot(page, `${name}.${colorScheme}`);
+    if (!process.env.QUICK) {
+      await checkAccessibility(page, `${name}.${colorScheme}`);
+    }
+  }
+  if (!process.env.QUICK) {
+    const originalViewport = page.viewportSize()!;
+    for (const [suffix, viewport] of Object.entries(EXTRA_VIEWPORTS)) {
+      await page.setViewportSize(viewport);
+      await saveScreenshot(page, `${name}.${suffix}`);
+    }
+    await page.setViewportSize(originalViewport);
+  }
+};

@@ -1,0 +1,1 @@
+export const useUnreadChatCount = (): number => 0;

@@ -1,0 +1,35 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import {fonts, typography, useTheme, type ColorName} from '../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  weight?: keyof typeof fonts;
+  align?: 'center' | 'right';
+}
+
+export const Text = ({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...props
+}: TextProps) => {
+  const {colors} = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        typography[variant],
+        {color: colors[color], textAlign: align},
+        weight && {fontFamily: fonts[weight]},
+        style,
+      ]}
+    />
+  );
+};

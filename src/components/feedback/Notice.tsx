@@ -1,0 +1,47 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import {createStyles, radii, spacing} from '../../theme';
+import {Button} from '../buttons/Button';
+import {Icon, type IconComponent} from '../Icon';
+import {Column, Row} from '../layout/Stack';
+import {Text} from '../Text';
+
+interface NoticeProps {
+  body: string;
+  tone?: 'info' | 'danger';
+  icon?: IconComponent;
+  action?: {label: string; onPress: () => void};
+}
+
+/** An inline explanation or error. */
+export const Notice = ({body, tone = 'info', icon, action}: NoticeProps) => {
+  const styles = useStyles();
+  const isDanger = tone === 'danger';
+  const color = isDanger ? 'danger' : 'textMuted';
+  return (
+    <Row gap="md" role={isDanger ? 'alert' : undefined} style={styles.notice}>
+      <Icon
+        icon={icon ?? (isDanger ? CircleAlert : Info)}
+        size={18}
+        color={color}
+      />
+      <Column isFlexible>
+        <Text variant="caption" weight="medium" color={color}>
+          {body}
+        </Text>
+      </Column>
+      {action && (
+        <Button variant="link" isCompact {...action} style={styles.action} />
+      )}
+    </Row>
+  );
+};
+
+const useStyles = createStyles(({colors}) => ({
+  notice: {
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.fill,
+  },
+  action: {maxWidth: '40%', marginVertical: -spacing.md},
+}));

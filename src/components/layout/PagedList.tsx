@@ -1,0 +1,96 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {useState, type ReactElement, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, RefreshControl, StyleSheet} from 'react-native';
+import type {PagedQuery} from '../../api/paging';
+import {spacing, useTheme} from '../../theme';
+import {Button} from '../buttons/Button';
+import {QueryFallback} from '../feedback/QueryBoundary';
+
+export interface PagedListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'data' | 'ListEmptyComponent'
+> {
+  query: PagedQuery<Item>;
+  emptyState: ReactElement;
+  /** Defaults to rows with an avatar and two lines. */
+  skeleton?: ReactElement;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A list with loading, error, offline and empty states, pull to refresh and paging. */
+export const PagedList = <Item,>({
+  query,
+  emptyState,
+  skeleton,
+  ...listProps
+}: PagedListProps<Item>) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const refreshItems = () => {
+    setIsRefreshing(true);
+    query.refetch().finally(() => setIsRefreshing(false));
+  };
+
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetchingNextPage) {
+      query.fetchNextPage();
+    }
+  };
+
+  const renderFooter = () => {
+    if (query.isFetchingNextPage) {
+      return (
+        <ActivityIndicator
+          aria-label={t('loading')}
+          color={colors.brand}
+          style={styles.footer}
+        />
+      );
+    }
+    return query.isFetchNextPageError ? (
+      <Button
+        variant="link"
+        label={t('actions.retry')}
+        onPress={loadNextPage}
+        style={styles.footer}
+      />
+    ) : null;
+  };
+
+  return (
+    <FlashList
+      data={query.data ?? []}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{disabled: true}}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing && !query.isPaused}
+          onRefresh={refreshItems}
+          tintColor={colors.brand}
+          colors={[colors.brand]}
+        />
+      }
+      ListEmptyComponent={
+        query.data ? (
+          emptyState
+        ) : (
+          <QueryFallback query={query} skeleton={skeleton} />
+        )
+      }
+      ListFooterComponent={renderFooter()}
+      {...listProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({footer: {marginVertical: spacing.xl}});

@@ -1,0 +1,99 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
+import {useContext, type ReactNode} from 'react';
+import {ScrollView, StatusBar, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {createStyles, sizes, spacing, useTheme} from '../../theme';
+import {OfflineBanner} from '../feedback/OfflineBanner';
+import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
+
+interface ScreenProps extends Omit<ScreenHeaderProps, 'variant'> {
+  /** `none` draws no header and leaves the top inset to the content. */
+  variant?: ScreenHeaderProps['variant'] | 'none';
+  /**
+   * `padded` scrolls, with gutters and gaps. `scroll` scrolls edge to edge.
+   * `fixed` does not scroll, for lists and maps.
+   */
+  layout?: 'padded' | 'scroll' | 'fixed';
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export const Screen = ({
+  variant = 'detail',
+  layout = 'padded',
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps) => {
+  const styles = useStyles();
+  const {scheme} = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isWide = useIsWideLayout();
+  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isInsideTabs ? 0 : insets.bottom;
+  const isEdgeToEdge = variant === 'overlay' || variant === 'none';
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.root, isWide && styles.wideRoot]}>
+      {isFocused && (
+        <StatusBar
+          barStyle={
+            scheme === 'dark' || isEdgeToEdge ? 'light-content' : 'dark-content'
+          }
+        />
+      )}
+      <View style={[styles.column, {paddingBottom: bottomInset}]}>
+        {variant !== 'none' && (
+          <ScreenHeader variant={variant} {...headerProps} />
+        )}
+        {!isEdgeToEdge && <OfflineBanner />}
+        {layout === 'fixed' ? (
+          <View style={styles.fixed}>{children}</View>
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles[layout]}>
+            {children}
+          </ScrollView>
+        )}
+        {variant === 'overlay' && <OfflineBanner />}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+};
+
+const useStyles = createStyles(({colors}) => ({
+  root: {flex: 1, alignItems: 'center', backgroundColor: colors.surface},
+  wideRoot: {backgroundColor: colors.canvas},
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    backgroundColor: colors.surface,
+  },
+  fixed: {flex: 1},
+  scroll: {flexGrow: 1},
+  padded: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

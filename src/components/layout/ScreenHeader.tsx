@@ -1,0 +1,88 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useGoBack} from '../../hooks/useGoBack';
+import {spacing} from '../../theme';
+import {IconButton} from '../buttons/IconButton';
+import {Text} from '../Text';
+import {Column} from './Stack';
+
+export interface ScreenHeaderProps {
+  /**
+   * `tab`: large title, no back button. `detail`: back button. `modal`: close
+   * button. `overlay`: buttons float over a cover picture.
+   */
+  variant?: 'tab' | 'detail' | 'modal' | 'overlay';
+  /** A string, or an element such as the logo. */
+  title?: ReactNode;
+  /** Icon buttons at the trailing edge. */
+  actions?: ReactNode;
+  onBack?: () => void;
+}
+
+export const ScreenHeader = ({
+  variant = 'detail',
+  title,
+  actions,
+  onBack,
+}: ScreenHeaderProps) => {
+  const {t} = useTranslation();
+  const goBack = useGoBack();
+  const insets = useSafeAreaInsets();
+  const isModal = variant === 'modal';
+
+  return (
+    <View style={[styles.header, styles[variant], {marginTop: insets.top}]}>
+      {variant !== 'tab' && (
+        <IconButton
+          icon={isModal ? X : ChevronLeft}
+          label={t(isModal ? 'actions.close' : 'actions.back')}
+          variant={variant === 'overlay' ? 'overlay' : 'plain'}
+          onPress={onBack ?? goBack}
+        />
+      )}
+      <Column isFlexible style={styles.title}>
+        {typeof title === 'string' ? (
+          <Text
+            role="heading"
+            variant={variant === 'tab' ? 'display' : 'heading'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+      </Column>
+      {actions}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.xs,
+    paddingRight: 6,
+  },
+  tab: {paddingLeft: spacing.lg},
+  detail: {},
+  modal: {},
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  title: {pointerEvents: 'box-none'},
+});

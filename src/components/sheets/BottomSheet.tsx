@@ -1,0 +1,136 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createStyles, radii, sizes, spacing} from '../../theme';
+import {Button} from '../buttons/Button';
+import {Overlays} from '../feedback/Overlays';
+import {Column, Row} from '../layout/Stack';
+import {Text} from '../Text';
+import {useSheetMotion} from './useSheetMotion';
+
+export interface BottomSheetProps {
+  isOpen: boolean;
+  /** Asks the parent to set `isOpen` to false. */
+  onClose: () => void;
+  /** Called once the sheet has left the screen. Navigate or open dialogs here. */
+  onClosed?: () => void;
+  title?: string;
+  action?: {label: string; onPress: () => void};
+  /** Fills most of the screen, so that search results do not resize it. */
+  isTall?: boolean;
+  /** Stays above the scrolling content, for a search field. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export const BottomSheet = ({
+  isOpen,
+  onClose,
+  onClosed,
+  title,
+  action,
+  isTall = false,
+  header,
+  footer,
+  children,
+}: BottomSheetProps) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const motion = useSheetMotion({isOpen, onClose, onClosed});
+
+  return motion.isMounted ? (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title ?? t('actions.more')}
+      onRequestClose={onClose}>
+      <Animated.View style={[styles.backdrop, motion.backdropStyle]}>
+        <Pressable
+          role="button"
+          aria-label={t('actions.close')}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}>
+        <Animated.View
+          style={[
+            styles.sheet,
+            isTall && styles.tall,
+            {paddingBottom: insets.bottom},
+            motion.sheetStyle,
+          ]}>
+          <View {...motion.dragHandlers} style={styles.dragArea}>
+            <View style={styles.handle} />
+            {title ? (
+              <Row gap="md" style={styles.titleRow}>
+                <Column isFlexible>
+                  <Text role="heading" variant="title">
+                    {title}
+                  </Text>
+                </Column>
+                {action && <Button variant="link" isCompact {...action} />}
+              </Row>
+            ) : null}
+          </View>
+          {header ? <View style={styles.header}>{header}</View> : null}
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <Overlays />
+    </Modal>
+  ) : null;
+};
+
+const useStyles = createStyles(({colors}) => ({
+  backdrop: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.scrim,
+  },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    maxHeight: '88%',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  tall: {height: '88%'},
+  dragArea: {paddingHorizontal: spacing.lg},
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  titleRow: {minHeight: sizes.touchTarget},
+  header: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  content: {gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs},
+  footer: {gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm},
+}));

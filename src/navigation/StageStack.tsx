@@ -1,0 +1,60 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import {useEffect, type ReactNode} from 'react';
+import {CrashBoundary} from '../components/feedback/CrashBoundary';
+import type {AccessStage} from './accessStage';
+import {getStageScreens} from './screens';
+import {TabNavigator} from './TabNavigator';
+import type {RootParams} from './types';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+const PRELOAD_DELAY_MS = 3000;
+
+// Neither is a native modal, above which iOS cannot show the app's dialogs.
+const PRESENTATION_OPTIONS: Record<string, NativeStackNavigationOptions> = {
+  modal: {animation: 'slide_from_bottom'},
+  transparent: {
+    presentation: 'containedTransparentModal',
+    animation: 'fade',
+    contentStyle: {backgroundColor: 'transparent'},
+  },
+};
+
+const renderInBoundary = ({children}: {children: ReactNode}) => (
+  <CrashBoundary>{children}</CrashBoundary>
+);
+
+export const StageStack = ({stage}: {stage: AccessStage}) => {
+  // Loaded screens open at once, and also after the connection drops.
+  useEffect(() => {
+    const timer = setTimeout(
+      () =>
+        Promise.allSettled(
+          getStageScreens(stage).map(screen => screen.preloadScreen()),
+        ),
+      PRELOAD_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [stage]);
+
+  return (
+    <Stack.Navigator
+      screenOptions={{headerShown: false}}
+      screenLayout={renderInBoundary}>
+      {stage === 'member' && (
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      )}
+      {getStageScreens(stage).map(({name, LazyScreen, presentation}) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={LazyScreen}
+          options={presentation && PRESENTATION_OPTIONS[presentation]}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+};

@@ -1,0 +1,73 @@
+import type {LinkingOptions} from '@react-navigation/native';
+import {authScreens} from '../screens/auth/routes';
+import {chatScreens} from '../screens/chats/routes';
+import {clubScreens} from '../screens/clubs/routes';
+import {discoverScreens} from '../screens/discover/routes';
+import {eventScreens} from '../screens/events/routes';
+import {feedScreens} from '../screens/feed/routes';
+import {moderationScreens} from '../screens/moderation/routes';
+import {profileScreens} from '../screens/profile/routes';
+import {settingsScreens} from '../screens/settings/routes';
+import {tripScreens} from '../screens/trips/routes';
+import type {AccessStage} from './accessStage';
+import {createLazyScreen} from './lazyScreen';
+import type {RootParams, ScreenDefinition} from './types';
+
+const definitions: Record<string, ScreenDefinition> = {
+  ...authScreens,
+  ...chatScreens,
+  ...clubScreens,
+  ...discoverScreens,
+  ...eventScreens,
+  ...feedScreens,
+  ...moderationScreens,
+  ...profileScreens,
+  ...settingsScreens,
+  ...tripScreens,
+};
+
+const stackScreens = Object.entries(definitions).map(([name, definition]) => ({
+  name: name as keyof RootParams,
+  stages: ['member'],
+  ...definition,
+  ...createLazyScreen(definition.loadScreen),
+}));
+
+export const FIRST_SCREENS: Record<AccessStage, keyof RootParams> = {
+  signedOut: 'Welcome',
+  suspended: 'Suspended',
+  ageCheck: 'AgeCheck',
+  setup: 'Onboarding',
+  member: 'Tabs',
+};
+
+/** Returns the stage's screens, its first screen first. */
+export const getStageScreens = (stage: AccessStage) => {
+  const screens = stackScreens.filter(({stages}) => stages.includes(stage));
+  return [
+    ...screens.filter(({name}) => name === FIRST_SCREENS[stage]),
+    ...screens.filter(({name}) => name !== FIRST_SCREENS[stage]),
+  ];
+};
+
+export const createLinking = (
+  webUrl: string,
+  stage: AccessStage,
+): LinkingOptions<RootParams> => ({
+  prefixes: ['clasp://', webUrl],
+  config: {
+    initialRouteName: FIRST_SCREENS[stage],
+    screens: {
+      Tabs: {
+        screens: {
+          Feed: '',
+          Events: 'events',
+          Discover: 'discover',
+          Chats: 'chats',
+          Me: 'me',
+        },
+      },
+      ...Object.fromEntries(stackScreens.map(({name, path}) => [name, path])),
+    },
+  },
+});

@@ -1,0 +1,7 @@
+import type {ScreenRegistry} from '../../navigation/types';
+
+export type ChatRoutes = {
+  Thread: {conversationId: string};
+};
+
+export const chatScreens: ScreenRegistry<ChatRoutes> = {};

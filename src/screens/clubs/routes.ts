@@ -1,0 +1,7 @@
+import type {ScreenRegistry} from '../../navigation/types';
+
+export type ClubRoutes = {
+  Club: {clubId: string};
+};
+
+export const clubScreens: ScreenRegistry<ClubRoutes> = {};

@@ -1,0 +1,14 @@
+import {useTranslation} from 'react-i18next';
+import {RowsSkeleton} from '../../components/feedback/Skeleton';
+import {Screen} from '../../components/layout/Screen';
+
+const DiscoverScreen = () => {
+  const {t} = useTranslation();
+  return (
+    <Screen variant="tab" layout="fixed" title={t('tabs.discover')}>
+      <RowsSkeleton />
+    </Screen>
+  );
+};
+
+export default DiscoverScreen;

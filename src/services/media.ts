@@ -1,0 +1,4 @@
+export interface MediaServices {
+  /** Deletes cached images, stored drafts and downloads. */
+  clearLocalMedia(): Promise<void>;
+}

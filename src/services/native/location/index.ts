@@ -1,0 +1,3 @@
+import type {LocationServices} from '../../location';
+
+export const nativeLocation: LocationServices = {};

@@ -1,0 +1,3 @@
+import type {MediaServices} from '../../media';
+
+export const nativeMedia: MediaServices = {clearLocalMedia: async () => {}};

@@ -1,0 +1,3 @@
+import type {VoiceServices} from '../../voice';
+
+export const nativeVoice: VoiceServices = {};

@@ -1,0 +1,3 @@
+export const createFakeMedia = () => ({
+  clearLocalMedia: jest.fn(async () => {}),
+});

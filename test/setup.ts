@@ -1,0 +1,28 @@
+import {notifyManager, onlineManager} from '@tanstack/react-query';
+import {act, cleanup, configure} from '@testing-library/react-native';
+import {setUpTests} from 'react-native-reanimated';
+import {queryClient} from '../src/api/queryClient';
+import {store} from '../src/store';
+import {endSession} from '../src/store/authSlice';
+import {mockServer} from './api';
+
+setUpTests();
+configure({asyncUtilTimeout: 15_000});
+notifyManager.setNotifyFunction(notify => act(notify));
+// Garbage-collection timers would keep the test process alive.
+queryClient.setDefaultOptions({
+  queries: {...queryClient.getDefaultOptions().queries, gcTime: Infinity},
+  mutations: {...queryClient.getDefaultOptions().mutations, gcTime: Infinity},
+});
+
+beforeAll(() => mockServer.listen({onUnhandledRequest: 'error'}));
+
+afterEach(() => {
+  cleanup();
+  mockServer.resetHandlers();
+  queryClient.clear();
+  store.dispatch(endSession());
+  onlineManager.setOnline(true);
+});
+
+afterAll(() => mockServer.close());

@@ -1,0 +1,3 @@
+import {renderBrowserApp} from './renderBrowserApp';
+
+renderBrowserApp({});

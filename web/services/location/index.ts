@@ -1,0 +1,3 @@
+import type {LocationServices} from '../../../src/services/location';
+
+export const browserLocation: LocationServices = {};

@@ -1,0 +1,3 @@
+import type {MediaServices} from '../../../src/services/media';
+
+export const browserMedia: MediaServices = {clearLocalMedia: async () => {}};

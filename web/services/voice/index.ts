@@ -1,0 +1,3 @@
+import type {VoiceServices} from '../../../src/services/voice';
+
+export const browserVoice: VoiceServices = {};
