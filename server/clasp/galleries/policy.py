@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement, and_, exists, or_
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 from sqlalchemy.orm import aliased
 
 from clasp.events.models import Event, EventState, RsvpStatus
@@ -24,10 +24,11 @@ def can_see_gallery_item(
     """A block does not hide a photo: its disappearance would identify the anonymous uploader."""
     event, uploader = aliased(Event), aliased(User)
     is_event_visible = exists().where(event.id == item.event_id, can_see_event(viewer_id, event))
-    is_uploader_active = exists().where(uploader.id == item.uploader_id, is_active_user(uploader))
+    # A scalar subquery: under OR, PostgreSQL may evaluate EXISTS by hashing every user.
+    is_uploader_active = select(is_active_user(uploader)).where(uploader.id == item.uploader_id)
     is_shown = and_(
         item.state == GalleryItemState.VISIBLE,
-        is_uploader_active.correlate_except(uploader),
+        is_uploader_active.correlate_except(uploader).scalar_subquery(),
         ~is_hidden_by_reports(TargetType.GALLERY, item.id),
     )
     return and_(
