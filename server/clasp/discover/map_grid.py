@@ -12,6 +12,7 @@ from clasp.discover.schemas import MapBounds
 MAX_LEVEL = 13
 MIN_LEVEL = 3
 MAX_CELLS_ACROSS = 12
+KM_PER_LATITUDE_DEGREE = 111
 CELL_ID_PATTERN = r"^([3-9]|1[0-3])-[0-9]{1,4}-[0-9]{1,4}$"
 
 ROW_HEIGHT = bindparam("row_height", type_=Double)
@@ -58,6 +59,11 @@ class MapCell:
     @property
     def center_lng(self) -> float:
         return (self.column_index + 0.5) * self.width - 180
+
+    @property
+    def enclosing_radius_km(self) -> float:
+        """A cell is less than twice as wide as it is high, so this circle contains it."""
+        return 1.5 * get_row_height(self.level) * KM_PER_LATITUDE_DEGREE
 
     def overlaps_longitudes(self, bounds: MapBounds) -> bool:
         east_edge_offset = (self.center_lng + self.width / 2 - bounds.west) % 360

@@ -12,7 +12,7 @@ from clasp.discover.schemas import (
     EventPin,
     MapBounds,
     PeopleCluster,
-    PeopleNearbySearch,
+    PeopleFilters,
     PeopleSearch,
     PersonCard,
 )
@@ -50,12 +50,12 @@ def list_cluster_users(
     session: RequestSession,
     viewer: Viewer,
     cluster_id: Annotated[str, Path(alias="clusterId", pattern=CELL_ID_PATTERN)],
-    search: Annotated[PeopleNearbySearch, Query()],
+    filters: Annotated[PeopleFilters, Query()],
     paging: Paging,
 ) -> Page[PersonCard]:
     consume_rate_limit(session, DISCOVER_LIMIT, viewer.id)
     cell = MapCell.parse_id(cluster_id)
-    return service.list_cluster_people(session, viewer, cell, search, paging)
+    return service.list_cluster_people(session, viewer, cell, filters, paging)
 
 
 @router.get("/event-pins")

@@ -29,11 +29,7 @@ class PeopleFilters(ApiModel):
     is_recently_active: bool = False
 
 
-class PeopleNearbySearch(OriginSearch, PeopleFilters):
-    pass
-
-
-class PeopleSearch(PeopleNearbySearch):
+class PeopleSearch(OriginSearch, PeopleFilters):
     has_active_trip: bool = False
     query: SearchQuery = ""
 

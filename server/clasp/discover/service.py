@@ -9,24 +9,12 @@ from clasp.discover.cards import load_person_cards
 from clasp.discover.filters import check_filters_allowed, get_filter_parameters
 from clasp.discover.map_grid import MapCell
 from clasp.discover.origin import DISTANCE_CURSOR, MAX_RADIUS_KM
-from clasp.discover.schemas import PeopleNearbySearch, PeopleSearch, PersonCard
+from clasp.discover.schemas import PeopleFilters, PeopleSearch, PersonCard
 from clasp.discover.statements import FIRST_PAGE_KEY, HIDDEN_DISTANCE_KM, PeopleStatement
 from clasp.geo import snap_to_grid
 from clasp.pagination import Page, PageRequest
+from clasp.trips.policy import DESTINATION_RADIUS_KM
 from clasp.users.models import User
-
-# What "travelling here" means when the search gives no radius.
-DEFAULT_TRIP_RADIUS_KM = 50
-
-
-def build_search_parameters(viewer: User, search: PeopleNearbySearch) -> dict[str, Any]:
-    origin_lat, origin_lng = snap_to_grid(*search.get_origin(viewer))
-    return {
-        **get_filter_parameters(search),
-        "origin_lat": origin_lat,
-        "origin_lng": origin_lng,
-        "radius_km": search.radius_km or MAX_RADIUS_KM,
-    }
 
 
 def load_people_page(
@@ -61,23 +49,36 @@ def list_people(
     session: Session, viewer: User, search: PeopleSearch, paging: PageRequest
 ) -> Page[PersonCard]:
     check_filters_allowed(viewer, search)
-    filter_names = frozenset(get_filter_parameters(search))
-    parameters = build_search_parameters(viewer, search)
+    parameters = get_filter_parameters(search)
+    filter_names = frozenset(parameters)
     if search.has_active_trip:
         statement = statements.select_travellers(filter_names)
-        parameters["radius_km"] = search.radius_km or DEFAULT_TRIP_RADIUS_KM
     elif search.query:
         statement = statements.select_name_matches(filter_names)
     else:
         statement = statements.select_residents(filter_names, is_in_cluster=False)
+    default_radius_km = DESTINATION_RADIUS_KM if search.has_active_trip else MAX_RADIUS_KM
+    lat, lng = snap_to_grid(*search.get_origin(viewer))
+    parameters.update(
+        origin_lat=lat, origin_lng=lng, radius_km=search.radius_km or default_radius_km
+    )
     return load_people_page(session, viewer, statement, parameters, paging)
 
 
 def list_cluster_people(
-    session: Session, viewer: User, cell: MapCell, search: PeopleNearbySearch, paging: PageRequest
+    session: Session, viewer: User, cell: MapCell, filters: PeopleFilters, paging: PageRequest
 ) -> Page[PersonCard]:
-    check_filters_allowed(viewer, search)
-    filter_names = frozenset(get_filter_parameters(search))
-    statement = statements.select_residents(filter_names, is_in_cluster=True)
-    parameters = build_search_parameters(viewer, search) | cell.get_parameters()
-    return load_people_page(session, viewer, statement, parameters, paging)
+    """List from the cell's centre outwards. Distances from that point are left out."""
+    check_filters_allowed(viewer, filters)
+    parameters = get_filter_parameters(filters)
+    statement = statements.select_residents(frozenset(parameters), is_in_cluster=True)
+    parameters.update(
+        cell.get_parameters(),
+        origin_lat=cell.center_lat,
+        origin_lng=cell.center_lng,
+        radius_km=cell.enclosing_radius_km,
+    )
+    page = load_people_page(session, viewer, statement, parameters, paging)
+    for card in page.items:
+        card.distance_km = None
+    return page
