@@ -8,7 +8,6 @@ from clasp.clubs.access import ClubAccess, get_club_access
 from clasp.dependencies import RequestSession
 
 ClubId = Annotated[UUID, Path(alias="clubId")]
-UserId = Annotated[UUID, Path(alias="userId")]
 
 
 def get_visible_club(club_id: ClubId, viewer: Viewer, session: RequestSession) -> ClubAccess:

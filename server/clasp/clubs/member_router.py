@@ -1,13 +1,14 @@
 from fastapi import APIRouter
 
 from clasp.clubs import member_lists, membership
-from clasp.clubs.dependencies import LockedClub, UserId, VisibleClub
+from clasp.clubs.dependencies import LockedClub, VisibleClub
 from clasp.clubs.models import ClubBan, ClubJoinRequest
 from clasp.clubs.queries import load_club_detail
 from clasp.clubs.schemas import ClubDetail, ClubMemberEntry, ClubRoleChange
 from clasp.dependencies import RequestSession
 from clasp.pagination import Page, Paging
 from clasp.schemas import SearchQuery
+from clasp.users.dependencies import UserId
 from clasp.users.schemas import UserSummary
 
 member_router = APIRouter(prefix="/clubs/{clubId}")

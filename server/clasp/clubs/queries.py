@@ -29,6 +29,8 @@ from clasp.errors import NotFoundError
 from clasp.geo import compute_distance_km
 from clasp.media.models import Media
 from clasp.media.service import build_media_object
+from clasp.moderation.audit import load_removal_reasons
+from clasp.reports.models import TargetType
 from clasp.pagination import CursorCodec, Page, PageRequest
 from clasp.runtime import get_runtime
 from clasp.search import contains_text, normalize_text
@@ -194,6 +196,7 @@ def load_club_detail(session: Session, viewer_id: UUID, club_id: UUID) -> ClubDe
     if row is None:
         raise NotFoundError("Club")
     owner_ids = [row.visible_owner_id] if row.visible_owner_id else []
+    removed_ids = [club_id] if row.Club.state is ClubState.REMOVED else []
     return ClubDetail(
         **dict(build_club_summary(session, row)),
         description=row.Club.description,
@@ -201,4 +204,5 @@ def load_club_detail(session: Session, viewer_id: UUID, club_id: UUID) -> ClubDe
         lng=row.Club.lng,
         owner=load_user_summaries(session, viewer_id, owner_ids).get(row.visible_owner_id),
         join_request_count=row.join_request_count,
+        removal_reason=load_removal_reasons(session, TargetType.CLUB, removed_ids).get(club_id),
     )

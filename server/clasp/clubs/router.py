@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query
 
 from clasp.auth.dependencies import Viewer
 from clasp.clubs import queries, service
-from clasp.clubs.dependencies import ClubId, LockedClub, UserId
+from clasp.clubs.dependencies import ClubId, LockedClub
 from clasp.clubs.member_router import member_router
 from clasp.clubs.schemas import (
     ClubCreation,
@@ -16,6 +16,7 @@ from clasp.clubs.schemas import (
 )
 from clasp.dependencies import RequestSession
 from clasp.pagination import Page, Paging
+from clasp.users.dependencies import UserId
 
 router = APIRouter(tags=["clubs"])
 

@@ -7,6 +7,7 @@ from pydantic import Field, model_validator
 from clasp.clubs.models import ClubRole, ClubScope, ClubState
 from clasp.media.schemas import MediaObject
 from clasp.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
+from clasp.reports.models import ReportReason
 from clasp.schemas import (
     ApiModel,
     CityName,
@@ -103,6 +104,8 @@ class ClubDetail(ClubSummary):
     owner: Omittable[UserSummary] = None
     # Present for admins only.
     join_request_count: Omittable[int] = None
+    # Only the owner can load a removed club.
+    removal_reason: Omittable[ReportReason] = None
 
 
 class ClubMemberEntry(ApiModel):

@@ -11,7 +11,6 @@ from clasp.clubs.membership import discard_join_requests, get_visible_member
 from clasp.clubs.models import Club, ClubJoinRequest, ClubMember, ClubRole, ClubScope, ClubState
 from clasp.clubs.schemas import ClubCreation, ClubUpdate
 from clasp.errors import ConflictError, InvalidInputError
-from clasp.media.models import Media
 from clasp.media.service import replace_images
 from clasp.notifications.models import NotificationKind
 from clasp.notifications.service import create_notifications
@@ -110,12 +109,6 @@ def release_user_clubs(session: Session, user_id: UUID) -> None:
     for club in session.scalars(owned_clubs.with_for_update(key_share=True)).all():
         if successor := find_longest_standing_admin(session, club.id):
             assign_owner(session, club, successor)
-            # The cover belongs to the club, so it must outlast the purge of its uploader's media.
-            session.execute(
-                update(Media)
-                .where(Media.key == club.cover_key)
-                .values(uploader_id=successor.user_id)
-            )
         else:
             club.owner_id = None
             if club.state is ClubState.ACTIVE:

@@ -10,6 +10,7 @@ from clasp.pagination import Page, Paging
 from clasp.trips import people, queries, service
 from clasp.trips.models import Trip
 from clasp.trips.schemas import OwnTrip, SharedTrip, TripCreation, TripFriend, TripUpdate
+from clasp.users.dependencies import UserId
 from clasp.users.schemas import UserSummary
 
 router = APIRouter(tags=["trips"])
@@ -86,7 +87,7 @@ def list_trip_travellers(
 
 @router.get("/users/{userId}/trips")
 def list_user_trips(
-    user_id: Annotated[UUID, Path(alias="userId")], viewer: Viewer, session: RequestSession
+    user_id: UserId, viewer: Viewer, session: RequestSession
 ) -> Page[SharedTrip]:
     """A non-friend receives only trips that are under way or overlap their own, without dates."""
     return people.list_shared_trips(session, viewer.id, user_id)

@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from tests.support.clubs import appoint_admin, create_club, get_club
+from tests.support.events import add_guests, create_event, get_event
 from tests.support.members import insert_block
 
 
@@ -75,6 +76,17 @@ def test_member_leaves(alice, bob):
     bob.delete(f"/clubs/{club_id}/membership")
 
     assert get_club(bob, club_id)["viewerStatus"] == "none"
+
+
+def test_leaving_frees_the_place_at_a_club_only_event(alice, bob):
+    club_id = create_club(alice, bob)
+    event_id = create_event(alice, clubId=club_id, isClubOnly=True)
+    add_guests(event_id, bob)
+    going_count = get_event(alice, event_id)["goingCount"]
+
+    bob.delete(f"/clubs/{club_id}/membership")
+
+    assert get_event(alice, event_id)["goingCount"] == going_count - 1
 
 
 def test_owner_cannot_leave_an_active_club(alice):
