@@ -30,8 +30,8 @@ from clasp.geo import compute_distance_km
 from clasp.media.models import Media
 from clasp.media.service import build_media_object
 from clasp.moderation.audit import load_removal_reasons
-from clasp.reports.models import TargetType
 from clasp.pagination import CursorCodec, Page, PageRequest
+from clasp.reports.models import TargetType
 from clasp.runtime import get_runtime
 from clasp.search import contains_text, normalize_text
 from clasp.users.models import ProfileField, User

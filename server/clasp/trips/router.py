@@ -86,8 +86,6 @@ def list_trip_travellers(
 
 
 @router.get("/users/{userId}/trips")
-def list_user_trips(
-    user_id: UserId, viewer: Viewer, session: RequestSession
-) -> Page[SharedTrip]:
+def list_user_trips(user_id: UserId, viewer: Viewer, session: RequestSession) -> Page[SharedTrip]:
     """A non-friend receives only trips that are under way or overlap their own, without dates."""
     return people.list_shared_trips(session, viewer.id, user_id)
