@@ -1,0 +1,74 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {apiClient} from './client';
+import {eventKeys, invalidateEvents} from './events';
+import {usePagedQuery} from './paging';
+import type {EventDetail, EventInput, UserSummary} from './schema';
+
+const saveEvent = async (body: EventInput, eventId?: string) => {
+  const response = eventId
+    ? await apiClient.put<EventDetail>(`/events/${eventId}`, body)
+    : await apiClient.post<EventDetail>('/events', body);
+  return response.data;
+};
+
+const duplicateEvent = async (eventId: string) =>
+  (await apiClient.post<EventDetail>(`/events/${eventId}/duplicate`)).data;
+
+const cancelEvent = async (eventId: string, note: string) => {
+  const path = `/events/${eventId}/cancel`;
+  return (await apiClient.post<EventDetail>(path, {note}, {isIdempotent: true}))
+    .data;
+};
+
+/** For requests that answer with the changed or new event. */
+const useEventMutation = <Variables = void>(
+  mutationFn: (variables: Variables) => Promise<EventDetail>,
+) => {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: event => {
+      queryClient.setQueryData(eventKeys.detail(event.id), event);
+      invalidateEvents(queryClient);
+    },
+  });
+};
+
+const useInvalidatingMutation = <Variables = void>(
+  mutationFn: (variables: Variables) => Promise<unknown>,
+) => {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: () => invalidateEvents(queryClient),
+  });
+};
+
+/** Creates an event when `eventId` is undefined. */
+export const useSaveEvent = (eventId?: string) =>
+  useEventMutation((body: EventInput) => saveEvent(body, eventId));
+
+export const useDuplicateEvent = (eventId: string) =>
+  useEventMutation(() => duplicateEvent(eventId));
+
+export const useCancelEvent = (eventId: string) =>
+  useEventMutation((note: string) => cancelEvent(eventId, note));
+
+export const useDeleteDraft = (eventId: string) =>
+  useInvalidatingMutation(() => apiClient.delete(`/events/${eventId}`));
+
+export const useEventBans = (eventId: string) =>
+  usePagedQuery<UserSummary>({
+    queryKey: eventKeys.bans(eventId),
+    path: `/events/${eventId}/bans`,
+  });
+
+export const useBanAttendee = (eventId: string) =>
+  useInvalidatingMutation((userId: string) =>
+    apiClient.put(`/events/${eventId}/bans/${userId}`),
+  );
+
+export const useLiftEventBan = (eventId: string) =>
+  useInvalidatingMutation((userId: string) =>
+    apiClient.delete(`/events/${eventId}/bans/${userId}`),
+  );
