@@ -1,3 +1,8 @@
-import type {PropsWithChildren} from 'react';
+import {useEffect, type PropsWithChildren} from 'react';
+import {maintainConnection} from './connection';
 
-export const SocketProvider = ({children}: PropsWithChildren) => children;
+/** Connects the socket for as long as it is mounted. */
+export const SocketProvider = ({children}: PropsWithChildren) => {
+  useEffect(maintainConnection, []);
+  return children;
+};

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from clasp.chat.models import Message, MessageState, Participant
 from clasp.chat.policy import can_see_message
-from clasp.chat.schemas import MAX_SEQUENCE_NUMBER, ChatMessage, SequenceNumber
+from clasp.chat.schemas import ChatMessage, SequenceNumber
 from clasp.errors import NotFoundError
 from clasp.media.models import Media
 from clasp.media.service import build_media_object
@@ -93,12 +93,11 @@ def list_messages(
     viewer_id: UUID,
     conversation_id: UUID,
     since: int | None,
+    before: int,
     page: PageRequest,
 ) -> Page[ChatMessage]:
-    """List newest first, or oldest first from after the sequence number `since`."""
-    statement, boundary = (
-        (SELECT_OLDER, MAX_SEQUENCE_NUMBER) if since is None else (SELECT_NEWER, since)
-    )
+    """List oldest first from after `since`, or else newest first from before `before`."""
+    statement, boundary = (SELECT_OLDER, before) if since is None else (SELECT_NEWER, since)
     parameters = {
         "viewer_id": viewer_id,
         "conversation_id": conversation_id,

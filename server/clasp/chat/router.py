@@ -9,6 +9,7 @@ from clasp.auth.dependencies import Viewer
 from clasp.chat import activity, conversations, messages
 from clasp.chat.disappearing import claim_disappearing_media
 from clasp.chat.schemas import (
+    MAX_SEQUENCE_NUMBER,
     ChatConversation,
     ChatMessage,
     ConversationCreation,
@@ -93,10 +94,16 @@ def list_messages(
     conversation_id: ConversationId,
     page: Paging,
     since: Annotated[SequenceNumber | None, Query()] = None,
+    before: Annotated[SequenceNumber, Query()] = MAX_SEQUENCE_NUMBER,
 ) -> Page[ChatMessage]:
-    """List newest first, or oldest first from after the sequence number `since`."""
+    """List oldest first from after the sequence number `since`, or else newest first."""
     return messages.list_messages(
-        session, viewer_id=viewer.id, conversation_id=conversation_id, since=since, page=page
+        session,
+        viewer_id=viewer.id,
+        conversation_id=conversation_id,
+        since=since,
+        before=before,
+        page=page,
     )
 
 

@@ -109,6 +109,13 @@ def test_history_pages_from_newest_to_oldest(alice, conversation_id):
     assert [message["body"] for message in page["items"] + older_messages] == ["c", "b", "a"]
 
 
+def test_history_starts_before_a_sequence_number(alice, conversation_id):
+    first = store_message(alice, conversation_id, body="First")
+    second = store_message(alice, conversation_id, body="Second")
+
+    assert list_messages(alice, conversation_id, before=second["sequenceNumber"]) == [first]
+
+
 @pytest.mark.parametrize(
     ("kind", "upload"),
     [
