@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated, Self
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import model_validator
@@ -137,7 +137,7 @@ class ModerationNotice(ApiModel):
     """A sanction as its subject sees it: without the reporter and the moderator."""
 
     id: UUID
-    kind: ActionKind
+    kind: Literal[ActionKind.HIDE, ActionKind.REMOVE, ActionKind.WARN, ActionKind.SUSPEND]
     target_type: TargetType
     excerpt: str
     reason: ReportReason

@@ -8,8 +8,8 @@ from sqlalchemy.orm import Session
 from clasp.errors import ConflictError, NotFoundError
 from clasp.moderation.excerpts import get_case_excerpt
 from clasp.moderation.models import SANCTION_KINDS, Appeal, ModerationAction
-from clasp.moderation.schemas import ModerationNotice, OwnAppeal
-from clasp.reports.models import ReportReason, TargetType
+from clasp.moderation.schemas import ModerationNotice
+from clasp.reports.models import TargetType
 
 SELECT_NOTICES = (
     select(ModerationAction, Appeal, get_case_excerpt(ModerationAction.case_id))
@@ -22,22 +22,25 @@ SELECT_NOTICES = (
 )
 
 
-def list_notices(session: Session, user_id: UUID) -> list[ModerationNotice]:
-    return [
-        ModerationNotice(
-            id=action.id,
-            kind=action.kind,
-            target_type=action.target_type,
+def build_notice(action: ModerationAction, appeal: Appeal | None, excerpt: str) -> ModerationNotice:
+    return ModerationNotice.model_validate(
+        {
+            "id": action.id,
+            "kind": action.kind,
+            "target_type": action.target_type,
             # A message has one recipient, so quoting it would name the reporter.
-            excerpt="" if action.target_type is TargetType.MESSAGE else excerpt,
-            reason=action.reason or ReportReason.OTHER,
-            note=action.note,
-            is_active=action.ended_at is None,
-            appeal=OwnAppeal.model_validate(appeal) if appeal else None,
-            created_at=action.created_at,
-        )
-        for action, appeal, excerpt in session.execute(SELECT_NOTICES, {"user_id": user_id})
-    ]
+            "excerpt": "" if action.target_type is TargetType.MESSAGE else excerpt,
+            "reason": action.reason,
+            "note": action.note,
+            "is_active": action.ended_at is None,
+            "appeal": appeal,
+            "created_at": action.created_at,
+        }
+    )
+
+
+def list_notices(session: Session, user_id: UUID) -> list[ModerationNotice]:
+    return [build_notice(*row) for row in session.execute(SELECT_NOTICES, {"user_id": user_id})]
 
 
 def create_appeal(session: Session, user_id: UUID, notice_id: UUID, text: str) -> Appeal:

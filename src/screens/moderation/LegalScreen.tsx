@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {IconTile} from '../../components/layout/IconTile';
+import {Screen} from '../../components/layout/Screen';
+import {Column, Row} from '../../components/layout/Stack';
+import {Text} from '../../components/Text';
+import type {ScreenProps} from '../../navigation/types';
+import {spacing} from '../../theme';
+import {OperatorCard} from './components/OperatorCard';
+import {LEGAL_PAGES} from './legalPages';
+
+const LegalScreen = ({route}: ScreenProps<'Legal'>) => {
+  const {t} = useTranslation('legal');
+  // A link can name any page.
+  const isKnownPage = Object.keys(LEGAL_PAGES).includes(route.params.page);
+  const page = isKnownPage ? route.params.page : 'rules';
+
+  return (
+    <Screen>
+      <Column gap="sm">
+        <Text role="heading" variant="display">
+          {t(`${page}.title`)}
+        </Text>
+        <Text color="textMuted">{t(`${page}.intro`)}</Text>
+      </Column>
+      {LEGAL_PAGES[page].map(([key, icon]) => (
+        <Row key={key} gap="md" style={styles.section}>
+          <IconTile icon={icon} />
+          <Column gap="xs" isFlexible>
+            <Text role="heading" variant="heading">
+              {t(`${key}.heading`)}
+            </Text>
+            <Text selectable color="textMuted">
+              {t(`${key}.body`)}
+            </Text>
+          </Column>
+        </Row>
+      ))}
+      {page !== 'rules' && <OperatorCard />}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: {alignItems: 'flex-start', paddingVertical: spacing.xs},
+});
+
+export default LegalScreen;
