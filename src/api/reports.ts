@@ -45,11 +45,6 @@ export const useSubmitReport = (evidence?: Evidence) => {
   };
 };
 
-export const useBlockReportedUser = () =>
-  useMutation({
-    mutationFn: (userId: string) => apiClient.put(`/users/${userId}/block`),
-  });
-
 export const useOwnReports = () =>
   usePagedQuery<OwnReport>({
     queryKey: ['moderation', 'ownReports'],

@@ -2,7 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
 import {useMe} from '../../../api/me';
-import {useBlockReportedUser} from '../../../api/reports';
+import {useBlockUser} from '../../../api/relationships';
 import {Button} from '../../../components/buttons/Button';
 import {Notice} from '../../../components/feedback/Notice';
 import {Column} from '../../../components/layout/Stack';
@@ -21,7 +21,7 @@ export const ReportReceipt = ({
 }: ReportReceiptProps) => {
   const {t} = useTranslation(['moderation', 'common']);
   const me = useMe();
-  const block = useBlockReportedUser();
+  const block = useBlockUser();
   const canBlock = userId && userId !== me.id && !block.isSuccess;
   return (
     <>
