@@ -1,6 +1,6 @@
 """`user` is `User` or an alias of it that the enclosing statement selects from."""
 
-from sqlalchemy import ColumnElement, and_, exists, func, or_
+from sqlalchemy import ColumnElement, and_, func, literal_column, or_, select
 from sqlalchemy.orm import aliased
 
 from clasp.database import inline_constant
@@ -24,7 +24,14 @@ def can_see_user(viewer_id: IdExpression, user: type[User] = User) -> ColumnElem
 def can_see_user_id(viewer_id: IdExpression, user_id: IdExpression) -> ColumnElement[bool]:
     """`can_see_user` for a statement that does not select from the users table."""
     user = aliased(User)
-    return exists().where(user.id == user_id, can_see_user(viewer_id, user)).correlate_except(user)
+    return (
+        select(user.id)
+        .where(user.id == user_id, can_see_user(viewer_id, user))
+        .correlate_except(user)
+        # Keeps a per-row index lookup; under an OR the planner would otherwise hash every user.
+        .offset(literal_column("0"))
+        .exists()
+    )
 
 
 def can_discover_user(viewer_id: IdExpression, user: type[User] = User) -> ColumnElement[bool]:
