@@ -1,0 +1,20 @@
+#!/bin/sh
+# Build phase: a Debug build may reach Metro and a local API over HTTP; a Release build needs HTTPS.
+set -e
+
+if [ "$CONFIGURATION" = Debug ]; then
+  plutil -replace NSAppTransportSecurity -json '{"NSAllowsLocalNetworking": true}' \
+    "$TARGET_BUILD_DIR/$INFOPLIST_PATH"
+  exit 0
+fi
+
+if [ -f "$SRCROOT/.xcode.env.local" ]; then
+  . "$SRCROOT/.xcode.env.local"
+fi
+case "$API_URL" in
+  https://*) ;;
+  *)
+    echo "error: API_URL must start with https:// in a release build, got '$API_URL'." >&2
+    exit 1
+    ;;
+esac
