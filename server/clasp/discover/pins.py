@@ -1,14 +1,15 @@
-"""The map's event and venue layers."""
+"""The map's event, venue and city layers."""
 
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from clasp.cities.models import City
 from clasp.clock import CURRENT_TIME
 from clasp.database import inline_constant
 from clasp.discover.map_grid import is_in_bounds
-from clasp.discover.schemas import EventPin, MapBounds
+from clasp.discover.schemas import CityLabel, EventPin, MapBounds
 from clasp.events.models import Event, EventState
 from clasp.events.policy import can_see_event
 from clasp.venues.models import Venue
@@ -32,6 +33,12 @@ SELECT_VENUES = (
     .order_by(Venue.id)
     .limit(MAX_PIN_COUNT)
 )
+SELECT_CITIES = (
+    select(City)
+    .where(is_in_bounds(City.lat, City.lng))
+    .order_by(City.population.desc())
+    .limit(MAX_PIN_COUNT)
+)
 
 
 def list_event_pins(session: Session, viewer_id: UUID, bounds: MapBounds) -> list[EventPin]:
@@ -42,3 +49,7 @@ def list_event_pins(session: Session, viewer_id: UUID, bounds: MapBounds) -> lis
 def list_venue_pins(session: Session, bounds: MapBounds) -> list[VenueSummary]:
     venues = session.scalars(SELECT_VENUES, dict(bounds))
     return [VenueSummary.model_validate(venue) for venue in venues]
+
+
+def list_city_labels(session: Session, bounds: MapBounds) -> list[CityLabel]:
+    return [CityLabel.model_validate(city) for city in session.scalars(SELECT_CITIES, dict(bounds))]

@@ -8,6 +8,7 @@ from clasp.dependencies import RequestSession
 from clasp.discover import clusters, pins, service
 from clasp.discover.map_grid import CELL_ID_PATTERN, MapCell
 from clasp.discover.schemas import (
+    CityLabel,
     ClusterSearch,
     EventPin,
     MapBounds,
@@ -70,3 +71,11 @@ def list_venue_pins(
     session: RequestSession, bounds: Annotated[MapBounds, Query()]
 ) -> Page[VenueSummary]:
     return Page(items=pins.list_venue_pins(session, bounds), next_cursor=None)
+
+
+@router.get("/city-labels")
+def list_city_labels(
+    session: RequestSession, bounds: Annotated[MapBounds, Query()]
+) -> Page[CityLabel]:
+    """The largest cities in the bounds, for a map without tiles."""
+    return Page(items=pins.list_city_labels(session, bounds), next_cursor=None)

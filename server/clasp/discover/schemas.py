@@ -82,3 +82,10 @@ class EventPin(ApiModel):
     time_zone: str
     lat: float
     lng: float
+
+
+class CityLabel(ApiModel):
+    name: str
+    population: int
+    lat: float
+    lng: float

@@ -140,3 +140,7 @@ def test_venue_pins_are_listed_venues_in_the_bounds(alice, runtime):
     insert_venue(runtime, **HAMBURG)
 
     assert list_all_ids(alice, "/discover/venue-pins", **BERLIN_BOUNDS) == [listed_id]
+
+
+def test_city_labels_start_with_the_largest_city(alice):
+    assert list_items(alice, "/discover/city-labels", **BERLIN_BOUNDS)[0]["name"] == "Berlin"

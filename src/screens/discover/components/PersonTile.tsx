@@ -1,0 +1,129 @@
+import {useNavigation} from '@react-navigation/native';
+import Plane from 'lucide-react-native/icons/plane';
+import UserRound from 'lucide-react-native/icons/user-round';
+import {memo, useId} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import type {PersonCard} from '../../../api/schema';
+import {Touchable} from '../../../components/buttons/Touchable';
+import {Icon} from '../../../components/Icon';
+import {Row} from '../../../components/layout/Stack';
+import {MediaImage} from '../../../components/media/MediaImage';
+import {MemberBadge} from '../../../components/people/UserName';
+import {Text} from '../../../components/Text';
+import {radii, spacing, themes} from '../../../theme';
+import {formatDistance, joinDetails} from '../../../utils/format';
+
+export const TILE_ASPECT_RATIO = 3 / 4;
+
+// The tile is dark in both schemes.
+const {colors: darkColors} = themes.dark;
+
+const CaptionScrim = () => {
+  const gradientId = useId();
+  const color = darkColors.mediaBackdrop;
+  return (
+    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0.5} stopColor={color} stopOpacity={0} />
+          <Stop offset={1} stopColor={color} stopOpacity={0.8} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+};
+
+interface PersonTileProps {
+  person: PersonCard;
+  isTraveller?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Fills the width that it is given. */
+export const PersonTile = memo(
+  ({person, isTraveller = false, style}: PersonTileProps) => {
+    const {t} = useTranslation(['discover', 'common']);
+    const navigation = useNavigation();
+    const {displayName, age, distanceKm, lastActive, photo} = person;
+    const ageSuffix = age ? `, ${age}` : '';
+    const distance =
+      typeof distanceKm === 'number' && formatDistance(distanceKm);
+    const isOnline = lastActive === 'online';
+
+    return (
+      <Touchable
+        aria-label={joinDetails(
+          displayName + ageSuffix,
+          distance,
+          isOnline && t('online'),
+          isTraveller && t('filters.travelling'),
+          person.isMember && t('common:memberBadge'),
+        )}
+        onPress={() => navigation.navigate('Profile', {userId: person.id})}
+        style={[styles.tile, style]}>
+        {photo ? (
+          <MediaImage media={photo} style={StyleSheet.absoluteFill} />
+        ) : (
+          <View style={styles.placeholder}>
+            <Icon icon={UserRound} size={44} color="onNavyMuted" />
+          </View>
+        )}
+        <CaptionScrim />
+        <Row>
+          <Text {...NAME_PROPS} style={styles.name}>
+            {displayName}
+          </Text>
+          <Text {...NAME_PROPS} style={styles.age}>
+            {ageSuffix}
+          </Text>
+          {person.isMember && <MemberBadge size={13} />}
+        </Row>
+        <Row gap="xs">
+          {isOnline && <View style={styles.onlineDot} />}
+          {isTraveller && <Icon icon={Plane} size={12} color="onMedia" />}
+          {distance && (
+            <Text {...NAME_PROPS} variant="small" weight="medium">
+              {distance}
+            </Text>
+          )}
+        </Row>
+      </Touchable>
+    );
+  },
+);
+
+const NAME_PROPS = {
+  variant: 'caption',
+  weight: 'bold',
+  color: 'onMedia',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: 1.4,
+} as const;
+
+const styles = StyleSheet.create({
+  tile: {
+    aspectRatio: TILE_ASPECT_RATIO,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    padding: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: darkColors.raised,
+  },
+  placeholder: {
+    position: 'absolute',
+    top: '24%',
+    alignSelf: 'center',
+    opacity: 0.7,
+  },
+  name: {flexShrink: 1},
+  age: {flexShrink: 0, marginRight: 3},
+  onlineDot: {
+    width: 7,
+    height: 7,
+    borderRadius: radii.pill,
+    backgroundColor: darkColors.success,
+  },
+});

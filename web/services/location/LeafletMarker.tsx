@@ -1,0 +1,41 @@
+import L from 'leaflet';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {createPortal} from 'react-dom';
+import type {MapMarker} from '../../../src/services/location';
+
+interface LeafletMarkerProps {
+  map: L.Map;
+  marker: MapMarker;
+}
+
+/** Renders a marker's React content into an element that Leaflet positions. */
+export const LeafletMarker = ({map, marker}: LeafletMarkerProps) => {
+  const {lat, lng, label, anchor, content, onPress} = marker;
+  const [element] = useState(() => document.createElement('div'));
+  const notifyPress = useEffectEvent(() => onPress?.());
+
+  useEffect(() => {
+    const icon = L.divIcon({html: element, className: '', iconSize: [0, 0]});
+    // Leaflet's click event, unlike the button's, does not follow a drag.
+    const layer = L.marker([lat, lng], {icon, keyboard: false})
+      .on('click', () => notifyPress())
+      .addTo(map);
+    return () => {
+      layer.remove();
+    };
+  }, [map, element, lat, lng]);
+
+  const className = `map-marker map-marker-${anchor}`;
+  return createPortal(
+    onPress ? (
+      <button type="button" aria-label={label} className={className}>
+        {content}
+      </button>
+    ) : (
+      <div role="img" aria-label={label} className={className}>
+        {content}
+      </div>
+    ),
+    element,
+  );
+};

@@ -1,3 +1,0 @@
-import type {LocationServices} from '../../../src/services/location';
-
-export const browserLocation: LocationServices = {};
