@@ -41,7 +41,6 @@ MAX_JSON_BODY_BYTES = 256_000
 PUBLIC_ROUTERS = [
     health.public_router,
     auth.public_router,
-    billing.public_router,
     legal.public_router,
     media.public_router,
 ]
@@ -49,6 +48,7 @@ PUBLIC_ROUTERS = [
 SELF_GATED_ROUTERS = [
     account.self_gated_router,
     age_check.self_gated_router,
+    billing.self_gated_router,
     media.self_gated_router,
     reports.self_gated_router,
 ]
@@ -64,7 +64,6 @@ ADULT_ROUTERS = [
 ]
 VIEWER_ROUTERS = [
     account.router,
-    billing.router,
     blocking.router,
     calendar.router,
     chat.router,

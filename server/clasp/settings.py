@@ -37,6 +37,7 @@ class Settings(DatabaseSettings):
     operator_email: str
     operator_address: str
 
+    billing_events_token: SecretStr | None = None
     code_requests_per_ip_per_hour: Annotated[int, Field(gt=0)] = 100
 
     # Import paths ("package.module:factory") of callables that take Settings.

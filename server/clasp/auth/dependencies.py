@@ -58,6 +58,11 @@ async def require_viewer(user: Account) -> User:
     return user
 
 
+async def require_detached_viewer(user: DetachedAccount) -> User:
+    policy.check_community_access(user)
+    return user
+
+
 async def require_moderator(user: Account) -> User:
     policy.check_moderator(user)
     return user
@@ -65,4 +70,5 @@ async def require_moderator(user: Account) -> User:
 
 Adult = Annotated[User, Depends(require_adult)]
 Viewer = Annotated[User, Depends(require_viewer)]
+DetachedViewer = Annotated[User, Depends(require_detached_viewer)]
 Moderator = Annotated[User, Depends(require_moderator)]

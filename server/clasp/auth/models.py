@@ -16,6 +16,14 @@ class EmailCode(Base):
     expires_at: Mapped[datetime]
 
 
+class BannedAddress(Base):
+    """The keyed hash of the address of an account that was deleted while suspended."""
+
+    __tablename__ = "banned_addresses"
+
+    email_hash: Mapped[str] = mapped_column(primary_key=True)
+
+
 class AuthSession(Base):
     """One signed-in device. Deleting the row revokes its tokens."""
 

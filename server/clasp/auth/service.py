@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.orm import Session
 
+from clasp.auth.bans import check_address_not_banned
 from clasp.auth.codes import SIGN_IN_PURPOSE, consume_code
 from clasp.auth.models import AuthSession
 from clasp.auth.schemas import TokenPair, VerifyRequest
@@ -48,6 +49,7 @@ def sign_in(session: Session, request: VerifyRequest) -> TokenPair:
     consume_code(session, email=request.email, purpose=SIGN_IN_PURPOSE, code=request.code)
     user = session.scalar(select(User).where(User.email == request.email))
     if user is None:
+        check_address_not_banned(session, request.email)
         user = User(email=request.email, language=request.language)
         session.add(user)
         session.flush()
@@ -81,6 +83,11 @@ def revoke_auth_session(session: Session, auth_session_id: UUID) -> None:
     )
     if user_id is not None:
         publish_access_change(session, user_id)
+
+
+def revoke_all_auth_sessions(session: Session, user_id: UUID) -> None:
+    session.execute(delete(AuthSession).where(AuthSession.user_id == user_id))
+    publish_access_change(session, user_id)
 
 
 def sign_out(session: Session, refresh_token: str) -> None:

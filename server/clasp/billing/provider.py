@@ -7,7 +7,6 @@ from typing import Protocol
 class BillingEvent:
     """A purchase, renewal or refund, as confirmed by the store."""
 
-    event_id: str
     subscription_id: str
     occurred_at: datetime
     member_until: datetime

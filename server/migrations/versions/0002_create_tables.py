@@ -12,6 +12,11 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "banned_addresses",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_banned_addresses")),
+    )
+    op.create_table(
         "cities",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -390,6 +395,19 @@ def upgrade() -> None:
         postgresql_where=sa.text("closed_at IS NULL"),
     )
     op.create_table(
+        "notification_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("shows_previews", sa.Boolean(), nullable=False),
+        sa.Column("muted_categories", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_preferences_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_preferences")),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recipient_id", sa.Uuid(), nullable=False),
@@ -427,6 +445,7 @@ def upgrade() -> None:
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_push_pending", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"
         ),
@@ -440,13 +459,43 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
     op.create_index(
+        op.f("ix_notifications_created_at"),
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("is_push_pending"),
+    )
+    op.create_index(
+        op.f("ix_notifications_recipient_id"),
+        "notifications",
+        ["recipient_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_notifications_recipient_id_created_at_id"),
         "notifications",
         ["recipient_id", "created_at", "id"],
         unique=False,
     )
     op.create_index(
+        op.f("ix_notifications_recipient_id_target_id"),
+        "notifications",
+        ["recipient_id", "target_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'message'"),
+    )
+    op.create_index(
         op.f("ix_notifications_target_id"), "notifications", ["target_id"], unique=False
+    )
+    op.create_table(
+        "pending_purges",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_pending_purges_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_pending_purges")),
     )
     op.create_table(
         "reports",
@@ -497,6 +546,18 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'open'"),
     )
+    op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_event_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("member_until", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
     op.create_table(
         "trips",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -811,6 +872,24 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("state = 'pending'"),
     )
+    op.create_table(
+        "push_devices",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_push_devices_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_push_devices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_devices")),
+        sa.UniqueConstraint("auth_session_id", name=op.f("uq_push_devices_auth_session_id")),
+    )
+    op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
     op.create_table(
         "appeals",
         sa.Column("action_id", sa.Uuid(), nullable=False),
