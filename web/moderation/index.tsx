@@ -1,3 +1,5 @@
-import type {ComponentType} from 'react';
+import {createLazyScreen} from '../../src/navigation/lazyScreen';
 
-export const ModerationConsole: ComponentType = () => null;
+export const ModerationConsole = createLazyScreen(
+  () => import('./Console'),
+).LazyScreen;
