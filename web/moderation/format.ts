@@ -9,7 +9,7 @@ export const formatTimestamp = (timestamp: string): string =>
 export const formatMemberName = (member: MemberReference | null): string =>
   member?.status === 'deleted'
     ? i18n.t('console:deletedMember')
-    : member?.displayName ?? '';
+    : (member?.displayName ?? '');
 
 export const formatTargetTitle = (
   targetType: TargetType,

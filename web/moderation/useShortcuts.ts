@@ -5,7 +5,8 @@ import {useEffect, useEffectEvent} from 'react';
 export type Shortcuts = Record<string, (() => void) | undefined>;
 
 const TEXT_FIELDS = 'input, textarea';
-const CONTROLS = 'button, a, [role=button], [role=checkbox], [role=radio], [role=tab]';
+const CONTROLS =
+  'button, a, [role=button], [role=checkbox], [role=radio], [role=tab]';
 
 /** Whether the key press belongs to the browser, a dialog or the focused element. */
 const isReserved = (event: KeyboardEvent): boolean => {

@@ -13,7 +13,7 @@ import {SanctionBar} from '../components/SanctionBar';
 import {formatTargetTitle, formatTimestamp} from '../format';
 
 const getMainReason = ({reasons}: CaseSummary): ReportReason =>
-  reasons.includes('underage') ? 'underage' : reasons[0] ?? 'other';
+  reasons.includes('underage') ? 'underage' : (reasons[0] ?? 'other');
 
 const getRowContent = (item: CaseSummary): QueueRowContent => ({
   icon: TARGET_ICONS[item.targetType],
