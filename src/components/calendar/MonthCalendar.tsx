@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Calendar} from 'react-native-calendars';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {getDateLocale} from '../../i18n';
 import {spacing} from '../../theme';
 import {
@@ -22,13 +22,16 @@ export const MonthCalendar = ({
   onMonthChange,
   ...marks
 }: MonthHeaderProps & CalendarMarks) => {
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .failOffsetY([-SWIPE_DISTANCE / 2, SWIPE_DISTANCE / 2])
-    .onEnd(({translationX}) =>
-      onMonthChange(shiftMonth(month, translationX < 0 ? 1 : -1)),
-    );
+  const swipe = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
+    failOffsetY: [-SWIPE_DISTANCE / 2, SWIPE_DISTANCE / 2],
+    onDeactivate: ({translationX, canceled}) => {
+      if (!canceled) {
+        onMonthChange(shiftMonth(month, translationX < 0 ? 1 : -1));
+      }
+    },
+  });
 
   return (
     <View style={styles.calendar}>

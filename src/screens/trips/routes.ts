@@ -5,4 +5,11 @@ export type TripRoutes = {
   TripForm: {tripId?: string} | undefined;
 };
 
-export const tripScreens: ScreenRegistry<TripRoutes> = {};
+export const tripScreens: ScreenRegistry<TripRoutes> = {
+  Trip: {loadScreen: () => import('./TripScreen'), path: 'trips/:tripId'},
+  TripForm: {
+    loadScreen: () => import('./TripFormScreen'),
+    path: 'trip-form',
+    presentation: 'modal',
+  },
+};

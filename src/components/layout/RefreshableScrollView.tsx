@@ -1,0 +1,48 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useState, type ReactNode} from 'react';
+import {RefreshControl, ScrollView, StyleSheet} from 'react-native';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useTheme} from '../../theme';
+
+interface RefreshableScrollViewProps {
+  /** The first parts of the query keys that a pull reloads. */
+  queryDomains: string[];
+  children: ReactNode;
+}
+
+export const RefreshableScrollView = ({
+  queryDomains,
+  children,
+}: RefreshableScrollViewProps) => {
+  const {colors} = useTheme();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const refreshQueries = async () => {
+    setIsRefreshing(true);
+    await Promise.all(
+      queryDomains.map(domain =>
+        queryClient.invalidateQueries({queryKey: [domain]}),
+      ),
+    );
+    setIsRefreshing(false);
+  };
+
+  return (
+    <ScrollView
+      contentContainerStyle={styles.content}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing && isOnline}
+          onRefresh={refreshQueries}
+          tintColor={colors.brand}
+          colors={[colors.brand]}
+        />
+      }>
+      {children}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({content: {flexGrow: 1}});

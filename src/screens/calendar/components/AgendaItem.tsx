@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import Cake from 'lucide-react-native/icons/cake';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {useTranslation} from 'react-i18next';
+import {Image, StyleSheet} from 'react-native';
+import type {OwnTrip, UserSummary} from '../../../api/schema';
+import {Icon} from '../../../components/Icon';
+import {Avatar} from '../../../components/people/Avatar';
+import {useOpenChat} from '../../../hooks/useOpenChat';
+import {radii} from '../../../theme';
+import {EventRow} from '../../events/components/EventRow';
+import {describeTripCounts, getTripCover} from '../../trips/presentation';
+import type {AgendaEntry} from '../agenda';
+import {AgendaCard, THUMBNAIL_SIZE} from './AgendaCard';
+
+const TripItem = ({trip}: {trip: OwnTrip}) => {
+  const {t} = useTranslation('trips');
+  const navigation = useNavigation();
+  return (
+    <AgendaCard
+      title={t('tripTo', {city: trip.city})}
+      subtitle={describeTripCounts(trip)}
+      leading={<Image source={getTripCover(trip)} style={styles.thumbnail} />}
+      trailing={<Icon icon={ChevronRight} size={18} color="textMuted" />}
+      onPress={() => navigation.navigate('Trip', {tripId: trip.id})}
+    />
+  );
+};
+
+const BirthdayItem = ({user}: {user: UserSummary}) => {
+  const {t} = useTranslation('calendar');
+  const {openChat} = useOpenChat();
+  return (
+    <AgendaCard
+      title={t('birthdayTitle', {name: user.displayName})}
+      subtitle={t('sendMessage')}
+      leading={<Avatar user={user} size={THUMBNAIL_SIZE} />}
+      trailing={<Icon icon={Cake} size={20} color="accent" />}
+      onPress={() => openChat(user.id)}
+    />
+  );
+};
+
+export const AgendaItem = ({entry}: {entry: AgendaEntry}) => {
+  switch (entry.kind) {
+    case 'event':
+      return <EventRow event={entry.event} isDateHidden />;
+    case 'trip':
+      return <TripItem trip={entry.trip} />;
+    case 'birthday':
+      return <BirthdayItem user={entry.birthday.user} />;
+  }
+};
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: radii.thumbnail,
+  },
+});

@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useClub} from '../../api/clubs';
+import type {ClubDetail} from '../../api/schema';
+import {QueryFallback} from '../../components/feedback/QueryBoundary';
+import {CoverSkeleton} from '../../components/feedback/Skeleton';
+import {RefreshableScrollView} from '../../components/layout/RefreshableScrollView';
+import {Screen} from '../../components/layout/Screen';
+import {TopTabs} from '../../components/layout/TopTabs';
+import type {ScreenProps} from '../../navigation/types';
+import {ClubEvents} from './components/ClubEvents';
+import {ClubHeader} from './components/ClubHeader';
+import {ClubMemberPreview} from './components/ClubMemberPreview';
+import {ClubMenu} from './components/ClubMenu';
+import {ClubPosts} from './components/ClubPosts';
+import {JoinControls} from './components/JoinControls';
+
+const PANE_NAMES = ['posts', 'events', 'members'] as const;
+const PANES = {
+  posts: ClubPosts,
+  events: ClubEvents,
+  members: ClubMemberPreview,
+};
+
+const ClubContent = ({club}: {club: ClubDetail}) => {
+  const {t} = useTranslation('clubs');
+  // Posts are for members, so a visitor starts with the events.
+  const [paneName, setPaneName] = useState<keyof typeof PANES>(
+    club.viewerRole ? 'posts' : 'events',
+  );
+  const Pane = PANES[paneName];
+  return (
+    <RefreshableScrollView queryDomains={['clubs', 'posts', 'events']}>
+      <ClubHeader club={club} />
+      <TopTabs
+        options={PANE_NAMES.map(value => ({value, label: t(`panes.${value}`)}))}
+        value={paneName}
+        onChange={setPaneName}
+      />
+      <Pane club={club} />
+    </RefreshableScrollView>
+  );
+};
+
+const ClubScreen = ({route}: ScreenProps<'Club'>) => {
+  const query = useClub(route.params.clubId);
+  const club = query.data;
+  if (!club) {
+    return (
+      <Screen variant="overlay" layout="scroll">
+        <QueryFallback query={query} skeleton={<CoverSkeleton />} />
+      </Screen>
+    );
+  }
+  const isJoinable = club.state === 'active' && !club.viewerRole;
+  return (
+    <Screen
+      variant="overlay"
+      layout="fixed"
+      actions={<ClubMenu club={club} />}
+      footer={isJoinable && <JoinControls club={club} />}>
+      <ClubContent key={club.id} club={club} />
+    </Screen>
+  );
+};
+
+export default ClubScreen;

@@ -1,0 +1,82 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {useClubAdminList, useClubMemberAction} from '../../../api/clubs';
+import type {UserSummary} from '../../../api/schema';
+import {Button} from '../../../components/buttons/Button';
+import {IconButton} from '../../../components/buttons/IconButton';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {PagedList} from '../../../components/layout/PagedList';
+import {UserRow} from '../../../components/people/UserRow';
+
+interface ControlsProps {
+  clubId: string;
+  user: UserSummary;
+}
+
+const RequestControls = ({clubId, user}: ControlsProps) => {
+  const {t} = useTranslation('clubs');
+  const {mutate, isPending} = useClubMemberAction(clubId, user.id);
+  return (
+    <>
+      <IconButton
+        icon={X}
+        color="textMuted"
+        label={t('requests.decline', {name: user.displayName})}
+        isDisabled={isPending}
+        onPress={() => mutate('decline')}
+      />
+      <IconButton
+        variant="primary"
+        icon={Check}
+        label={t('requests.approve', {name: user.displayName})}
+        isDisabled={isPending}
+        onPress={() => mutate('approve')}
+      />
+    </>
+  );
+};
+
+const BanControls = ({clubId, user}: ControlsProps) => {
+  const {t} = useTranslation('clubs');
+  const {mutate, isPending} = useClubMemberAction(clubId, user.id);
+  return (
+    <Button
+      variant="secondary"
+      isCompact
+      label={t('bans.lift')}
+      isLoading={isPending}
+      onPress={() => mutate('unban')}
+    />
+  );
+};
+
+interface ClubAdminListProps {
+  clubId: string;
+  list: 'requests' | 'bans';
+}
+
+export const ClubAdminList = ({clubId, list}: ClubAdminListProps) => {
+  const {t} = useTranslation('clubs');
+  const query = useClubAdminList(clubId, list);
+  const Controls = list === 'requests' ? RequestControls : BanControls;
+  return (
+    <PagedList
+      query={query}
+      keyExtractor={user => user.id}
+      renderItem={({item}) => (
+        <UserRow
+          user={item}
+          trailing={<Controls clubId={clubId} user={item} />}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          illustration="people"
+          title={t(`${list}.emptyTitle`)}
+          body={t(`${list}.emptyBody`)}
+        />
+      }
+    />
+  );
+};
