@@ -11,10 +11,10 @@ fi
 if [ -f "$SRCROOT/.xcode.env.local" ]; then
   . "$SRCROOT/.xcode.env.local"
 fi
-case "$API_URL" in
+case "$CLASP_API_URL" in
   https://*) ;;
   *)
-    echo "error: API_URL must start with https:// in a release build, got '$API_URL'." >&2
+    echo "error: CLASP_API_URL must start with https:// in a release build, got '$CLASP_API_URL'." >&2
     exit 1
     ;;
 esac

@@ -2,7 +2,6 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {useState} from 'react';
 import EasyCrop, {type Area} from 'react-easy-crop';
-import 'react-easy-crop/react-easy-crop.css';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../src/components/buttons/Button';
@@ -51,8 +50,6 @@ export const CropDialog = ({
           crop={position}
           zoom={zoom}
           maxZoom={MAX_ZOOM}
-          // The Content-Security-Policy may refuse an injected style element.
-          disableAutomaticStylesInjection
           mediaProps={{onError}}
           cropperProps={{role: 'group', 'aria-label': t('crop.area')}}
           onCropChange={setPosition}
