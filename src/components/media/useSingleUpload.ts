@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import type {UploadedMedia} from '../../api/schema';
 import {usePlatform} from '../../services/context';
 import type {LocalMedia} from '../../services/media';
@@ -10,34 +10,37 @@ export const useSingleUpload = (onUploaded: (media: UploadedMedia) => void) => {
   const {files} = usePlatform().media;
   const {uploads, startUpload, cancelUpload} = useUploads();
   const [pendingMedia, setPendingMedia] = useState<LocalMedia>();
+  // Unlike the state, this is current between renders and after unmounting.
+  const pendingId = useRef<string>(undefined);
   const notifyUploaded = useLatestCallback(onUploaded);
 
-  useEffect(
-    () => () => {
-      if (pendingMedia) {
-        cancelUpload(pendingMedia.id);
-        files.deleteFile(pendingMedia.id);
-      }
-    },
-    [pendingMedia, cancelUpload, files],
-  );
+  const discardFile = useCallback(() => {
+    if (pendingId.current) {
+      cancelUpload(pendingId.current);
+      files.deleteFile(pendingId.current);
+    }
+    pendingId.current = undefined;
+    setPendingMedia(undefined);
+  }, [cancelUpload, files]);
 
-  /** Also retries `pendingMedia`. A failure appears in `upload`. */
+  useEffect(() => discardFile, [discardFile]);
+
+  /** Replaces or retries `pendingMedia`. A failure appears in `upload`. */
   const uploadFile = (media: LocalMedia) => {
+    if (media.id !== pendingId.current) {
+      discardFile();
+    }
+    pendingId.current = media.id;
     setPendingMedia(media);
     startUpload(media).then(
       uploadedMedia => {
+        discardFile();
         notifyUploaded(uploadedMedia);
-        setPendingMedia(undefined);
       },
       () => {},
     );
   };
 
-  return {
-    pendingMedia,
-    upload: pendingMedia && uploads[pendingMedia.id],
-    uploadFile,
-    discardFile: () => setPendingMedia(undefined),
-  };
+  const upload = pendingMedia && uploads[pendingMedia.id];
+  return {pendingMedia, upload, uploadFile, discardFile};
 };
