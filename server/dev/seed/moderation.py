@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from clasp.clock import get_current_time
@@ -11,7 +11,7 @@ from clasp.moderation.decisions import decide_case
 from clasp.moderation.models import ModerationAction
 from clasp.moderation.schemas import CaseDecision, DecisionAction
 from clasp.moderation.standing import create_appeal
-from clasp.reports.models import ModerationCase, ReportReason, TargetType
+from clasp.reports.models import ModerationCase, Report, ReportReason, TargetType
 from clasp.reports.schemas import ReportCreation
 from clasp.reports.service import create_report, request_gallery_review
 from clasp.venues.models import Venue
@@ -131,3 +131,6 @@ def seed_moderation(session: Session, members: Members) -> None:
     statement = select(ModerationCase).order_by(ModerationCase.created_at.desc())
     for index, case in enumerate(session.scalars(statement)):
         case.created_at = get_current_time() - timedelta(minutes=12 + index * 47)
+        session.execute(
+            update(Report).filter_by(target_id=case.target_id).values(created_at=case.created_at)
+        )

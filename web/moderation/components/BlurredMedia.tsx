@@ -14,7 +14,7 @@ import {Text} from '../../../src/components/Text';
 import {createStyles, radii, spacing} from '../../../src/theme';
 import {RevealContext} from './DetailPane';
 
-const TILE_HEIGHT = 260;
+const TILE_HEIGHT = 240;
 
 const MediaTile = ({media}: {media: MediaObject}) => {
   const {t} = useTranslation('console');

@@ -9,7 +9,7 @@ import {ChipGroup} from '../../../src/components/layout/ChipGroup';
 import {Row} from '../../../src/components/layout/Stack';
 import {MAX_NOTE_LENGTH} from '../../../src/const/reports';
 import {useIsWideLayout} from '../../../src/hooks/useIsWideLayout';
-import {spacing} from '../../../src/theme';
+import {radii, spacing} from '../../../src/theme';
 import {createTextSchema} from '../../../src/utils/validation';
 import {useShortcuts} from '../useShortcuts';
 import {KeyButton, type Tone} from './KeyButton';
@@ -125,6 +125,12 @@ export const DecisionForm = <Reason extends string>({
 };
 
 const styles = StyleSheet.create({
-  form: {gap: spacing.md, outlineWidth: 0},
+  // The padding leaves room for the focus outline.
+  form: {
+    gap: spacing.md,
+    marginHorizontal: -spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+  },
   actions: {flexWrap: 'wrap'},
 });

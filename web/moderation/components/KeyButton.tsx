@@ -1,5 +1,8 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import {ActivityIndicator} from 'react-native';
 import {Touchable} from '../../../src/components/buttons/Touchable';
+import {Icon} from '../../../src/components/Icon';
 import {Text} from '../../../src/components/Text';
 import {useIsWideLayout} from '../../../src/hooks/useIsWideLayout';
 import {
@@ -60,6 +63,13 @@ export const KeyButton = ({
         {backgroundColor: colors[background]},
       ]}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {role === 'checkbox' && (
+        <Icon
+          icon={isChecked ? SquareCheck : Square}
+          size={18}
+          color={content}
+        />
+      )}
       <Text
         variant={role === 'button' ? 'body' : 'caption'}
         weight="bold"

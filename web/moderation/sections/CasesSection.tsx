@@ -18,7 +18,8 @@ const getMainReason = ({reasons}: CaseSummary): ReportReason =>
 const getRowContent = (item: CaseSummary): QueueRowContent => ({
   icon: TARGET_ICONS[item.targetType],
   title: formatTargetTitle(item.targetType, item.subject),
-  excerpt: item.excerpt,
+  // A profile's excerpt is the name, which the title already has.
+  excerpt: item.targetType === 'user' ? undefined : item.excerpt,
   status: joinDetails(
     i18n.t(`moderation:reasons.${getMainReason(item)}`),
     i18n.t('console:reportCount', {count: item.reasons.length}),
