@@ -95,7 +95,8 @@ export const useToggleLike = () => {
       await cancelPostRefetches(queryClient, change.postId);
       setCachedLike(change);
     },
-    onError: (_, change) => setCachedLike({...change, isLiked: !change.isLiked}),
+    onError: (_, change) =>
+      setCachedLike({...change, isLiked: !change.isLiked}),
   });
   return (post: PostDetail): void =>
     mutate({postId: post.id, isLiked: !post.isLiked});

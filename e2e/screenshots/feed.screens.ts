@@ -1,0 +1,74 @@
+import {test, type Page} from '@playwright/test';
+import {getButton, openApp} from '../support/browser';
+import {
+  connectSeededMember,
+  createMember,
+  getDemoImagePath,
+} from '../support/members';
+import {captureScreen} from './capture';
+
+const openAsRobin = async (page: Page, route = '/') =>
+  openApp(page, await connectSeededMember('free@example.com'), route);
+
+const chooseImages = async (page: Page, button: string, names: string[]) => {
+  const chooser = page.waitForEvent('filechooser');
+  await getButton(page, button).click();
+  await (await chooser).setFiles(names.map(getDemoImagePath));
+  await getButton(page, 'Remove')
+    .nth(names.length - 1)
+    .waitFor();
+};
+
+test('feed and post', async ({page}) => {
+  await openAsRobin(page);
+  await page.getByText('What a night').waitFor();
+  await captureScreen(page, 'feed-list');
+  await page.getByText('What a night').click();
+  await page.getByText('Best one yet').waitFor();
+  await captureScreen(page, 'feed-post');
+  await getButton(page, 'More options').click();
+  await captureScreen(page, 'feed-post-menu');
+});
+
+test('composer', async ({page}) => {
+  await openAsRobin(page, '/new-post');
+  await page.getByRole('textbox').fill('Saturday, in three pictures.');
+  await chooseImages(page, 'Add photos or a video', [
+    'party-2',
+    'bar-2',
+    'city-2',
+  ]);
+  await captureScreen(page, 'feed-composer');
+  await page.route('**/posts', route => route.abort());
+  await getButton(page, 'Post').click();
+  await page.getByText('Your draft is saved').waitFor();
+  await captureScreen(page, 'feed-composer-failed');
+  await getButton(page, 'Friends').click();
+  await captureScreen(page, 'feed-audience');
+});
+
+test('moments', async ({page}) => {
+  await openAsRobin(page);
+  await getButton(page, /moments by Amara/i).click();
+  await getButton(page, 'Pause').click();
+  await captureScreen(page, 'feed-moment');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Add a moment').click();
+  await captureScreen(page, 'feed-moment-capture');
+  await chooseImages(page, 'Choose from library', ['festival-2']);
+  await captureScreen(page, 'feed-moment-composer');
+});
+
+test('empty and offline feed', async ({page, context}) => {
+  await openApp(page, await createMember('Newcomer'));
+  await page.getByText('Follow people or join a club').waitFor();
+  await context.setOffline(true);
+  await captureScreen(page, 'feed-empty-offline');
+});
+
+test('feed that failed to load', async ({page}) => {
+  await page.route('**/feed?*', route => route.abort());
+  await openAsRobin(page);
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'feed-error');
+});

@@ -1,0 +1,121 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/buttons/Button';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {Notice} from '../../components/feedback/Notice';
+import {TextField} from '../../components/inputs/TextField';
+import {Screen} from '../../components/layout/Screen';
+import {Column, Row} from '../../components/layout/Stack';
+import {UploadTile} from '../../components/media/UploadTile';
+import {useMediaPicker} from '../../components/media/useMediaPicker';
+import {Text} from '../../components/Text';
+import {radii} from '../../theme';
+import {AudiencePicker} from './components/AudiencePicker';
+import {DraftLength} from './components/DraftLength';
+import {useComposer, type Composer} from './hooks/useComposer';
+
+const MAX_MOMENT_SECONDS = 15;
+
+const MomentCapture = ({composer}: {composer: Composer}) => {
+  const {t} = useTranslation(['feed', 'media']);
+  const picker = useMediaPicker({
+    kinds: ['image', 'video'],
+    maxVideoSeconds: MAX_MOMENT_SECONDS,
+    onPick: attachments => composer.updateDraft({attachments}),
+  });
+  return (
+    <Screen
+      variant="modal"
+      title={t('moments.title')}
+      footer={
+        <>
+          <Button
+            label={t('media:picker.takePhoto')}
+            onPress={picker.openCamera}
+          />
+          {picker.openVideoRecorder && (
+            <Button
+              variant="secondary"
+              label={t('media:picker.recordVideo')}
+              onPress={picker.openVideoRecorder}
+            />
+          )}
+          <Button
+            variant="secondary"
+            label={t('media:picker.library')}
+            onPress={picker.openLibrary}
+          />
+        </>
+      }>
+      <EmptyState
+        illustration="events"
+        title={t('moments.introTitle')}
+        body={t('moments.introBody')}
+      />
+      {picker.overlay}
+    </Screen>
+  );
+};
+
+const MomentComposerScreen = () => {
+  const {t} = useTranslation('feed');
+  const composer = useComposer('moment', {audience: 'friends'});
+  const {draft, updateDraft} = composer;
+  const media = draft.attachments.at(0);
+
+  if (!media) {
+    return <MomentCapture composer={composer} />;
+  }
+  return (
+    <Screen
+      variant="modal"
+      title={t('moments.title')}
+      footer={
+        <>
+          {composer.errorMessage && (
+            <Notice tone="danger" body={composer.errorMessage} />
+          )}
+          <TextField
+            isLabelHidden
+            label={t('moments.caption')}
+            readOnly={composer.isPublishing}
+            value={draft.text}
+            onChangeText={text => updateDraft({text})}
+          />
+          {!composer.canPublish && <DraftLength length={composer.textLength} />}
+          <Button
+            label={t('moments.submit')}
+            isDisabled={!composer.canPublish}
+            isLoading={composer.isPublishing}
+            onPress={composer.publishDraft}
+          />
+        </>
+      }>
+      <UploadTile
+        media={media}
+        upload={composer.uploads[media.id]}
+        onRemove={() => composer.removeAttachment(media.id)}
+        onRetry={() => composer.retryUpload(media)}
+        style={styles.preview}
+      />
+      <Row gap="md">
+        <AudiencePicker
+          kind="moment"
+          target={draft.target}
+          onChange={target => updateDraft({target})}
+        />
+        <Column isFlexible>
+          <Text variant="caption" color="textMuted">
+            {t(`readers.${draft.target.audience}`)}
+          </Text>
+        </Column>
+      </Row>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  preview: {flexGrow: 1, minHeight: 200, borderRadius: radii.card},
+});
+
+export default MomentComposerScreen;

@@ -1,0 +1,79 @@
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import type {FlashListRef} from '@shopify/flash-list';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import {useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {FeedFilter, PostDetail} from '../../../api/schema';
+import {Button} from '../../../components/buttons/Button';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {spacing} from '../../../theme';
+import {useStableFeed} from '../hooks/useStableFeed';
+import {PostCardList} from './PostCardList';
+
+const EmptyFeed = () => {
+  const {t} = useTranslation('feed');
+  const navigation = useNavigation();
+  const openDiscover = (pane: 'people' | 'clubs') =>
+    navigation.navigate('Tabs', {screen: 'Discover', params: {pane}});
+  return (
+    <EmptyState
+      illustration="people"
+      title={t('empty.title')}
+      body={t('empty.body')}
+      action={{
+        label: t('empty.findPeople'),
+        onPress: () => openDiscover('people'),
+      }}
+      secondaryAction={{
+        label: t('empty.browseClubs'),
+        onPress: () => openDiscover('clubs'),
+      }}
+    />
+  );
+};
+
+interface FeedListProps {
+  filter: FeedFilter;
+  header: ReactElement;
+}
+
+export const FeedList = ({filter, header}: FeedListProps) => {
+  const {t} = useTranslation('feed');
+  const listRef = useRef<FlashListRef<PostDetail>>(null);
+  const feed = useStableFeed(filter);
+  useScrollToTop(listRef);
+
+  const jumpToNewPosts = () => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+    feed.showNewPosts();
+  };
+
+  return (
+    <>
+      <PostCardList
+        ref={listRef}
+        query={feed.query}
+        ListHeaderComponent={header}
+        emptyState={<EmptyFeed />}
+        onScroll={event =>
+          feed.trackScrollOffset(event.nativeEvent.contentOffset.y)
+        }
+      />
+      {feed.hasNewPosts && (
+        <View style={styles.pill}>
+          <Button
+            isCompact
+            icon={ArrowUp}
+            label={t('newPosts')}
+            onPress={jumpToNewPosts}
+          />
+        </View>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  pill: {position: 'absolute', top: spacing.md, alignSelf: 'center'},
+});

@@ -1,0 +1,85 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  PanResponder,
+  type PanResponderGestureState,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useLatestCallback} from '../../../components/media/useLatestCallback';
+import type {MomentSequence} from '../hooks/useMomentSequence';
+
+const SWIPE_SLOP = 12;
+const SWIPE_DISTANCE = 40;
+const HOLD_DELAY_MS = 250;
+
+const isSwipe = ({dx, dy}: PanResponderGestureState): boolean =>
+  Math.max(Math.abs(dx), dy) > SWIPE_SLOP;
+
+interface MomentGesturesProps {
+  sequence: MomentSequence;
+  onHoldChange: (isHeld: boolean) => void;
+  onClose: () => void;
+}
+
+/** Tap steps, hold pauses, a sideways swipe changes author and a downward one closes. */
+export const MomentGestures = ({
+  sequence,
+  onHoldChange,
+  onClose,
+}: MomentGesturesProps) => {
+  const {t} = useTranslation('media');
+
+  const finishSwipe = useLatestCallback(
+    ({dx, dy}: PanResponderGestureState) => {
+      if (dy > Math.max(Math.abs(dx), SWIPE_DISTANCE)) {
+        onClose();
+      } else if (dx < -SWIPE_DISTANCE) {
+        sequence.showNextAuthor();
+      } else if (dx > SWIPE_DISTANCE) {
+        sequence.showPreviousAuthor();
+      }
+    },
+  );
+
+  const [swipeResponder] = useState(() =>
+    PanResponder.create({
+      onMoveShouldSetPanResponderCapture: (_, gesture) => isSwipe(gesture),
+      onPanResponderRelease: (_, gesture) => finishSwipe(gesture),
+    }),
+  );
+
+  const holdProps = {
+    delayLongPress: HOLD_DELAY_MS,
+    onLongPress: () => onHoldChange(true),
+    onPressOut: () => onHoldChange(false),
+  };
+
+  return (
+    <View
+      {...swipeResponder.panHandlers}
+      style={[StyleSheet.absoluteFill, styles.zones]}>
+      <Pressable
+        {...holdProps}
+        role="button"
+        aria-label={t('viewer.previous')}
+        onPress={sequence.showPrevious}
+        style={styles.previousZone}
+      />
+      <Pressable
+        {...holdProps}
+        role="button"
+        aria-label={t('viewer.next')}
+        onPress={sequence.showNext}
+        style={styles.nextZone}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  zones: {flexDirection: 'row'},
+  previousZone: {flex: 1},
+  nextZone: {flex: 2},
+});

@@ -1,0 +1,74 @@
+import {useMutation} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getErrorCode, getErrorMessage} from '../../../api/errors';
+import {useCreatePost} from '../../../api/posts';
+import type {PostKind} from '../../../api/schema';
+import {showToast} from '../../../components/feedback/toast';
+import {useUploads} from '../../../components/media/useUploads';
+import {useGoBack} from '../../../hooks/useGoBack';
+import type {DraftAudience} from '../../../store/draftsSlice';
+import {countCharacters} from '../../../utils/validation';
+import {useDraft} from './useDraft';
+
+export const MAX_POST_LENGTH = 2000;
+
+/** Uploads a draft's attachments as they are added, and publishes the draft. */
+export const useComposer = (kind: PostKind, defaultTarget: DraftAudience) => {
+  const {t} = useTranslation('feed');
+  const goBack = useGoBack();
+  const draftKey = defaultTarget.clubId ?? defaultTarget.eventId ?? kind;
+  const editor = useDraft(draftKey, defaultTarget);
+  const {draft} = editor;
+  const {uploads, startUpload, cancelUpload} = useUploads();
+  const creation = useCreatePost();
+
+  useEffect(() => {
+    // `uploads` reports the outcome of each.
+    Promise.allSettled(draft.attachments.map(startUpload));
+  }, [draft.attachments, startUpload]);
+
+  const publication = useMutation({
+    mutationFn: async () => {
+      const media = await Promise.all(draft.attachments.map(startUpload));
+      const {clientId, text, target} = editor.getLatestDraft();
+      const mediaKeys = media.map(item => item.mediaKey);
+      await creation.mutateAsync({clientId, kind, text, mediaKeys, ...target});
+    },
+    onSuccess: () => {
+      editor.discardDraft();
+      showToast(t(kind === 'moment' ? 'moments.posted' : 'composer.posted'));
+    },
+    meta: {isErrorShownInline: true},
+  });
+
+  const removeAttachment = (id: string) => {
+    cancelUpload(id);
+    editor.removeAttachment(id);
+    publication.reset();
+  };
+
+  const textLength = countCharacters(draft.text);
+  const hasContent = textLength > 0 || draft.attachments.length > 0;
+  const error =
+    publication.error ??
+    Object.values(uploads).find(upload => upload?.error)?.error;
+  const hasFailed = Boolean(error) && getErrorCode(error) !== 'cancelled';
+
+  return {
+    ...editor,
+    removeAttachment,
+    uploads,
+    retryUpload: startUpload,
+    textLength,
+    hasContent,
+    canPublish: hasContent && textLength <= MAX_POST_LENGTH,
+    isPublishing: publication.isPending,
+    errorMessage: hasFailed
+      ? t('composer.failed', {reason: getErrorMessage(error)})
+      : undefined,
+    publishDraft: () => publication.mutate(undefined, {onSuccess: goBack}),
+  };
+};
+
+export type Composer = ReturnType<typeof useComposer>;
