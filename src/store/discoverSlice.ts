@@ -36,7 +36,7 @@ interface DiscoverState {
 const initialState: DiscoverState = {
   origin: 'automatic',
   filters: DEFAULT_FILTERS,
-  mapLayers: {people: true, events: true, venues: false},
+  mapLayers: {people: true, events: true, venues: true},
 };
 
 export const discoverSlice = createSlice({
