@@ -62,6 +62,11 @@ textarea:focus-visible {
   outline: none;
 }
 
+/* A one-line text area grows with its content, as it does on a phone. */
+textarea[rows='1'] {
+  field-sizing: content;
+}
+
 .web-page {
   flex: 1;
   border: 0;

@@ -6,6 +6,7 @@ import type {LocationServices} from './location';
 import type {MediaServices} from './media';
 import type {LocalNotifications} from './notifications';
 import type {Providers} from './providers';
+import type {ViewOnceServices} from './viewOnce';
 import type {VoiceServices} from './voice';
 
 export interface TokenStore {
@@ -21,6 +22,7 @@ export interface Platform {
   media: MediaServices;
   location: LocationServices;
   voice: VoiceServices;
+  viewOnce: ViewOnceServices;
   notifications: LocalNotifications;
   /** Phone only. */
   appLock?: AppLock;

@@ -1,6 +1,7 @@
 import {TextInput, View} from 'react-native';
 import {createFakeLocation} from './location';
 import {createFakeMedia} from './media';
+import {createFakeViewOnce} from './viewOnce';
 import {createFakeVoice} from './voice';
 
 const createFakeTokenStore = () => {
@@ -43,4 +44,5 @@ export const createFakePlatform = () => ({
   media: createFakeMedia(),
   location: createFakeLocation(),
   voice: createFakeVoice(),
+  viewOnce: createFakeViewOnce(),
 });

@@ -5,6 +5,7 @@ import {browserLocation} from './location';
 import {browserMedia} from './media';
 import {browserNotifications} from './notifications';
 import {browserTokenStore} from './tokenStore';
+import {browserViewOnce} from './viewOnce';
 import {browserVoice} from './voice';
 
 export const browserPlatform: Platform = {
@@ -13,6 +14,7 @@ export const browserPlatform: Platform = {
   media: browserMedia,
   location: browserLocation,
   voice: browserVoice,
+  viewOnce: browserViewOnce,
   notifications: browserNotifications,
   ModerationConsole,
 };

@@ -25,10 +25,10 @@ from clasp.visibility.relationships import are_friends
 FIRST_MESSAGE_LIMIT = RateLimit("first_message", max_count=50, window=timedelta(hours=1))
 # Messages within this time of an unread notification do not notify again.
 NOTIFICATION_INTERVAL = timedelta(minutes=1)
+# Only the server learns whether a GIF or WebP file is animated.
 MEDIA_KINDS = {
-    MessageKind.IMAGE: [MediaKind.IMAGE],
+    MessageKind.IMAGE: [MediaKind.IMAGE, MediaKind.ANIMATION],
     MessageKind.VIDEO: [MediaKind.VIDEO],
-    # A GIF file with a single frame is stored as an image.
     MessageKind.GIF: [MediaKind.ANIMATION, MediaKind.IMAGE],
     MessageKind.VOICE: [MediaKind.AUDIO],
 }

@@ -5,6 +5,7 @@ import {nativeLocation} from './location';
 import {nativeMedia} from './media';
 import {nativeNotifications} from './notifications';
 import {nativeTokenStore} from './tokenStore';
+import {nativeViewOnce} from './viewOnce';
 import {nativeVoice} from './voice';
 
 export const nativePlatform: Platform = {
@@ -13,6 +14,7 @@ export const nativePlatform: Platform = {
   media: nativeMedia,
   location: nativeLocation,
   voice: nativeVoice,
+  viewOnce: nativeViewOnce,
   notifications: nativeNotifications,
   appLock: nativeAppLock,
 };

@@ -1,0 +1,168 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, FlatList, ScrollView, View} from 'react-native';
+import type {Thread} from '../../../api/chatCache';
+import {useLoadOlderMessages} from '../../../api/messages';
+import type {ChatConversation} from '../../../api/schema';
+import {Button} from '../../../components/buttons/Button';
+import {IconButton} from '../../../components/buttons/IconButton';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {QueryFallback} from '../../../components/feedback/QueryBoundary';
+import {useSheet} from '../../../components/sheets/useSheet';
+import {createStyles, radii, spacing, useTheme} from '../../../theme';
+import {useThreadPresence} from '../hooks/useThreadPresence';
+import {useThreadRows} from '../hooks/useThreadRows';
+import {isQueued, type ThreadMessage, type ThreadRow} from '../threadRows';
+import {MessageMenu} from './MessageMenu';
+import {MessageRow} from './MessageRow';
+import {ThreadSkeleton} from './ThreadSkeleton';
+
+const NEAR_NEWEST_DISTANCE = 240;
+const POSITION_OPTIONS = {
+  minIndexForVisible: 0,
+  autoscrollToTopThreshold: NEAR_NEWEST_DISTANCE,
+};
+
+// The client id keeps a row mounted from pending to sent. It is unique per sender.
+const getRowKey = ({message, deliveryStatus}: ThreadRow) =>
+  `${deliveryStatus ? 'own' : 'peer'}:${message.clientId}`;
+
+interface MessageListProps {
+  conversation: ChatConversation;
+  threadQuery: UseQueryResult<Thread>;
+}
+
+export const MessageList = ({conversation, threadQuery}: MessageListProps) => {
+  const {t} = useTranslation(['chats', 'common']);
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const thread = threadQuery.data;
+  const rows = useThreadRows(conversation, thread?.messages);
+  const olderMessages = useLoadOlderMessages(conversation.id);
+  const listRef = useRef<FlatList<ThreadRow>>(null);
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const [menuTarget, setMenuTarget] = useState<ThreadMessage>();
+  const [menuProps, openMenu] = useSheet();
+  useThreadPresence(conversation, thread?.messages.at(-1));
+
+  const scrollToNewest = () => listRef.current?.scrollToOffset({offset: 0});
+  const newestMessage = rows[0]?.message;
+  const newestQueuedId =
+    newestMessage && isQueued(newestMessage) && newestMessage.clientId;
+  useEffect(() => {
+    if (newestQueuedId) {
+      scrollToNewest();
+    }
+  }, [newestQueuedId]);
+
+  const showMenu = useCallback(
+    (message: ThreadMessage) => {
+      setMenuTarget(message);
+      openMenu();
+    },
+    [openMenu],
+  );
+  const renderRow = useCallback(
+    ({item}: {item: ThreadRow}) => (
+      <MessageRow {...item} onOpenMenu={showMenu} />
+    ),
+    [showMenu],
+  );
+
+  const loadOlderMessages = () => {
+    if (thread?.hasOlderMessages && !olderMessages.isPending) {
+      olderMessages.mutate();
+    }
+  };
+
+  if (rows.length === 0) {
+    return (
+      <ScrollView style={styles.list} contentContainerStyle={styles.empty}>
+        {thread ? (
+          <EmptyState
+            icon={MessageCircle}
+            title={t('emptyThread.title')}
+            body={t('emptyThread.body')}
+          />
+        ) : (
+          <QueryFallback query={threadQuery} skeleton={<ThreadSkeleton />} />
+        )}
+      </ScrollView>
+    );
+  }
+  const olderMessagesStatus = olderMessages.isError ? (
+    <Button
+      variant="link"
+      label={t('loadEarlier')}
+      onPress={loadOlderMessages}
+    />
+  ) : (
+    <ActivityIndicator aria-label={t('common:loading')} color={colors.brand} />
+  );
+
+  // FlatList, because an inverted FlashList reverses the mouse wheel in a browser.
+  return (
+    <View style={styles.list}>
+      <FlatList
+        ref={listRef}
+        inverted
+        data={rows}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        initialNumToRender={20}
+        maintainVisibleContentPosition={POSITION_OPTIONS}
+        keyboardShouldPersistTaps="handled"
+        onScroll={({nativeEvent}) =>
+          setIsScrolledUp(nativeEvent.contentOffset.y > NEAR_NEWEST_DISTANCE)
+        }
+        scrollEventThrottle={100}
+        onEndReached={loadOlderMessages}
+        ListFooterComponent={
+          thread?.hasOlderMessages ? olderMessagesStatus : null
+        }
+        ListFooterComponentStyle={styles.olderMessages}
+        contentContainerStyle={styles.content}
+      />
+      {isScrolledUp && (
+        <View style={styles.scrollButton}>
+          <IconButton
+            icon={ChevronDown}
+            label={t('scrollToNewest')}
+            onPress={scrollToNewest}
+          />
+        </View>
+      )}
+      {menuTarget && (
+        <MessageMenu
+          {...menuProps}
+          message={menuTarget}
+          conversation={conversation}
+        />
+      )}
+    </View>
+  );
+};
+
+const useStyles = createStyles(({colors}) => ({
+  list: {flex: 1, borderTopWidth: 1, borderTopColor: colors.border},
+  empty: {flexGrow: 1},
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  olderMessages: {minHeight: 56, justifyContent: 'center'},
+  scrollButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.md,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.raised,
+  },
+}));
