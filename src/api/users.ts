@@ -4,6 +4,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import {useCallback} from 'react';
 import {apiClient, fetchJson} from './client';
 import {useMe} from './me';
 import {ownProfileKey} from './queryClient';
@@ -23,7 +24,7 @@ export const userKeys = {
   all: ['users'] as const,
   profile: (userId: string) => ['users', 'profile', userId] as const,
   previews: ['users', 'preview'] as const,
-  counts: ['users', 'counts'] as const,
+  own: ['users', 'own'] as const,
 };
 
 const PRIVACY_MUTATION_KEY = ['users', 'privacy'];
@@ -55,10 +56,21 @@ export const useProfilePreview = (audience: PreviewAudience) =>
 
 export const useOwnCounts = () =>
   useQuery({
-    queryKey: userKeys.counts,
+    queryKey: [...userKeys.own, 'counts'],
     queryFn: fetchOwnCounts,
     meta: {isPersisted: true},
   });
+
+/** Returns a function that reloads the viewer's counts and verification status. */
+export const useRefreshOwnSummary = () => {
+  const queryClient = useQueryClient();
+  return useCallback(() => {
+    queryClient.invalidateQueries(
+      {queryKey: userKeys.own},
+      {cancelRefetch: false},
+    );
+  }, [queryClient]);
+};
 
 const applyPrivacyChange = (
   settings: PrivacySettings,

@@ -3,7 +3,7 @@ import {apiClient, fetchJson} from './client';
 import type {PoseAssignment, VerificationStatus} from './schema';
 import {userKeys} from './users';
 
-const STATUS_KEY = [...userKeys.all, 'verification'];
+const STATUS_KEY = [...userKeys.own, 'verification'];
 
 const fetchStatus = (): Promise<VerificationStatus> =>
   fetchJson('/me/verification');
