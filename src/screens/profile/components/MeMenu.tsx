@@ -3,7 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Eye from 'lucide-react-native/icons/eye';
-import Flag from 'lucide-react-native/icons/flag';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Gavel from 'lucide-react-native/icons/gavel';
 import Languages from 'lucide-react-native/icons/languages';
 import Plane from 'lucide-react-native/icons/plane';
@@ -11,6 +11,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useMe} from '../../../api/me';
+import {useOwnTrips} from '../../../api/trips';
 import {useOwnCounts} from '../../../api/users';
 import {ListRow} from '../../../components/layout/ListRow';
 import {LANGUAGE_NAMES} from '../../../i18n';
@@ -22,6 +23,7 @@ export const MeMenu = () => {
   const me = useMe();
   const {ModerationConsole} = usePlatform();
   const requestCount = useOwnCounts().data?.requestCount;
+  const nextTrip = useOwnTrips(false).data?.[0];
 
   return (
     <View>
@@ -38,9 +40,15 @@ export const MeMenu = () => {
       <ListRow
         icon={Plane}
         title={t('me.trips')}
+        value={nextTrip?.city}
         onPress={() =>
           navigate('Tabs', {screen: 'Events', params: {pane: 'trips'}})
         }
+      />
+      <ListRow
+        icon={Landmark}
+        title={t('me.clubs')}
+        onPress={() => navigate('Clubs')}
       />
       <ListRow
         icon={Eye}
