@@ -73,10 +73,7 @@ test('a block from the profile can be lifted from the blocked list', async ({
 
   await page.goto('/me/blocked');
   await getButton(page, 'Unblock').click();
-  await page
-    .getByRole('dialog')
-    .getByText('Unblock', {exact: true})
-    .click();
+  await page.getByRole('dialog').getByText('Unblock', {exact: true}).click();
 
   await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
 });

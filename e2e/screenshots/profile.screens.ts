@@ -9,7 +9,9 @@ const captureAfterText = async (
   name: string,
 ) => {
   await page.getByText(text).filter({visible: true}).first().waitFor();
-  await page.getByRole('progressbar', {name: 'Loading'}).waitFor({state: 'hidden'});
+  await page
+    .getByRole('progressbar', {name: 'Loading'})
+    .waitFor({state: 'hidden'});
   await captureScreen(page, `profile-${name}`);
 };
 

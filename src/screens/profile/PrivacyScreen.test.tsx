@@ -1,4 +1,9 @@
-import {screen, userEvent, waitFor, within} from '@testing-library/react-native';
+import {
+  screen,
+  userEvent,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import {mockRoute} from '../../../test/api';
 import {buildOwnProfile} from '../../../test/fixtures';
 import {renderScreen} from '../../../test/render';

@@ -78,7 +78,12 @@ test('a friend request shows before the server answers', async () => {
 
 test('a refused follow rolls back and shows the error', async () => {
   await renderProfile();
-  mockRoute('put', '/users/amara/follow', {code: 'rate_limited'}, {status: 429});
+  mockRoute(
+    'put',
+    '/users/amara/follow',
+    {code: 'rate_limited'},
+    {status: 429},
+  );
 
   await pressButton('Follow');
 

@@ -7,11 +7,16 @@ import SelfieScreen from './SelfieScreen';
 const pressButton = async (name: string) =>
   userEvent.press(await screen.findByRole('button', {name}));
 
+const capturePhoto = async () => {
+  await pressButton('Take a photo');
+  await pressButton('Use photo');
+};
+
 const takeSelfie = async () => {
   mockRoute('put', '/me/verification/pose', {pose: 'fist'});
   const result = renderScreen(SelfieScreen);
   await pressButton('Take selfie');
-  await pressButton('Take photo');
+  await capturePhoto();
   return result;
 };
 
@@ -37,7 +42,7 @@ test('a retake deletes the earlier file', async () => {
   const {platform} = await takeSelfie();
 
   await pressButton('Retake');
-  await pressButton('Take photo');
+  await capturePhoto();
 
   await waitFor(() =>
     expect(platform.media.files.deleteFile).toHaveBeenCalledWith('local-1'),

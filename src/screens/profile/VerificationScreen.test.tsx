@@ -19,7 +19,9 @@ const renderStatus = (fields = {}, photos = [buildMedia()]) => {
 test('a member without a photo is led to the profile form', async () => {
   const {onNavigate} = renderStatus({}, []);
 
-  await userEvent.press(await screen.findByRole('button', {name: 'Add a photo'}));
+  await userEvent.press(
+    await screen.findByRole('button', {name: 'Add a photo'}),
+  );
 
   expect(onNavigate).toHaveBeenCalledWith({name: 'EditProfile'});
 });

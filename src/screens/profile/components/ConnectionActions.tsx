@@ -31,7 +31,11 @@ export const ConnectionActions = ({list, user}: ConnectionActionsProps) => {
     case 'incoming-requests':
       return (
         <>
-          <Button {...buildAction('acceptRequest')} haptic="success" isCompact />
+          <Button
+            {...buildAction('acceptRequest')}
+            haptic="success"
+            isCompact
+          />
           <IconButton
             {...buildAction('declineRequest')}
             icon={X}

@@ -1,4 +1,9 @@
-import {act, renderHook, screen, userEvent} from '@testing-library/react-native';
+import {
+  act,
+  renderHook,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import {mockRoute} from '../../../../test/api';
 import {buildUserSummary} from '../../../../test/fixtures';
 import {createWrapper} from '../../../../test/render';
