@@ -9,6 +9,7 @@ import {PersistGate} from 'redux-persist/integration/react';
 import {persistOptions, queryClient} from './src/api/queryClient';
 import {Overlays} from './src/components/feedback/Overlays';
 import {RootNavigator} from './src/navigation/RootNavigator';
+import {AppLockGate} from './src/screens/settings/AppLockGate';
 import {ServicesContext} from './src/services/context';
 import type {Services} from './src/services/types';
 import {connectServices, loadPreferredLanguage} from './src/startup';
@@ -31,6 +32,7 @@ export const App = ({services}: {services: Services}) => {
                 <KeyboardProvider>
                   <ThemeProvider>
                     <RootNavigator />
+                    <AppLockGate />
                     <Overlays />
                   </ThemeProvider>
                 </KeyboardProvider>

@@ -22,6 +22,10 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   pl: 'Polski',
 };
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
+export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));
 
 type Namespace = keyof typeof english.resources;
 export const NAMESPACES = Object.keys(english.resources) as [

@@ -1,8 +1,10 @@
+import {useReceiptDelivery} from '../api/billing';
 import {ChatSync} from '../screens/chats/ChatSync';
+import {useNotificationDelivery} from '../screens/settings/useNotificationDelivery';
 
 /** Work that runs while a member is signed in, whichever screen is open. */
-export const MemberEffects = () => (
-  <>
-    <ChatSync />
-  </>
-);
+export const MemberEffects = () => {
+  useNotificationDelivery();
+  useReceiptDelivery();
+  return <ChatSync />;
+};

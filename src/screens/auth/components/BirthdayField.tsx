@@ -1,0 +1,50 @@
+import {useField} from 'formik';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
+import {Field} from '../../../components/inputs/Field';
+import {TextField} from '../../../components/inputs/TextField';
+import {Column, Row} from '../../../components/layout/Stack';
+import type {BirthdayParts} from '../profileForm';
+
+const PARTS = [
+  {name: 'day', length: 2, autoComplete: 'birthdate-day'},
+  {name: 'month', length: 2, autoComplete: 'birthdate-month'},
+  {name: 'year', length: 4, autoComplete: 'birthdate-year'},
+] as const;
+
+export const BirthdayField = () => {
+  const {t} = useTranslation('auth');
+  const [{value}, {touched, error}, {setValue}] =
+    useField<BirthdayParts>('birthday');
+  const inputs = useRef<(TextInput | null)[]>([]);
+
+  return (
+    <Field label={t('profile.birthday')} error={touched ? error : undefined}>
+      <Row gap="sm">
+        {PARTS.map(({name, length, autoComplete}, index) => (
+          <Column key={name} isFlexible>
+            <TextField
+              ref={input => {
+                inputs.current[index] = input;
+              }}
+              label={t(`profile.${name}`)}
+              isLabelHidden
+              value={value[name]}
+              inputMode="numeric"
+              autoComplete={autoComplete}
+              maxLength={length}
+              onChangeText={text => {
+                const digits = text.replace(/\D/g, '');
+                setValue({...value, [name]: digits});
+                if (digits.length === length) {
+                  inputs.current[index + 1]?.focus();
+                }
+              }}
+            />
+          </Column>
+        ))}
+      </Row>
+    </Field>
+  );
+};

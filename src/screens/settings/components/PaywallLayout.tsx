@@ -1,0 +1,76 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {IconTile} from '../../../components/layout/IconTile';
+import {ListRow} from '../../../components/layout/ListRow';
+import {Screen} from '../../../components/layout/Screen';
+import {Column} from '../../../components/layout/Stack';
+import {LogoMark} from '../../../components/Logo';
+import {Text} from '../../../components/Text';
+import {createStyles, spacing} from '../../../theme';
+
+const BENEFITS = [
+  {key: 'guestLists', icon: UsersRound},
+  {key: 'filters', icon: SlidersHorizontal},
+  {key: 'badge', icon: BadgeCheck},
+] as const;
+
+interface PaywallLayoutProps {
+  title: string;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export const PaywallLayout = ({
+  title,
+  footer,
+  children,
+}: PaywallLayoutProps) => {
+  const {t} = useTranslation('membership');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Screen variant="overlay" layout="scroll" footer={footer}>
+      <Column gap="md" style={[styles.header, {paddingTop: insets.top + 56}]}>
+        <LogoMark width={84} color="onMedia" />
+        <Text
+          role="heading"
+          variant="display"
+          color="onMedia"
+          align="center"
+          style={styles.title}>
+          {title}
+        </Text>
+        <Text color="onNavyMuted" align="center">
+          {t('alwaysFree')}
+        </Text>
+      </Column>
+      <Column gap="lg" style={styles.content}>
+        <Column>
+          {BENEFITS.map(({key, icon}) => (
+            <ListRow
+              key={key}
+              leading={<IconTile icon={icon} />}
+              title={t(`benefits.${key}`)}
+              subtitle={t(`benefits.${key}Hint`)}
+            />
+          ))}
+        </Column>
+        {children}
+      </Column>
+    </Screen>
+  );
+};
+
+const useStyles = createStyles(({colors}) => ({
+  header: {
+    alignItems: 'center',
+    padding: spacing.xl,
+    backgroundColor: colors.navy,
+  },
+  title: {maxWidth: 280},
+  content: {padding: spacing.lg},
+}));
