@@ -23,6 +23,7 @@ module.exports = {
   roots: ['src', 'web', 'dev', 'test'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
+    'react-native-gesture-handler/jest-setup/disableRootViewCheck.js',
     '@shopify/flash-list/jestSetup',
     './test/mocks.js',
   ],

@@ -20,6 +20,8 @@ const callApi = async (
     method,
     body: isForm ? body : JSON.stringify(body),
     headers: {
+      // runServerCommand blocks for longer than the server keeps a connection.
+      Connection: 'close',
       Authorization: `Bearer ${accessToken}`,
       ...(isForm ? {} : {'Content-Type': 'application/json'}),
     },
