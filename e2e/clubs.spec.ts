@@ -17,7 +17,9 @@ test('a member founds a local club', async ({page}) => {
   await page.getByLabel('Name', {exact: true}).fill('Boot Society');
   await getButton(page, /^City/).click();
   await page.getByRole('dialog').getByRole('textbox').fill('Hamburg');
-  await getButton(page, /^Hamburg.*Germany/).first().click();
+  await getButton(page, /^Hamburg.*Germany/)
+    .first()
+    .click();
   await getButton(page, 'Create club').click();
 
   await expect(page.getByRole('heading', {name: 'Boot Society'})).toBeVisible();

@@ -26,11 +26,15 @@ test('trips', async ({page}) => {
 test('personal calendar', async ({page, context}) => {
   const robin = await connectSeededMember('free@example.com');
   await openApp(page, robin, '/events?pane=myCalendar');
-  await getButton(page, /has entries/).first().waitFor();
+  await getButton(page, /has entries/)
+    .first()
+    .waitFor();
   await captureScreen(page, 'trips-calendar');
 
   await context.setOffline(true);
-  await getButton(page, /has entries/).last().click();
+  await getButton(page, /has entries/)
+    .last()
+    .click();
   await captureScreen(page, 'trips-calendar-offline');
 });
 

@@ -17,7 +17,7 @@ export const PagedSection = <Item,>({
   emptyState,
   children,
 }: PagedSectionProps<Item>) => {
-  const {t} = useTranslation('clubs');
+  const {t} = useTranslation();
   return (
     <QueryBoundary query={query} skeleton={<RowsSkeleton rowCount={3} />}>
       {items => (
@@ -26,7 +26,7 @@ export const PagedSection = <Item,>({
           {query.hasNextPage && (
             <Button
               variant="link"
-              label={t('showMore')}
+              label={t('actions.showMore')}
               isLoading={query.isFetchingNextPage}
               onPress={query.fetchNextPage}
             />

@@ -14,7 +14,10 @@ const FESTIVAL = {
 } as EventSummary;
 
 const listEntries = (calendar = {}, period = SEPTEMBER) =>
-  listAgendaEntries({events: [], trips: [], birthdays: [], ...calendar}, period);
+  listAgendaEntries(
+    {events: [], trips: [], birthdays: [], ...calendar},
+    period,
+  );
 
 test('a festival is marked on each of its days', () => {
   expect(buildDotsByDay(listEntries({events: [FESTIVAL]}))).toEqual({

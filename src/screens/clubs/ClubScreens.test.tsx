@@ -9,8 +9,10 @@ import ClubMembersScreen from './ClubMembersScreen';
 import ClubScreen from './ClubScreen';
 import {ClubsPane} from './ClubsPane';
 
-const press = async (role: 'button' | 'tab' | 'radio' | 'checkbox', name: string) =>
-  userEvent.press(await screen.findByRole(role, {name}));
+const press = async (
+  role: 'button' | 'tab' | 'radio' | 'checkbox',
+  name: string,
+) => userEvent.press(await screen.findByRole(role, {name}));
 
 const renderClub = (fields: Partial<ClubDetail> = {}) => {
   mockRoute('get', '/clubs/spree', buildClub(fields));
@@ -25,7 +27,9 @@ test('the scope chip narrows the search', async () => {
   await press('checkbox', 'International');
 
   await waitFor(() =>
-    expect(requests.at(-1)?.url.searchParams.get('scope')).toBe('international'),
+    expect(requests.at(-1)?.url.searchParams.get('scope')).toBe(
+      'international',
+    ),
   );
 });
 
@@ -55,7 +59,9 @@ test('members who are not named are counted as private', async () => {
 
   await press('tab', 'Members');
 
-  expect(await screen.findByText('2 members are here privately.')).toBeVisible();
+  expect(
+    await screen.findByText('2 members are here privately.'),
+  ).toBeVisible();
 });
 
 test('an admin approves a request', async () => {

@@ -8,6 +8,9 @@ test.each([
   ['admin', 'admin', []],
   ['member', 'member', []],
   [null, 'member', []],
-] as const)('viewer role %s on role %s has actions %j', (viewer, member, expected) => {
-  expect(listRoleActions(viewer, member)).toEqual(expected);
-});
+] as const)(
+  'viewer role %s on role %s has actions %j',
+  (viewer, member, expected) => {
+    expect(listRoleActions(viewer, member)).toEqual(expected);
+  },
+);

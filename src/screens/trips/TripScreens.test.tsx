@@ -1,5 +1,10 @@
 import {onlineManager} from '@tanstack/react-query';
-import {renderHook, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {
+  renderHook,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import {buildPage, mockRoute} from '../../../test/api';
 import {buildTrip} from '../../../test/clubFixtures';
 import {createWrapper, renderScreen} from '../../../test/render';

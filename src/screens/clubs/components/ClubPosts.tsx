@@ -7,6 +7,7 @@ import type {ClubDetail} from '../../../api/schema';
 import {Button} from '../../../components/buttons/Button';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {spacing} from '../../../theme';
+import {PostSection} from '../../feed/components/PostSection';
 
 export const ClubPosts = ({club}: {club: ClubDetail}) => {
   const {t} = useTranslation('clubs');
@@ -31,6 +32,7 @@ export const ClubPosts = ({club}: {club: ClubDetail}) => {
           onPress={() => navigation.navigate('Composer', {clubId: club.id})}
         />
       )}
+      <PostSection source={{type: 'club', id: club.id}} />
     </>
   );
 };

@@ -24,12 +24,7 @@ export const TripVenues = ({trip}: {trip: OwnTrip}) => {
           action={{
             variant: 'secondary',
             label: t('noVenues.action'),
-            onPress: () =>
-              navigation.navigate(
-                'Tabs',
-                {screen: 'Discover', params: {pane: 'venues'}},
-                {pop: true},
-              ),
+            onPress: () => navigation.navigate('VenueForm'),
           }}
         />
       }>
