@@ -184,3 +184,30 @@ test('a suspended member appeals and regains access', async ({
   await page.reload();
   await expect(page.getByRole('tab', {name: 'Feed'})).toBeVisible();
 });
+
+test('a moderator corrects a suggested venue and lists it', async ({page}) => {
+  const name = createName('Boot bar');
+  const member = await createMember('Suggester');
+  const {id} = await member.request('POST', '/venues', {
+    kind: 'bar',
+    name,
+    lat: 38.7,
+    lng: -9.1,
+  });
+  await page.setViewportSize(DESKTOP);
+  await openApp(page, await createModerator('Moderator'), '/moderation');
+  await page.getByRole('tab', {name: 'Venues'}).click();
+  await page.getByRole('button', {name}).click();
+
+  await getButton(page, 'Edit venue').click();
+  await page.getByLabel('Street address').fill('Rua Nova 1');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Add to catalogue').click();
+  await page.keyboard.press('Enter');
+
+  await page.getByText('Decision saved').waitFor();
+  expect(await member.request('GET', `/venues/${id}`)).toMatchObject({
+    state: 'listed',
+    address: 'Rua Nova 1',
+  });
+});

@@ -75,9 +75,9 @@ test('console', async ({page}) => {
   await page.getByRole('button', {name: /Post · Tom/}).click();
   await getButton(page, 'Show').waitFor();
   await captureScreen(page, 'console-case');
-  await page.getByRole('button', {name: /Post · Tom/}).click();
+  await page.getByRole('button', {name: /Message · Tom/}).click();
+  await waitForText(page, 'Please stop.');
   await getButton(page, 'Warn').click();
-  await page.keyboard.press('v');
   await captureScreen(page, 'console-decision');
   await page.getByRole('tab', {name: 'Members'}).click();
   await waitForText(page, 'Unsuspend');
@@ -93,4 +93,7 @@ test('console', async ({page}) => {
     await waitForText(page, text);
     await captureScreen(page, `console-${name}`);
   }
+  await page.keyboard.press('e');
+  await getButton(page, 'Save').waitFor();
+  await captureScreen(page, 'console-venue-edit');
 });

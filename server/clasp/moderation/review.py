@@ -110,12 +110,16 @@ def decide_new_content(
 ) -> None:
     """The action `dismiss` approves the content and leaves any open reports on it open."""
     target_type = TargetType(review_type)
-    target = session.get(TARGET_MODELS[target_type], target_id)
+    model = TARGET_MODELS[target_type]
+    target = session.get(model, target_id)
     if target is None:
         raise NotFoundError("Target")
     check_not_subject(moderator_id, extract_content(target).author_id)
+    is_published = session.scalar(
+        select(is_reviewable(review_type, moderator_id)).where(model.id == target_id)
+    )
     claim = insert(ContentReview).values(target_id=target_id).on_conflict_do_nothing()
-    if session.scalar(claim.returning(ContentReview.target_id)) is None:
+    if not is_published or session.scalar(claim.returning(ContentReview.target_id)) is None:
         raise ConflictError("already_decided", "The content has already been reviewed.")
     if decision.action is not DecisionAction.DISMISS:
         apply_decision(session, moderator_id, open_case(session, target_type, target), decision)

@@ -2,7 +2,13 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.reports import CONTENT_BUILDERS, create_post, list_notices, send_report
+from tests.support.reports import (
+    CONTENT_BUILDERS,
+    create_post,
+    decide_first_case,
+    list_notices,
+    send_report,
+)
 
 
 def list_new_ids(moderator, review_type="post"):
@@ -62,3 +68,11 @@ def test_content_is_reviewed_once(alice, moderator):
     send_review(moderator, post, action="dismiss")
 
     assert send_review(moderator, post, action="dismiss").status_code == 409
+
+
+def test_content_removed_through_the_queue_cannot_be_reviewed(alice, bob, moderator):
+    post = create_post(alice)
+    send_report(bob, post)
+    decide_first_case(moderator, "remove")
+
+    assert send_review(moderator, post, action="warn", reason="spam").status_code == 409

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.media import upload_ready_video
 from tests.support.reports import (
     TEXT,
     create_message,
@@ -36,6 +37,16 @@ def test_copy_outlives_the_deleted_post(alice, bob, moderator, client):
     alice.delete(post.path).raise_for_status()
 
     assert get_first_case(moderator)["versions"][0]["text"] == TEXT
+    assert client.get(get_evidence_urls(moderator)[0]).status_code == 200
+
+
+def test_copy_outlives_the_purge_of_its_author(alice, bob, moderator, client, clock, run_job):
+    send_report(bob, create_post(alice, mediaKeys=[alice.upload_image()]))
+    alice.delete("/me").raise_for_status()
+
+    clock.shift(timedelta(days=30))
+    run_job("account.purge_due_accounts")
+
     assert client.get(get_evidence_urls(moderator)[0]).status_code == 200
 
 
@@ -78,6 +89,16 @@ def test_viewer_can_upload_the_viewed_bytes(disappearing_photo, bob, moderator, 
 
     assert bob.put(path, files={"file": content}).status_code == 204
     assert client.get(get_evidence_urls(moderator)[0]).status_code == 200
+
+
+def test_viewer_can_upload_a_viewed_video(alice, bob, moderator):
+    key = upload_ready_video(alice, 1)
+    message = create_message(alice, bob, None, kind="video", mediaKey=key, disappearing=True)
+    path, content = view_and_report(bob, message)
+
+    bob.put(path, files={"file": content}).raise_for_status()
+
+    assert get_first_case(moderator)["versions"][0]["media"][0]["kind"] == "video"
 
 
 def test_repeated_upload_keeps_one_copy(disappearing_photo, bob, moderator):

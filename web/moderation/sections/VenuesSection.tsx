@@ -3,19 +3,22 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ModeratedVenue, VenueState} from '../../../src/api/schema';
 import {MapPreview} from '../../../src/components/map/MapPreview';
+import {useSheet} from '../../../src/components/sheets/useSheet';
+import {Text} from '../../../src/components/Text';
 import {useDebouncedValue} from '../../../src/hooks/useDebouncedValue';
 import {i18n} from '../../../src/i18n';
 import {LabelledText} from '../../../src/screens/moderation/components/LabelledText';
-import {Text} from '../../../src/components/Text';
 import {joinDetails} from '../../../src/utils/format';
 import {useChangeVenueState, useModeratedVenues} from '../api';
 import {DecisionBar} from '../components/DecisionBar';
 import type {DecisionChoice} from '../components/DecisionForm';
 import {DetailCard, DetailPane} from '../components/DetailPane';
+import {KeyButton} from '../components/KeyButton';
 import {ListFilter} from '../components/ListFilter';
 import {ListSearch} from '../components/ListSearch';
 import {Panes} from '../components/Panes';
 import type {QueueRowContent} from '../components/QueueRow';
+import {VenueEditSheet} from '../components/VenueEditSheet';
 
 const VENUE_STATES: VenueState[] = ['suggested', 'listed', 'removed'];
 
@@ -32,6 +35,7 @@ const getRowContent = (item: ModeratedVenue): QueueRowContent => ({
 const VenuePane = ({item}: {item: ModeratedVenue}) => {
   const {t} = useTranslation(['console', 'venues']);
   const {mutate, isPending} = useChangeVenueState(item.id);
+  const [editSheet, openEditSheet] = useSheet();
   const listing: DecisionChoice = {
     label: t('venues.list'),
     keyName: 'a',
@@ -54,7 +58,15 @@ const VenuePane = ({item}: {item: ModeratedVenue}) => {
     <DetailPane
       title={item.name}
       subtitle={formatKindAndCity(item)}
-      footer={<DecisionBar choices={choices} isPending={isPending} />}>
+      footer={
+        <DecisionBar choices={choices} isPending={isPending}>
+          <KeyButton
+            label={t('venues.edit')}
+            keyName="e"
+            onPress={openEditSheet}
+          />
+        </DecisionBar>
+      }>
       <DetailCard title={t('venues:detail.about')}>
         {[item.description, item.address, item.openingHours, item.websiteUrl]
           .filter(Boolean)
@@ -69,6 +81,7 @@ const VenuePane = ({item}: {item: ModeratedVenue}) => {
         />
         <MapPreview lat={item.lat} lng={item.lng} label={item.name} />
       </DetailCard>
+      <VenueEditSheet venue={item} {...editSheet} />
     </DetailPane>
   );
 };

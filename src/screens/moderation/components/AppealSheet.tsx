@@ -29,7 +29,7 @@ export const AppealSheet = ({noticeId, isOpen, onClose}: AppealSheetProps) => {
   });
 
   const requestClose = async () => {
-    if (await confirmDiscard(form.values.text)) {
+    if (await confirmDiscard(form.dirty)) {
       onClose();
     }
   };

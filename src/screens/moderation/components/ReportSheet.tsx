@@ -58,7 +58,7 @@ const TargetReportSheet = ({
   const isReported = isSuccess || isDuplicate;
 
   const requestClose = async () => {
-    if (isReported || (await confirmDiscard(form.values.note))) {
+    if (isReported || (await confirmDiscard(form.values.note !== ''))) {
       onClose();
     }
   };
