@@ -30,7 +30,7 @@ def check_club_admin(session: Session, viewer_id: UUID, club_id: UUID) -> None:
         Club.id == club_id, Club.state == ClubState.ACTIVE, is_club_admin(viewer_id, Club.id)
     )
     if not session.scalar(select(is_allowed)):
-        raise ForbiddenError("club_admin_required", "clubId must be a club that you manage.")
+        raise ForbiddenError("event_club_unavailable", "clubId must be an active, managed club.")
 
 
 def get_listed_venue(session: Session, venue_id: UUID) -> Venue:

@@ -65,22 +65,34 @@ export const formatEventStart = (
 export const getLocationName = (event: EventSummary): string =>
   event.venue?.name ?? (event.address || event.city);
 
+/** An event that is over or off speaks of guests, not of who is going. */
+export const formatGuestCount = (event: EventSummary, count: number): string =>
+  i18n.t(isEventOpen(event) ? 'events:guests.going' : 'events:guests.total', {
+    count,
+  });
+
 /** Names up to two friends and counts the rest of `totalCount`. */
 export const formatGuests = (
-  {friendsGoing}: EventSummary,
+  event: EventSummary,
   totalCount: number,
 ): string => {
-  const [first, second] = friendsGoing.map(friend => friend.displayName);
-  const count = totalCount - Math.min(friendsGoing.length, 2);
+  const names = event.friendsGoing
+    .slice(0, 2)
+    .map(friend => friend.displayName);
+  const [first, second] = names;
+  const count = totalCount - names.length;
   if (!first) {
-    return i18n.t('events:guests.going', {count});
+    return formatGuestCount(event, count);
   }
-  if (count <= 0) {
+  if (count > 0) {
     return second
-      ? i18n.t('events:guests.twoFriends', {first, second})
-      : i18n.t('events:guests.oneFriend', {first});
+      ? i18n.t('events:guests.twoFriendsAndOthers', {first, second, count})
+      : i18n.t('events:guests.oneFriendAndOthers', {first, count});
+  }
+  if (!isEventOpen(event)) {
+    return names.join(', ');
   }
   return second
-    ? i18n.t('events:guests.twoFriendsAndOthers', {first, second, count})
-    : i18n.t('events:guests.oneFriendAndOthers', {first, count});
+    ? i18n.t('events:guests.twoFriends', {first, second})
+    : i18n.t('events:guests.oneFriend', {first});
 };

@@ -1,0 +1,132 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useEvent} from '../../api/events';
+import {useMe} from '../../api/me';
+import type {EventDetail} from '../../api/schema';
+import {IconButton} from '../../components/buttons/IconButton';
+import {QueryFallback} from '../../components/feedback/QueryBoundary';
+import {CoverSkeleton} from '../../components/feedback/Skeleton';
+import {CoverPanel} from '../../components/layout/CoverPanel';
+import {Screen} from '../../components/layout/Screen';
+import {Section} from '../../components/layout/Section';
+import {Column} from '../../components/layout/Stack';
+import {useSheet} from '../../components/sheets/useSheet';
+import {Text} from '../../components/Text';
+import {useShareLink} from '../../hooks/useShareLink';
+import type {ScreenProps} from '../../navigation/types';
+import {createStyles, spacing} from '../../theme';
+import {EventCover} from './components/EventCover';
+import {EventFacts} from './components/EventFacts';
+import {EventHosts} from './components/EventHosts';
+import {EventMenu} from './components/EventMenu';
+import {EventNotice} from './components/EventNotice';
+import {EventPosts} from './components/EventPosts';
+import {EventTypeLabel} from './components/EventTypeLabel';
+import {GuestsCard} from './components/GuestsCard';
+import {LocationSection} from './components/LocationSection';
+import {ManagerBar} from './components/ManagerBar';
+import {RsvpBar} from './components/RsvpBar';
+import {isEventOpen} from './eventText';
+import {GalleryPreview} from './gallery/GalleryPreview';
+
+const EventContent = ({event}: {event: EventDetail}) => {
+  const {t} = useTranslation('events');
+  const styles = useStyles();
+  const isDraft = event.state === 'draft';
+  return (
+    <>
+      <View style={styles.cover}>
+        <EventCover event={event} variant="display" />
+      </View>
+      <CoverPanel>
+        <Column gap="xs">
+          <EventTypeLabel event={event} />
+          <Text role="heading" variant="title" style={styles.title}>
+            {event.title}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {t('detail.hostedBy', {
+              name: event.club?.name ?? event.organiser.displayName,
+            })}
+          </Text>
+        </Column>
+        <EventNotice event={event} />
+        <EventFacts event={event} />
+        {!isDraft && <GuestsCard event={event} />}
+        <Column gap="xl" style={styles.sections}>
+          {!isDraft && <GalleryPreview event={event} />}
+          {event.description !== '' && (
+            <Section variant="heading" title={t('detail.about')}>
+              <Text selectable>{event.description}</Text>
+            </Section>
+          )}
+          <LocationSection event={event} />
+          <EventHosts event={event} />
+        </Column>
+      </CoverPanel>
+      {!isDraft && <EventPosts event={event} />}
+    </>
+  );
+};
+
+const EventScreen = ({route}: ScreenProps<'Event'>) => {
+  const {t} = useTranslation();
+  const me = useMe();
+  const shareLink = useShareLink();
+  const [menu, openMenu] = useSheet();
+  const query = useEvent(route.params.eventId);
+  const event = query.data;
+
+  if (!event) {
+    return (
+      <Screen variant="overlay" layout="scroll">
+        <QueryFallback query={query} skeleton={<CoverSkeleton />} />
+      </Screen>
+    );
+  }
+
+  const renderFooter = () => {
+    if (event.organiser.id === me.id || event.state === 'draft') {
+      return event.state !== 'removed' && <ManagerBar event={event} />;
+    }
+    return isEventOpen(event) && !event.isBanned && <RsvpBar event={event} />;
+  };
+
+  return (
+    <Screen
+      variant="overlay"
+      layout="scroll"
+      footer={renderFooter()}
+      actions={
+        <>
+          {event.state === 'published' && (
+            <IconButton
+              variant="overlay"
+              icon={Share}
+              label={t('actions.share')}
+              onPress={() => shareLink(`/events/${event.id}`)}
+            />
+          )}
+          <IconButton
+            variant="overlay"
+            icon={Ellipsis}
+            label={t('actions.more')}
+            onPress={openMenu}
+          />
+        </>
+      }>
+      <EventContent event={event} />
+      <EventMenu {...menu} event={event} />
+    </Screen>
+  );
+};
+
+const useStyles = createStyles(({colors}) => ({
+  cover: {width: '100%', aspectRatio: 1.6, backgroundColor: colors.fill},
+  title: {fontSize: 24, lineHeight: 30, letterSpacing: -0.4},
+  sections: {marginTop: spacing.xs},
+}));
+
+export default EventScreen;

@@ -1,0 +1,39 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import {useTranslation} from 'react-i18next';
+import {useEventBans, useLiftEventBan} from '../../../api/eventManagement';
+import {Button} from '../../../components/buttons/Button';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {PagedList} from '../../../components/layout/PagedList';
+import {UserRow} from '../../../components/people/UserRow';
+
+export const BanList = ({eventId}: {eventId: string}) => {
+  const {t} = useTranslation('events');
+  const liftBan = useLiftEventBan(eventId);
+  return (
+    <PagedList
+      query={useEventBans(eventId)}
+      keyExtractor={user => user.id}
+      emptyState={
+        <EmptyState
+          icon={ShieldCheck}
+          title={t('bans.emptyTitle')}
+          body={t('bans.emptyBody')}
+        />
+      }
+      renderItem={({item}) => (
+        <UserRow
+          user={item}
+          trailing={
+            <Button
+              variant="secondary"
+              isCompact
+              label={t('bans.lift')}
+              isLoading={liftBan.isPending && liftBan.variables === item.id}
+              onPress={() => liftBan.mutate(item.id)}
+            />
+          }
+        />
+      )}
+    />
+  );
+};

@@ -1,0 +1,67 @@
+import {useNavigation} from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import Users from 'lucide-react-native/icons/users';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useMe} from '../../../api/me';
+import type {EventDetail} from '../../../api/schema';
+import {Chip} from '../../../components/buttons/Chip';
+import {Card} from '../../../components/layout/Card';
+import {IconTile} from '../../../components/layout/IconTile';
+import {Column, Row} from '../../../components/layout/Stack';
+import {AvatarStack} from '../../../components/people/Avatar';
+import {Text} from '../../../components/Text';
+import {joinDetails} from '../../../utils/format';
+import {formatGuestCount, formatGuests, isEventOpen} from '../eventText';
+
+export const GuestsCard = ({event}: {event: EventDetail}) => {
+  const {t} = useTranslation(['events', 'common']);
+  const navigation = useNavigation();
+  const isLocked = !useMe().isMember && !event.canManage;
+  const {capacity, goingCount, friendCount, interestedCount} = event;
+
+  const formatAvailability = (placeCount: number) =>
+    placeCount > goingCount
+      ? t('guests.placesLeft', {count: placeCount - goingCount})
+      : joinDetails(
+          t('status.full'),
+          event.waitlistCount > 0 &&
+            t('guests.waitlisted', {count: event.waitlistCount}),
+        );
+  const details = joinDetails(
+    friendCount > 0
+      ? formatGuests(event, friendCount)
+      : interestedCount > 0 && t('guests.interested', {count: interestedCount}),
+    capacity !== null && isEventOpen(event) && formatAvailability(capacity),
+  );
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('EventGuests', {eventId: event.id})}>
+      <Row gap="md">
+        {friendCount > 0 ? (
+          <AvatarStack users={event.friendsGoing.slice(0, 2)} size={34} />
+        ) : (
+          <IconTile icon={Users} />
+        )}
+        <Column isFlexible>
+          <Text weight="bold">{formatGuestCount(event, goingCount)}</Text>
+          {details !== '' && (
+            <Text variant="caption" color="textMuted">
+              {details}
+            </Text>
+          )}
+        </Column>
+        <Column style={styles.action}>
+          <Chip
+            isSelected
+            icon={isLocked ? Lock : undefined}
+            label={t('common:actions.seeAll')}
+          />
+        </Column>
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({action: {maxWidth: '40%'}});

@@ -1,0 +1,92 @@
+import {useFormikContext} from 'formik';
+import {useTranslation} from 'react-i18next';
+import type {EventClub} from '../../../api/schema';
+import {Chip} from '../../../components/buttons/Chip';
+import {Field} from '../../../components/inputs/Field';
+import {FormTextField} from '../../../components/inputs/TextField';
+import {ChipGroup} from '../../../components/layout/ChipGroup';
+import {Section} from '../../../components/layout/Section';
+import {Column} from '../../../components/layout/Stack';
+import {ImageField} from '../../../components/media/ImageField';
+import {EVENT_TYPE_ICONS, EVENT_TYPES} from '../components/EventCover';
+import {MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH} from './formSchema';
+import type {EventFormValues} from './formValues';
+import {HostFields} from './HostFields';
+import {LocationFields} from './LocationFields';
+import {TimeFields} from './TimeFields';
+
+interface EventFieldsProps {
+  storedClub?: EventClub | null;
+  onCoverBusyChange: (isBusy: boolean) => void;
+}
+
+export const EventFields = ({
+  storedClub,
+  onCoverBusyChange,
+}: EventFieldsProps) => {
+  const {t} = useTranslation('events');
+  const {values, setFieldValue} = useFormikContext<EventFormValues>();
+  return (
+    <Column gap="xl">
+      <Column gap="lg">
+        <ImageField
+          label={t('form.cover')}
+          isLabelHidden
+          value={values.cover}
+          onChange={cover => setFieldValue('cover', cover)}
+          onBusyChange={onCoverBusyChange}
+        />
+        <FormTextField
+          name="title"
+          label={t('form.title')}
+          maxCharacters={MAX_TITLE_LENGTH}
+        />
+        <Field label={t('form.type')}>
+          <ChipGroup>
+            {EVENT_TYPES.map(type => (
+              <Chip
+                key={type}
+                kind="toggle"
+                icon={EVENT_TYPE_ICONS[type]}
+                label={t(`types.${type}`)}
+                isSelected={type === values.type}
+                onPress={() => setFieldValue('type', type)}
+              />
+            ))}
+          </ChipGroup>
+        </Field>
+      </Column>
+      <Section variant="heading" title={t('form.whereAndWhen')}>
+        <Column gap="lg">
+          <LocationFields />
+          <TimeFields />
+        </Column>
+      </Section>
+      <Section variant="heading" title={t('form.details')}>
+        <Column gap="lg">
+          <FormTextField
+            name="description"
+            label={t('form.description')}
+            multiline
+            maxCharacters={MAX_DESCRIPTION_LENGTH}
+          />
+          <FormTextField name="dressCode" label={t('detail.dressCode')} />
+          <FormTextField
+            name="ticketUrl"
+            label={t('form.ticketUrl')}
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <FormTextField
+            name="capacity"
+            label={t('form.capacity')}
+            hint={t('form.capacityHint')}
+            inputMode="numeric"
+          />
+          <HostFields storedClub={storedClub} />
+        </Column>
+      </Section>
+    </Column>
+  );
+};
