@@ -65,7 +65,7 @@ const CalendarExportButton = ({event}: {event: EventDetail}) => {
 
 /** Returns the host name, which tells the member where the link leads. */
 const getHostName = (url: string): string =>
-  url.split('/')[2].replace(/^.*@/, '');
+  url.replace(/^https?:\/\/([^/]*@)?([^/]*).*$/, '$2');
 
 export const EventFacts = ({event}: {event: EventDetail}) => {
   const {t} = useTranslation('events');

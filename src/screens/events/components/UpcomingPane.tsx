@@ -64,7 +64,7 @@ export const UpcomingPane = ({selection, onChange}: FilterProps) => {
         emptyState={emptyState}
         renderItem={({item, index}) => (
           <Column gap="md" style={styles.item}>
-            {headings.indexOf(headings[index]) === index && (
+            {headings[index] !== headings[index - 1] && (
               <Text role="heading" variant="title">
                 {headings[index]}
               </Text>

@@ -43,7 +43,7 @@ export const GalleryPreview = ({event}: {event: EventDetail}) => {
       <Row gap="sm">
         {Array.from({length: TILE_COUNT}, (_, index) => (
           <Column key={index} isFlexible>
-            {index < photos.length && (
+            {photos[index] && (
               <PhotoTile
                 photo={photos[index]}
                 index={index}

@@ -121,14 +121,10 @@ export const GalleryViewer = ({
       items={photos.map(photo => photo.media)}
       initialIndex={initialIndex}
       onClose={onClose}
-      renderActions={(_media, index) => (
-        <PhotoActions
-          key={photos[index].id}
-          photo={photos[index]}
-          onHide={() => hidePhoto(photos[index].id)}
-          onRemove={() => removePhoto(photos[index].id)}
-        />
-      )}
+      renderActions={(_media, index) => {
+        const photo = photos[index];
+        return photo && <PhotoActions key={photo.id} photo={photo} onHide={() => hidePhoto(photo.id)} onRemove={() => removePhoto(photo.id)} />;
+      }}
     />
   );
 };
