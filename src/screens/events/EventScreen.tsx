@@ -9,6 +9,7 @@ import {IconButton} from '../../components/buttons/IconButton';
 import {QueryFallback} from '../../components/feedback/QueryBoundary';
 import {CoverSkeleton} from '../../components/feedback/Skeleton';
 import {CoverPanel} from '../../components/layout/CoverPanel';
+import {RefreshableScrollView} from '../../components/layout/RefreshableScrollView';
 import {Screen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import {Column} from '../../components/layout/Stack';
@@ -66,7 +67,7 @@ const EventContent = ({event}: {event: EventDetail}) => {
           <EventHosts event={event} />
         </Column>
       </CoverPanel>
-      {!isDraft && <EventPosts event={event} />}
+      {!isDraft && event.state !== 'removed' && <EventPosts event={event} />}
     </>
   );
 };
@@ -97,7 +98,7 @@ const EventScreen = ({route}: ScreenProps<'Event'>) => {
   return (
     <Screen
       variant="overlay"
-      layout="scroll"
+      layout="fixed"
       footer={renderFooter()}
       actions={
         <>
@@ -117,7 +118,9 @@ const EventScreen = ({route}: ScreenProps<'Event'>) => {
           />
         </>
       }>
-      <EventContent event={event} />
+      <RefreshableScrollView queryDomains={['events', 'posts']}>
+        <EventContent key={event.id} event={event} />
+      </RefreshableScrollView>
       <EventMenu {...menu} event={event} />
     </Screen>
   );

@@ -123,7 +123,16 @@ export const GalleryViewer = ({
       onClose={onClose}
       renderActions={(_media, index) => {
         const photo = photos[index];
-        return photo && <PhotoActions key={photo.id} photo={photo} onHide={() => hidePhoto(photo.id)} onRemove={() => removePhoto(photo.id)} />;
+        return (
+          photo && (
+            <PhotoActions
+              key={photo.id}
+              photo={photo}
+              onHide={() => hidePhoto(photo.id)}
+              onRemove={() => removePhoto(photo.id)}
+            />
+          )
+        );
       }}
     />
   );

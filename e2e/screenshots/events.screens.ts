@@ -1,0 +1,123 @@
+import {test, type Page} from '@playwright/test';
+import {getButton, openApp} from '../support/browser';
+import {connectSeededMember} from '../support/members';
+import {captureScreen} from './capture';
+
+const openEvent = async (
+  page: Page,
+  email: string,
+  search: string,
+  subpath = '',
+) => {
+  const member = await connectSeededMember(email);
+  const {items} = await member.request('GET', `/events?${search}`);
+  await openApp(page, member, `/events/${items[0].id}${subpath}`);
+};
+
+const waitForText = (page: Page, text: string | RegExp) =>
+  page.getByText(text).locator('visible=true').first().waitFor();
+
+const scrollToHeading = (page: Page, name: string) =>
+  page
+    .getByRole('heading', {name, exact: true})
+    .evaluate(heading => heading.scrollIntoView());
+
+test('browsing', async ({page}) => {
+  await openApp(page, await connectSeededMember('free@example.com'), '/events');
+  await waitForText(page, 'Second Skin: Winter Edition');
+  await captureScreen(page, 'events-upcoming');
+
+  await getButton(page, 'Any date').click();
+  await page.getByRole('checkbox', {name: 'Next week'}).click();
+  await captureScreen(page, 'events-date-filter');
+  await page.getByRole('checkbox', {name: 'Today'}).click();
+  await getButton(page, 'Show events').click();
+  await getButton(page, /^Berlin/)
+    .first()
+    .click();
+  await captureScreen(page, 'events-area-filter');
+  await getButton(page, 'Show events').click();
+  await captureScreen(page, 'events-empty');
+
+  await page.getByRole('tab', {name: 'Calendar', exact: true}).click();
+  await waitForText(page, 'Rope basics');
+  await captureScreen(page, 'events-calendar');
+
+  await getButton(page, 'Search events').click();
+  await page.getByLabel('Event, venue or city').fill('antwerp');
+  await waitForText(page, 'Welcome drinks');
+  await captureScreen(page, 'events-search');
+});
+
+test('event page', async ({page}) => {
+  await openEvent(page, 'free@example.com', 'query=Winter Edition');
+  await waitForText(page, '40 going');
+  await captureScreen(page, 'events-detail');
+  await scrollToHeading(page, 'About');
+  await captureScreen(page, 'events-detail-about');
+  await scrollToHeading(page, 'Hosts');
+  await captureScreen(page, 'events-detail-posts');
+  await getButton(page, 'Add to calendar').click();
+  await captureScreen(page, 'events-export');
+  await page.keyboard.press('Escape');
+  await getButton(page, /40 going/).click();
+  await waitForText(page, 'See the full guest list');
+  await captureScreen(page, 'events-guests-locked');
+});
+
+test('full, cancelled and missing events', async ({page}) => {
+  await openEvent(page, 'free@example.com', 'query=Bootblacking');
+  await waitForText(page, 'Join waitlist');
+  await captureScreen(page, 'events-full');
+  await openEvent(page, 'paid@example.com', 'query=lake&scope=attending');
+  await waitForText(page, 'was cancelled');
+  await captureScreen(page, 'events-cancelled');
+  await page.goto('/events/00000000-0000-0000-0000-000000000000');
+  await waitForText(page, 'Not available');
+  await captureScreen(page, 'events-not-found');
+});
+
+test('gallery', async ({page}) => {
+  const search = 'query=Autumn&isPast=true';
+  await openEvent(page, 'organiser@example.com', search, '/gallery');
+  await getButton(page, /^Photo 1/).waitFor();
+  await captureScreen(page, 'events-gallery');
+  await getButton(page, /^Photo 1/).click();
+  await getButton(page, 'More options').click();
+  await captureScreen(page, 'events-gallery-viewer');
+});
+
+test('organising', async ({page}) => {
+  await openEvent(page, 'organiser@example.com', 'query=Bootblacking');
+  await getButton(page, 'Manage event').click();
+  await waitForText(page, 'Places taken');
+  await captureScreen(page, 'events-management');
+  await getButton(page, 'Cancel event').click();
+  await captureScreen(page, 'events-cancel');
+  await getButton(page, 'Keep event').click();
+  await getButton(page, /^3\s*Waitlist/).click();
+  await waitForText(page, 'No. 1');
+  await captureScreen(page, 'events-waitlist');
+
+  await page.goto('/hosting');
+  await waitForText(page, 'Bootblacking');
+  await captureScreen(page, 'events-hosting');
+  await page.getByRole('tab', {name: 'Drafts'}).click();
+  await getButton(page, /Spring Edition/).click();
+  await captureScreen(page, 'events-draft');
+  await getButton(page, 'Edit').click();
+  await scrollToHeading(page, 'Where and when');
+  await captureScreen(page, 'events-form-filled');
+});
+
+test('new event', async ({page}) => {
+  const member = await connectSeededMember('organiser@example.com');
+  await openApp(page, member, '/event-form');
+  await waitForText(page, 'Where and when');
+  await captureScreen(page, 'events-form');
+  await getButton(page, 'Publish').click();
+  await captureScreen(page, 'events-form-errors');
+  await getButton(page, /^Place:/).click();
+  await waitForText(page, 'Kesselhalle');
+  await captureScreen(page, 'events-form-venues');
+});
