@@ -1,0 +1,35 @@
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {mockRoute} from '../../../test/api';
+import {renderScreen} from '../../../test/render';
+import {store} from '../../store';
+import {setPendingEmail} from '../../store/authSlice';
+import CodeScreen from './CodeScreen';
+
+const pasteCode = async code => {
+  store.dispatch(setPendingEmail('sam@example.org'));
+  renderScreen(CodeScreen);
+  await userEvent.paste(screen.getByLabelText('6-digit code'), code);
+};
+
+test('a code pasted with a space is submitted at once', async () => {
+  const requests = mockRoute('post', '/auth/verify', {
+    accessToken: 'a',
+    refreshToken: 'r',
+  });
+
+  await pasteCode('123 456');
+
+  await waitFor(() =>
+    expect(requests[0]?.body).toMatchObject({code: '123456'}),
+  );
+});
+
+test('a wrong code says what to do next', async () => {
+  mockRoute('post', '/auth/verify', {code: 'invalid_code'}, {status: 400});
+
+  await pasteCode('000000');
+
+  expect(
+    await screen.findByText(/That code is wrong or has expired/),
+  ).toBeVisible();
+});
