@@ -59,6 +59,7 @@ ACCOUNT_ROUTERS = [
 ]
 ADULT_ROUTERS = [
     cities.adult_router,
+    discover.adult_router,
     kinks.adult_router,
     users.adult_router,
 ]

@@ -22,6 +22,7 @@ from clasp.rate_limits.service import RateLimit, consume_rate_limit
 from clasp.venues.schemas import VenueSummary
 
 router = APIRouter(prefix="/discover", tags=["discover"])
+adult_router = APIRouter(prefix="/discover", tags=["discover"])
 
 # Slows down harvesting of the member directory.
 DISCOVER_LIMIT = RateLimit("discover", max_count=240, window=timedelta(minutes=1))
@@ -73,7 +74,7 @@ def list_venue_pins(
     return Page(items=pins.list_venue_pins(session, bounds), next_cursor=None)
 
 
-@router.get("/city-labels")
+@adult_router.get("/city-labels")
 def list_city_labels(
     session: RequestSession, bounds: Annotated[MapBounds, Query()]
 ) -> Page[CityLabel]:

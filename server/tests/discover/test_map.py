@@ -142,5 +142,7 @@ def test_venue_pins_are_listed_venues_in_the_bounds(alice, runtime):
     assert list_all_ids(alice, "/discover/venue-pins", **BERLIN_BOUNDS) == [listed_id]
 
 
-def test_city_labels_start_with_the_largest_city(alice):
-    assert list_items(alice, "/discover/city-labels", **BERLIN_BOUNDS)[0]["name"] == "Berlin"
+def test_city_labels_are_available_during_profile_setup(create_member):
+    newcomer = create_member(profile_completed_at=None)
+
+    assert list_items(newcomer, "/discover/city-labels", **BERLIN_BOUNDS)[0]["name"] == "Berlin"

@@ -33,10 +33,10 @@ export const ActionSheet = ({actions, ...sheetProps}: ActionSheetProps) => {
     <BottomSheet {...sheetProps} onClosed={runChosenAction}>
       <View>
         {actions.map(
-          action =>
+          (action, index) =>
             action && (
               <ListRow
-                key={action.label}
+                key={index}
                 icon={action.icon}
                 title={action.label}
                 subtitle={action.description}

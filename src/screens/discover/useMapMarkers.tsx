@@ -7,7 +7,7 @@ import {useAppSelector} from '../../store/hooks';
 import {joinDetails} from '../../utils/format';
 import {ClusterMarker, EventMarker, VenueMarker} from './components/MapMarkers';
 import {toClusterFilters, usePeopleFilters} from './filters';
-import {groupPins, type PinGroup} from './groupPins';
+import {groupPins, separateClusters, type PinGroup} from './markerLayout';
 
 export type Pin = EventPin | VenueSummary;
 
@@ -62,12 +62,18 @@ export const useMapMarkers = (
     };
   };
 
-  const pins = [...(events.data ?? []), ...(venues.data ?? [])];
+  const buildMarkers = (shownBounds: Bounds): MapMarker[] => {
+    const pins = [...(events.data ?? []), ...(venues.data ?? [])];
+    const pinMarkers = groupPins(pins, shownBounds).map(toPinMarker);
+    const clusterMarkers = (clusters.data ?? []).map(toClusterMarker);
+    return [
+      ...separateClusters(clusterMarkers, pinMarkers, shownBounds),
+      ...pinMarkers,
+    ];
+  };
+
   return {
-    markers: [
-      ...(clusters.data ?? []).map(toClusterMarker),
-      ...(bounds ? groupPins(pins, bounds).map(toPinMarker) : []),
-    ],
+    markers: bounds ? buildMarkers(bounds) : [],
     isSettled:
       bounds !== null && queries.every(query => query.fetchStatus === 'idle'),
     error: queries.find(query => query.error)?.error,

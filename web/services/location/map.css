@@ -32,9 +32,13 @@
   stroke-width: 1;
 }
 
+.map .leaflet-overlay-pane svg {
+  filter: blur(12px);
+}
+
 .map-urban-area {
   fill: var(--map-text-muted);
-  fill-opacity: 0.06;
+  fill-opacity: 0.08;
   stroke: none;
 }
 
@@ -62,6 +66,11 @@
   cursor: inherit;
 }
 
+/* Leaflet raises every svg, which would cover a pin's icon. */
+.map .map-marker svg {
+  z-index: auto;
+}
+
 .map-marker-center {
   transform: translate(-50%, -50%);
 }
@@ -80,14 +89,15 @@
 
 .map .leaflet-container .leaflet-control-attribution,
 .map .leaflet-container .leaflet-control-scale-line {
-  background: none;
+  background: var(--map-land);
   color: var(--map-text-muted);
   font-size: 10px;
   text-shadow: none;
 }
 
 .map .leaflet-container .leaflet-control-attribution {
-  margin-right: 6px;
+  padding-right: 10px;
+  border-top-left-radius: 6px;
 }
 
 .map .leaflet-container .leaflet-control-scale-line {
