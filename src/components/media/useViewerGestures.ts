@@ -47,6 +47,7 @@ export const useViewerGestures = ({
   const zoom = useSharedValue({...NO_ZOOM});
   const pagePosition = useSharedValue(index);
   const dismissOffset = useSharedValue(0);
+  const dragOrigin = useSharedValue({x: 0, y: 0});
   const dragMode = useSharedValue<'move' | 'page' | 'dismiss'>('move');
 
   useEffect(() => {
@@ -78,9 +79,14 @@ export const useViewerGestures = ({
   const drag = usePanGesture({
     enabled: isEnabled,
     averageTouches: true,
-    onActivate: ({velocityX, velocityY, numberOfPointers}) => {
+    onBegin: ({x, y}) => {
       'worklet';
-      const isHorizontal = Math.abs(velocityX) >= Math.abs(velocityY);
+      dragOrigin.set({x, y});
+    },
+    onActivate: ({x, y, numberOfPointers}) => {
+      'worklet';
+      const origin = dragOrigin.get();
+      const isHorizontal = Math.abs(x - origin.x) > Math.abs(y - origin.y);
       const isZooming = zoom.get().scale > 1 || numberOfPointers > 1;
       dragMode.set(isZooming ? 'move' : isHorizontal ? 'page' : 'dismiss');
     },
