@@ -4,6 +4,8 @@ import type {EventSummary} from '../../api/schema';
 import {i18n} from '../../i18n';
 import {formatDate} from '../../utils/format';
 
+const LOCAL_DISTANCE_KM = 50;
+
 type EventTimes = Pick<EventSummary, 'startAt' | 'endAt' | 'timeZone'>;
 
 export const hasEventEnded = ({endAt}: EventTimes): boolean => isPast(endAt);
@@ -64,6 +66,12 @@ export const formatEventStart = (
 
 export const getLocationName = (event: EventSummary): string =>
   event.venue?.name ?? (event.address || event.city);
+
+/** Returns the city of a distant event, unless its location name is the city. */
+export const getDistantCity = (event: EventSummary): string | null =>
+  event.distanceKm > LOCAL_DISTANCE_KM && getLocationName(event) !== event.city
+    ? event.city
+    : null;
 
 /** An event that is over or off speaks of guests, not of who is going. */
 export const formatGuestCount = (event: EventSummary, count: number): string =>

@@ -10,19 +10,20 @@ import {AvatarStack} from '../../../components/people/Avatar';
 import {Text} from '../../../components/Text';
 import {createStyles, radii, spacing} from '../../../theme';
 import {formatDate, formatDistance, joinDetails} from '../../../utils/format';
-import {formatEventStart, formatGuests, getLocationName} from '../eventText';
+import {
+  formatEventStart,
+  formatGuests,
+  getDistantCity,
+  getLocationName,
+} from '../eventText';
 import {EventCover} from './EventCover';
 import {EventStatus} from './EventStatus';
 import {EventTypeLabel} from './EventTypeLabel';
-
-// Beyond this distance the city says more than the kilometres.
-const LOCAL_DISTANCE_KM = 50;
 
 export const EventCard = memo(({event}: {event: EventSummary}) => {
   const {t} = useTranslation('events');
   const styles = useStyles();
   const navigation = useNavigation();
-  const isLocal = event.distanceKm <= LOCAL_DISTANCE_KM;
 
   return (
     <Card
@@ -48,9 +49,7 @@ export const EventCard = memo(({event}: {event: EventSummary}) => {
           {joinDetails(
             formatEventStart(event, 'weekdayShort'),
             getLocationName(event),
-            isLocal
-              ? formatDistance(event.distanceKm)
-              : getLocationName(event) !== event.city && event.city,
+            getDistantCity(event) ?? formatDistance(event.distanceKm),
           )}
         </Text>
         <Row gap="sm" style={styles.guests}>

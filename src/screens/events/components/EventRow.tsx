@@ -7,7 +7,12 @@ import {Column, Row} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
 import {createStyles, radii} from '../../../theme';
 import {joinDetails} from '../../../utils/format';
-import {formatEventStart, formatStartTime, getLocationName} from '../eventText';
+import {
+  formatEventStart,
+  formatStartTime,
+  getDistantCity,
+  getLocationName,
+} from '../eventText';
 import {EventCover} from './EventCover';
 import {EventStatus} from './EventStatus';
 
@@ -37,6 +42,7 @@ export const EventRow = memo(({event, isDateHidden}: EventRowProps) => {
                 ? formatStartTime(event)
                 : formatEventStart(event, 'weekdayDayMonthShort'),
               getLocationName(event),
+              getDistantCity(event),
             )}
           </Text>
         </Column>

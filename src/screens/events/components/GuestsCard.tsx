@@ -28,12 +28,14 @@ export const GuestsCard = ({event}: {event: EventDetail}) => {
           event.waitlistCount > 0 &&
             t('guests.waitlisted', {count: event.waitlistCount}),
         );
-  const details = joinDetails(
+  const details = [
     friendCount > 0
       ? formatGuests(event, friendCount)
       : interestedCount > 0 && t('guests.interested', {count: interestedCount}),
     capacity !== null && isEventOpen(event) && formatAvailability(capacity),
-  );
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <Card

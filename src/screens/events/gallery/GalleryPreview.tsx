@@ -24,6 +24,10 @@ export const GalleryPreview = ({event}: {event: EventDetail}) => {
   const openGallery = () =>
     navigation.navigate('EventGallery', {eventId: event.id});
 
+  if (photos?.length === 0 && !event.canAddPhotos) {
+    return null;
+  }
+
   const renderContent = () => {
     if (isLoading) {
       return <SkeletonBlock height={84} />;
@@ -33,10 +37,7 @@ export const GalleryPreview = ({event}: {event: EventDetail}) => {
       return <Notice body={t('common:loadFailed')} action={action} />;
     }
     if (photos.length === 0) {
-      const body = t(
-        event.canAddPhotos ? 'gallery.consent' : 'gallery.emptyBody',
-      );
-      return <Notice icon={Images} body={body} />;
+      return <Notice icon={Images} body={t('gallery.consent')} />;
     }
     const overflowIndex = photos.length > TILE_COUNT ? TILE_COUNT - 1 : null;
     return (
