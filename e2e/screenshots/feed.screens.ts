@@ -5,6 +5,7 @@ import {
   createMember,
   getDemoImagePath,
 } from '../support/members';
+import {apiUrl} from '../support/stack';
 import {captureScreen} from './capture';
 
 const openAsRobin = async (page: Page, route = '/') =>
@@ -71,4 +72,30 @@ test('feed that failed to load', async ({page}) => {
   await openAsRobin(page);
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'feed-error');
+});
+
+test('video post', async ({page}) => {
+  const robin = await connectSeededMember('free@example.com');
+  const {items} = await robin.request('GET', '/feed');
+  const post = items.find(item => item.media[0]?.kind === 'video');
+  await openApp(page, robin, `/posts/${post.id}`);
+  await page.waitForFunction(
+    () => document.querySelector('video')?.currentTime,
+  );
+  await captureScreen(page, 'feed-video');
+});
+
+test('removed post', async ({page}) => {
+  const author = await createMember('Newcomer');
+  const post = await author.request('POST', '/posts', {
+    clientId: 'removed',
+    text: 'Cheap boots, this week only',
+    audience: 'public',
+  });
+  await page.route(`${apiUrl}/posts/${post.id}`, route =>
+    route.fulfill({json: {...post, state: 'removed', removalReason: 'spam'}}),
+  );
+  await openApp(page, author, `/posts/${post.id}`);
+  await page.getByText('Cheap boots').waitFor();
+  await captureScreen(page, 'feed-removed');
 });

@@ -1,5 +1,6 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {apiClient, fetchJson} from './client';
+import {getErrorCode} from './errors';
 import {usePagedQuery} from './paging';
 import {
   cancelPostRefetches,
@@ -48,7 +49,13 @@ export const usePost = (postId: string) => {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: postKeys.detail(postId),
-    queryFn: () => fetchJson<PostDetail>(`/posts/${postId}`),
+    queryFn: () =>
+      fetchJson<PostDetail>(`/posts/${postId}`).catch(error => {
+        if (getErrorCode(error) === 'not_found') {
+          removeCachedPost(queryClient, postId);
+        }
+        throw error;
+      }),
     initialData: () => findCachedPost(queryClient, postId),
     initialDataUpdatedAt: 0,
     staleTime: 0,

@@ -15,6 +15,7 @@ from clasp.posts.policy import can_see_post
 from clasp.users.models import User
 from dev.seed.images import store_demo_image
 from dev.seed.members import Members
+from dev.seed.videos import store_demo_video
 
 # Comments as (author, text), keyed by the first words of their post.
 COMMENTS = {
@@ -48,12 +49,13 @@ def resolve_audience(session: Session, name: str) -> tuple[PostAudience, UUID | 
 
 def create_demo_post(session: Session, author: User, row: dict[str, str]) -> Post:
     audience, club_id, event_id = resolve_audience(session, row["audience"])
+    store_media = store_demo_video if row["media_kind"] == "video" else store_demo_image
     post = Post(
         author_id=author.id,
         client_id=uuid4().hex,
         kind=PostKind(row["kind"]),
         text=row["text"],
-        media_keys=[store_demo_image(session, author.id, name) for name in row["images"].split()],
+        media_keys=[store_media(session, author.id, name) for name in row["images"].split()],
         audience=audience,
         club_id=club_id,
         event_id=event_id,

@@ -9,12 +9,21 @@ import {Column, Row} from '../../components/layout/Stack';
 import {UploadTile} from '../../components/media/UploadTile';
 import {useMediaPicker} from '../../components/media/useMediaPicker';
 import {Text} from '../../components/Text';
+import type {LocalMedia} from '../../services/media';
 import {radii} from '../../theme';
+import {getAspectRatio} from '../../utils/media';
 import {AudiencePicker} from './components/AudiencePicker';
 import {DraftLength} from './components/DraftLength';
 import {useComposer, type Composer} from './hooks/useComposer';
 
 const MAX_MOMENT_SECONDS = 15;
+const MAX_PREVIEW_HEIGHT = 440;
+
+/** Never crops, so that the author sees everything that they are about to share. */
+const getPreviewSize = (media: LocalMedia) => {
+  const aspectRatio = getAspectRatio(media);
+  return {aspectRatio, maxWidth: MAX_PREVIEW_HEIGHT * aspectRatio};
+};
 
 const MomentCapture = ({composer}: {composer: Composer}) => {
   const {t} = useTranslation(['feed', 'media']);
@@ -96,7 +105,7 @@ const MomentComposerScreen = () => {
         upload={composer.uploads[media.id]}
         onRemove={() => composer.removeAttachment(media.id)}
         onRetry={() => composer.retryUpload(media)}
-        style={styles.preview}
+        style={[styles.preview, getPreviewSize(media)]}
       />
       <Row gap="md">
         <AudiencePicker
@@ -115,7 +124,12 @@ const MomentComposerScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  preview: {flexGrow: 1, minHeight: 200, borderRadius: radii.card},
+  preview: {
+    width: '100%',
+    alignSelf: 'center',
+    marginVertical: 'auto',
+    borderRadius: radii.card,
+  },
 });
 
 export default MomentComposerScreen;

@@ -1,14 +1,14 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import {useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput} from 'react-native';
+import {StyleSheet, type TextInput} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import {useCreateComment} from '../../../api/comments';
 import {IconButton} from '../../../components/buttons/IconButton';
+import {PillInput} from '../../../components/inputs/PillInput';
 import {Row} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
-import {createStyles, fonts, sizes, spacing, useTheme} from '../../../theme';
 import {countCharacters} from '../../../utils/validation';
 
 const MAX_COMMENT_LENGTH = 1000;
@@ -23,8 +23,6 @@ interface CommentFormProps {
 
 export const CommentForm = ({postId, inputRef, onSent}: CommentFormProps) => {
   const {t} = useTranslation(['feed', 'common']);
-  const styles = useStyles();
-  const {colors, scheme} = useTheme();
   const creation = useCreateComment(postId);
   // An edit gets a new clientId; a retry of the same text keeps it.
   const [comment, setComment] = useState(() => createComment(''));
@@ -50,18 +48,11 @@ export const CommentForm = ({postId, inputRef, onSent}: CommentFormProps) => {
         </Text>
       )}
       <Row gap="sm" style={styles.row}>
-        <TextInput
+        <PillInput
           ref={inputRef}
-          multiline
-          aria-label={t('comments.placeholder')}
-          placeholder={t('comments.placeholder')}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.brand}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          label={t('comments.placeholder')}
           value={comment.text}
           onChangeText={text => setComment(createComment(text))}
-          style={styles.input}
         />
         <IconButton
           variant="primary"
@@ -75,18 +66,4 @@ export const CommentForm = ({postId, inputRef, onSent}: CommentFormProps) => {
   );
 };
 
-const useStyles = createStyles(({colors}) => ({
-  row: {alignItems: 'flex-end'},
-  input: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    maxHeight: 120,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 11,
-    borderRadius: sizes.touchTarget / 2,
-    fontSize: 16,
-    fontFamily: fonts.regular,
-    color: colors.text,
-    backgroundColor: colors.fill,
-  },
-}));
+const styles = StyleSheet.create({row: {alignItems: 'flex-end'}});

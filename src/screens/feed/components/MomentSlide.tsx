@@ -78,6 +78,12 @@ export const MomentSlide = ({moment, sequence, onClose}: MomentSlideProps) => {
         <ModerationNotice content={moment} />
       </Column>
       <View style={styles.stage}>
+        {media && (
+          <MediaImage
+            media={media}
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+          />
+        )}
         {media?.kind === 'video' && (
           <MediaVideo
             media={media}
@@ -120,6 +126,7 @@ const styles = StyleSheet.create({
   gutter: {paddingHorizontal: spacing.lg},
   header: {marginRight: -spacing.md},
   stage: {flex: 1, overflow: 'hidden', borderRadius: radii.card},
+  backdrop: {opacity: 0.15},
   footer: {paddingBottom: spacing.md, paddingRight: 0},
   caption: {flex: 1, maxHeight: 126},
 });

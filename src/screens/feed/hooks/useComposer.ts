@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getErrorCode, getErrorMessage} from '../../../api/errors';
+import {ApiError, getErrorCode, getErrorMessage} from '../../../api/errors';
 import {useCreatePost} from '../../../api/posts';
 import type {PostKind} from '../../../api/schema';
 import {showToast} from '../../../components/feedback/toast';
@@ -31,7 +31,11 @@ export const useComposer = (kind: PostKind, defaultTarget: DraftAudience) => {
   const publication = useMutation({
     mutationFn: async () => {
       const media = await Promise.all(draft.attachments.map(startUpload));
-      const {clientId, text, target} = editor.getLatestDraft();
+      const {clientId, text, target, attachments} = editor.getLatestDraft();
+      if (attachments.length !== media.length) {
+        // An attachment was removed while the others were still uploading.
+        throw new ApiError('cancelled');
+      }
       const mediaKeys = media.map(item => item.mediaKey);
       await creation.mutateAsync({clientId, kind, text, mediaKeys, ...target});
     },
@@ -45,7 +49,9 @@ export const useComposer = (kind: PostKind, defaultTarget: DraftAudience) => {
   const removeAttachment = (id: string) => {
     cancelUpload(id);
     editor.removeAttachment(id);
-    publication.reset();
+    if (publication.isError) {
+      publication.reset();
+    }
   };
 
   const textLength = countCharacters(draft.text);

@@ -1,0 +1,165 @@
+import {expect, test, type Page} from '@playwright/test';
+import {randomUUID} from 'node:crypto';
+import {getButton, openApp} from './support/browser';
+import {
+  createFriendship,
+  createMember,
+  getDemoImagePath,
+  type Member,
+} from './support/members';
+import {apiUrl} from './support/stack';
+
+const createPost = (author: Member, text: string, fields = {}) =>
+  author.request('POST', '/posts', {
+    clientId: randomUUID(),
+    text,
+    audience: 'public',
+    ...fields,
+  });
+
+const createFriend = async (member: Member, displayName: string) => {
+  const friend = await createMember(displayName);
+  await createFriendship(member, friend);
+  return friend;
+};
+
+const createMoment = async (author: Member, text: string) =>
+  createPost(author, text, {
+    kind: 'moment',
+    mediaKeys: [await author.uploadImage()],
+  });
+
+const composePhotoPost = async (page: Page, text: string) => {
+  await getButton(page, 'New post').click();
+  await page.getByRole('textbox').fill(text);
+  const chooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Add photos or a video').click();
+  await (await chooser).setFiles(getDemoImagePath('party-1'));
+  await getButton(page, 'Remove').waitFor();
+};
+
+const getPosts = (page: Page) => page.getByRole('article');
+
+let viewer: Member;
+
+test.beforeEach(async () => {
+  viewer = await createMember('Robin');
+});
+
+test('acceptance check 3: the later of two posts comes first', async ({
+  page,
+}) => {
+  await createPost(await createFriend(viewer, 'Amara'), 'Earlier post');
+  await createPost(await createFriend(viewer, 'Piet'), 'Later post');
+
+  await openApp(page, viewer);
+
+  await expect(getPosts(page)).toContainText(['Later post', 'Earlier post']);
+});
+
+test('acceptance check 4: the friends filter hides a followed stranger', async ({
+  page,
+}) => {
+  const stranger = await createMember('Greta');
+  await viewer.request('PUT', `/users/${stranger.id}/follow`);
+  await createPost(stranger, 'From a stranger');
+  await createPost(await createFriend(viewer, 'Amara'), 'From a friend');
+  await openApp(page, viewer);
+  await expect(page.getByText('From a stranger')).toBeVisible();
+
+  await page.getByRole('tab', {name: 'Friends, clubs & events'}).click();
+
+  await expect(getPosts(page)).toHaveText([/From a friend/]);
+});
+
+test('a friend sees a new photo post first', async ({page}) => {
+  const author = await createFriend(viewer, 'Amara');
+  await createPost(viewer, 'An older post');
+  await openApp(page, author);
+  await composePhotoPost(page, 'Last night');
+  await getButton(page, 'Post').click();
+  await getPosts(page).getByText('Last night').waitFor();
+
+  await openApp(page, viewer);
+
+  const firstPost = getPosts(page).first();
+  await expect(firstPost).toContainText('Last night');
+  await expect(
+    firstPost.getByLabel('Photo 1 of 1').locator('img'),
+  ).not.toHaveJSProperty('naturalWidth', 0);
+});
+
+test('a draft whose response was lost is posted once after a restart', async ({
+  page,
+}) => {
+  await openApp(page, viewer);
+  await composePhotoPost(page, 'Only once');
+  await page.route(`${apiUrl}/posts`, async route => {
+    await route.fetch();
+    await route.abort();
+  });
+  await getButton(page, 'Post').click();
+  await page.getByText('Your draft is saved').waitFor();
+  await page.unrouteAll();
+
+  await page.reload();
+  await getButton(page, 'Remove').waitFor();
+  await getButton(page, 'Post').click();
+
+  await expect(getPosts(page)).toHaveText([/Only once/]);
+});
+
+test('the saved feed is shown after a restart without a connection', async ({
+  page,
+  context,
+}) => {
+  await createPost(viewer, 'Saved post');
+  await openApp(page, viewer);
+  await page.waitForFunction(() =>
+    localStorage.getItem('clasp.queries')?.includes('Saved post'),
+  );
+  await page.route(`${apiUrl}/**`, route => route.abort());
+
+  await page.reload();
+  await getPosts(page).waitFor();
+  await context.setOffline(true);
+
+  await expect(
+    page.getByText("You're offline. Showing what was saved."),
+  ).toBeVisible();
+  await expect(getPosts(page)).toHaveText([/Saved post/]);
+});
+
+test('scrolling loads the next page', async ({page}) => {
+  for (let number = 1; number <= 25; number++) {
+    await createPost(viewer, `Post ${number}.`);
+  }
+  await openApp(page, viewer);
+  await page.getByText('Post 25.').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText('Post 1.')).toBeInViewport({timeout: 1000});
+  }).toPass();
+});
+
+test('a sideways swipe in the moment viewer skips to the next author', async ({
+  page,
+}) => {
+  await createMoment(await createFriend(viewer, 'Piet'), 'By Piet');
+  const amara = await createFriend(viewer, 'Amara');
+  await createMoment(amara, 'First by Amara');
+  await createMoment(amara, 'Second by Amara');
+  await openApp(page, viewer);
+  await getButton(page, 'New moments by Amara').click();
+  await getButton(page, 'Pause').click();
+
+  await page.mouse.move(330, 400);
+  await page.mouse.down();
+  await page.mouse.move(160, 400, {steps: 8});
+  await page.mouse.up();
+
+  await expect(page.getByText('By Piet', {exact: true})).toBeVisible({
+    timeout: 5000,
+  });
+});
