@@ -4,10 +4,10 @@ import path from 'node:path';
 import {projectDirectory} from '../support/stack';
 
 const ANIMATION_DURATION_MS = 400;
-const EXTRA_VIEWPORTS = {
-  narrow: {width: 320, height: 640},
-  wide: {width: 1280, height: 800},
-};
+const EXTRA_LAYOUTS = [
+  {suffix: 'narrow', language: 'de', viewport: {width: 320, height: 640}},
+  {suffix: 'wide', language: 'en', viewport: {width: 1280, height: 800}},
+];
 
 const saveScreenshot = async (page: Page, fileName: string) => {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -32,7 +32,7 @@ const checkAccessibility = async (page: Page, name: string) => {
 
 /**
  * Saves the screen in light and dark. Unless QUICK is set, it also runs axe on
- * both and saves a narrow and a wide window.
+ * both and saves a narrow window in German and a wide one.
  */
 export const captureScreen = async (page: Page, name: string) => {
   for (const colorScheme of ['dark', 'light'] as const) {
@@ -44,7 +44,8 @@ export const captureScreen = async (page: Page, name: string) => {
   }
   if (!process.env.QUICK) {
     const originalViewport = page.viewportSize()!;
-    for (const [suffix, viewport] of Object.entries(EXTRA_VIEWPORTS)) {
+    for (const {suffix, language, viewport} of EXTRA_LAYOUTS) {
+      await page.evaluate(code => window.changeLanguage(code), language);
       await page.setViewportSize(viewport);
       await saveScreenshot(page, `${name}.${suffix}`);
     }

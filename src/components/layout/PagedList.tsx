@@ -3,13 +3,14 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import {useState, type ReactElement, type Ref} from 'react';
+import {useContext, useState, type ReactElement, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, RefreshControl, StyleSheet} from 'react-native';
 import type {PagedQuery} from '../../api/paging';
 import {spacing, useTheme} from '../../theme';
 import {Button} from '../buttons/Button';
 import {QueryFallback} from '../feedback/QueryBoundary';
+import {CoverScrollContext} from './coverScroll';
 
 export interface PagedListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -31,6 +32,7 @@ export const PagedList = <Item,>({
 }: PagedListProps<Item>) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const scrollProps = useContext(CoverScrollContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const refreshItems = () => {
@@ -88,6 +90,7 @@ export const PagedList = <Item,>({
         )
       }
       ListFooterComponent={renderFooter()}
+      {...scrollProps}
       {...listProps}
     />
   );

@@ -1,8 +1,9 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {useState, type ReactNode} from 'react';
+import {useContext, useState, type ReactNode} from 'react';
 import {RefreshControl, ScrollView, StyleSheet} from 'react-native';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useTheme} from '../../theme';
+import {CoverScrollContext} from './coverScroll';
 
 interface RefreshableScrollViewProps {
   /** The first parts of the query keys that a pull reloads. */
@@ -17,6 +18,7 @@ export const RefreshableScrollView = ({
   const {colors} = useTheme();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const scrollProps = useContext(CoverScrollContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const refreshQueries = async () => {
@@ -31,6 +33,7 @@ export const RefreshableScrollView = ({
 
   return (
     <ScrollView
+      {...scrollProps}
       contentContainerStyle={styles.content}
       refreshControl={
         <RefreshControl

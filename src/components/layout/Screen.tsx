@@ -7,6 +7,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {createStyles, sizes, spacing, useTheme} from '../../theme';
 import {OfflineBanner} from '../feedback/OfflineBanner';
+import {
+  CoverScrollContext,
+  HeaderBackdrop,
+  useCoverScroll,
+} from './coverScroll';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 
 interface ScreenProps extends Omit<ScreenHeaderProps, 'variant'> {
@@ -37,6 +42,8 @@ export const Screen = ({
   const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isInsideTabs ? 0 : insets.bottom;
   const isEdgeToEdge = variant === 'overlay' || variant === 'none';
+  const {isPastCover, scrollProps} = useCoverScroll(variant === 'overlay');
+  const isOverPicture = isEdgeToEdge && !isPastCover;
 
   return (
     <KeyboardAvoidingView
@@ -46,19 +53,27 @@ export const Screen = ({
       {isFocused && (
         <StatusBar
           barStyle={
-            scheme === 'dark' || isEdgeToEdge ? 'light-content' : 'dark-content'
+            scheme === 'dark' || isOverPicture
+              ? 'light-content'
+              : 'dark-content'
           }
         />
       )}
       <View style={[styles.column, {paddingBottom: bottomInset}]}>
+        {variant === 'overlay' && <HeaderBackdrop isVisible={isPastCover} />}
         {variant !== 'none' && (
           <ScreenHeader variant={variant} {...headerProps} />
         )}
         {!isEdgeToEdge && <OfflineBanner />}
         {layout === 'fixed' ? (
-          <View style={styles.fixed}>{children}</View>
+          <View style={styles.fixed}>
+            <CoverScrollContext value={scrollProps}>
+              {children}
+            </CoverScrollContext>
+          </View>
         ) : (
           <ScrollView
+            {...scrollProps}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles[layout]}>

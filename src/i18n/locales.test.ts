@@ -1,0 +1,53 @@
+import {LANGUAGES} from '.';
+
+const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
+
+const flattenKeys = (node, prefix = '') =>
+  Object.entries(node).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flattenKeys(value, `${prefix}${key}.`),
+  );
+
+const loadTexts = language =>
+  Object.fromEntries(flattenKeys(require(`./locales/${language}`).resources));
+
+const listPlaceholders = text => [...new Set(text.match(/{{\w+/g))].sort();
+
+const englishTexts = loadTexts('en');
+
+/** Returns the English keys, with each plural in the forms that `language` has. */
+const listExpectedKeys = language => {
+  const {pluralCategories} = new Intl.PluralRules(language).resolvedOptions();
+  const keys = Object.keys(englishTexts).flatMap(key =>
+    PLURAL_SUFFIX.test(key)
+      ? pluralCategories.map(category =>
+          key.replace(PLURAL_SUFFIX, `_${category}`),
+        )
+      : key,
+  );
+  return [...new Set(keys)].sort();
+};
+
+describe.each(LANGUAGES)('%s', language => {
+  const texts = loadTexts(language);
+
+  test('has every key and plural form, and no others', () => {
+    expect(Object.keys(texts).sort()).toEqual(listExpectedKeys(language));
+  });
+
+  test('keeps every placeholder', () => {
+    const mismatchedKeys = Object.keys(texts).filter(key => {
+      const englishText =
+        englishTexts[key] ??
+        englishTexts[key.replace(PLURAL_SUFFIX, '_other')] ??
+        '';
+      return (
+        String(listPlaceholders(texts[key])) !==
+        String(listPlaceholders(englishText))
+      );
+    });
+
+    expect(mismatchedKeys).toEqual([]);
+  });
+});
