@@ -1,5 +1,6 @@
 import errno
 import os
+import signal
 import subprocess
 import sys
 import threading
@@ -38,11 +39,14 @@ def run_worker_until_killed(settings):
         "MEDIA_DIRECTORY": str(settings.media_directory),
     }
     command = [sys.executable, "-m", "dev.worker"]
-    with subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment) as process:
+    with subprocess.Popen(
+        command, cwd=SERVER_DIRECTORY, env=environment, process_group=0
+    ) as process:
         try:
             yield
         finally:
-            process.kill()
+            # The group includes the scheduler, which is a child process of the worker.
+            os.killpg(process.pid, signal.SIGKILL)
 
 
 def upload_video(member, content=None):
