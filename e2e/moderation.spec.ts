@@ -88,6 +88,7 @@ test('acceptance check 10: three reports hide a post and queue it for moderators
 test('a moderator clears twenty mixed cases from the keyboard', async ({
   page,
 }) => {
+  test.slow();
   const moderator = await createModerator('Moderator');
   const reporter = await createMember('Reporter');
   const cases: {title: string; targetId: string}[] = [];

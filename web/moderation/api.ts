@@ -65,7 +65,9 @@ const useDecision = <Body>(
       }
     },
     onSettled: () => {
-      queryClient.invalidateQueries();
+      // The tabs stay mounted below the console; they need no reload per case.
+      queryClient.invalidateQueries({refetchType: 'none'});
+      queryClient.invalidateQueries({queryKey: consoleKey});
     },
   });
 };

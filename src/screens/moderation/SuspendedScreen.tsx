@@ -10,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {useExportData} from '../../api/account';
 import {useSignOut} from '../../api/auth';
 import {ownProfileKey} from '../../api/queryClient';
+import type {ModerationNotice} from '../../api/schema';
 import {useStanding} from '../../api/standing';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {RowsSkeleton} from '../../components/feedback/Skeleton';
@@ -36,6 +37,11 @@ const SuspendedScreen = ({navigation}: ScreenProps<'Suspended'>) => {
     }
   }, [isLifted, queryClient]);
 
+  const renderNotices = (isIncluded: (notice: ModerationNotice) => boolean) =>
+    standing.data?.notices
+      .filter(notice => notice.isActive && isIncluded(notice))
+      .map(notice => <NoticeCard key={notice.id} notice={notice} />);
+
   return (
     <Screen variant="tab" title={<Logo />}>
       <StatusHeader
@@ -44,11 +50,7 @@ const SuspendedScreen = ({navigation}: ScreenProps<'Suspended'>) => {
         body={t('suspended.body')}
       />
       <QueryBoundary query={standing} skeleton={<RowsSkeleton rowCount={2} />}>
-        {({notices}) =>
-          notices
-            .filter(notice => notice.isActive)
-            .map(notice => <NoticeCard key={notice.id} notice={notice} />)
-        }
+        {() => renderNotices(({kind}) => kind === 'suspend')}
       </QueryBoundary>
       <Column>
         <ListRow
@@ -79,6 +81,7 @@ const SuspendedScreen = ({navigation}: ScreenProps<'Suspended'>) => {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </Column>
+      {renderNotices(({kind}) => kind !== 'suspend')}
     </Screen>
   );
 };

@@ -3,6 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useStanding} from '../../../api/standing';
+import {Button} from '../../../components/buttons/Button';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Notice} from '../../../components/feedback/Notice';
 import {QueryFallback} from '../../../components/feedback/QueryBoundary';
@@ -36,11 +37,12 @@ export const NoticesPane = () => {
         />
       )}
       {notices.some(({isActive, kind}) => isActive && kind !== 'hide') && (
-        <Notice body={t('standing.warning')} action={openRules} />
+        <Notice body={t('standing.warning')} />
       )}
       {notices.map(notice => (
         <NoticeCard key={notice.id} notice={notice} />
       ))}
+      {notices.length > 0 && <Button variant="link" {...openRules} />}
     </ScrollView>
   );
 };
