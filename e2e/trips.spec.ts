@@ -79,3 +79,16 @@ test('the calendar shows another month while offline', async ({
 
   await expect(page.getByText("Sasha's birthday")).toBeVisible();
 });
+
+test('swiping the calendar left shows the next month', async ({page}) => {
+  await openApp(page, await createMember('Robin'), '/events?pane=myCalendar');
+  const start = (await getButton(page, /\b18 August/).boundingBox())!;
+  const y = start.y + start.height / 2;
+
+  await page.mouse.move(330, y);
+  await page.mouse.down();
+  await page.mouse.move(60, y, {steps: 10});
+  await page.mouse.up();
+
+  await expect(page.getByRole('heading', {name: /^September/})).toBeVisible();
+});

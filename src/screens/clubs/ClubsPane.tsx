@@ -80,5 +80,5 @@ export const ClubsPane = ({query = '', origin}: ClubsPaneProps) => {
 };
 
 const styles = StyleSheet.create({
-  header: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+  header: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
 });

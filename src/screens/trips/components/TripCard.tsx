@@ -1,10 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {Image, View} from 'react-native';
+import {Image, StyleSheet} from 'react-native';
 import type {OwnTrip} from '../../../api/schema';
-import {Card} from '../../../components/layout/Card';
-import {Column} from '../../../components/layout/Stack';
+import {CoverCard} from '../../../components/layout/CoverCard';
 import {Text} from '../../../components/Text';
-import {createStyles, radii, spacing} from '../../../theme';
 import {
   describeTripCounts,
   describeTripDates,
@@ -13,43 +11,19 @@ import {
 } from '../presentation';
 
 export const TripCard = ({trip}: {trip: OwnTrip}) => {
-  const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <Card
-      isFlush
-      style={styles.card}
+    <CoverCard
+      cover={<Image source={getTripCover(trip)} style={styles.cover} />}
+      badge={describeTripStatus(trip)}
+      title={trip.city}
+      subtitle={describeTripDates(trip)}
       onPress={() => navigation.navigate('Trip', {tripId: trip.id})}>
-      <Image source={getTripCover(trip)} style={styles.cover} />
-      <View style={styles.badge}>
-        <Text variant="overline" color="accent">
-          {describeTripStatus(trip)}
-        </Text>
-      </View>
-      <Column gap="xs" style={styles.text}>
-        <Text variant="heading">{trip.city}</Text>
-        <Text variant="caption" color="textMuted">
-          {describeTripDates(trip)}
-        </Text>
-        <Text variant="caption" weight="semibold">
-          {describeTripCounts(trip)}
-        </Text>
-      </Column>
-    </Card>
+      <Text variant="caption" weight="semibold">
+        {describeTripCounts(trip)}
+      </Text>
+    </CoverCard>
   );
 };
 
-const useStyles = createStyles(({colors}) => ({
-  card: {marginHorizontal: spacing.lg, marginBottom: spacing.md},
-  cover: {width: '100%', height: 140, backgroundColor: colors.fill},
-  badge: {
-    position: 'absolute',
-    top: spacing.md,
-    left: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 6,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-  },
-  text: {padding: spacing.md},
-}));
+const styles = StyleSheet.create({cover: {width: '100%', height: 140}});
