@@ -124,6 +124,38 @@ test('a discreet calendar file has a neutral title', async ({page}) => {
   expect(content).toContain('SUMMARY:Appointment');
 });
 
+test('an organiser duplicates an event and publishes the copy', async ({
+  page,
+}) => {
+  const organiser = await createMember('Jonas');
+  const event = await createEvent(organiser, {
+    coverKey: await organiser.uploadImage(),
+  });
+  await openApp(page, organiser, `/events/${event.id}/manage`);
+
+  await getButton(page, /^Duplicate/).click();
+  await getButton(page, 'Publish').click();
+  await getButton(page, 'Manage event').waitFor();
+  await page.goto('/hosting');
+
+  await expect(getButton(page, /^Second Skin.*Hosting$/)).toHaveCount(2);
+});
+
+test('an organiser bans a guest and lifts the ban', async ({page}) => {
+  const organiser = await createMember('Jonas');
+  const event = await createEvent(organiser);
+  await sendRsvp(await createMember('Piet'), event.id);
+  await openApp(page, organiser, `/events/${event.id}/guests`);
+
+  await getButton(page, 'Ban Piet').click();
+  await getButton(page, 'Ban').click();
+  await page.getByText('Nobody here yet').waitFor();
+  await page.getByRole('tab', {name: 'Banned'}).click();
+  await getButton(page, 'Lift ban').click();
+
+  await expect(page.getByText('Nobody is banned')).toBeVisible();
+});
+
 test('an organiser founds a club, publishes a party, fills it, moves it and cancels it', async ({
   page,
 }) => {

@@ -44,7 +44,8 @@ def check_input(session: Session, viewer_id: UUID, event: Event, fields: EventIn
     check_time_zone(session, fields.time_zone)
     if fields.state is EventState.PUBLISHED and fields.end_at <= get_current_time():
         raise InvalidInputError("event_in_past", "endAt must be in the future to publish.")
-    if fields.club_id and fields.club_id != event.club_id:
+    is_published_for_club = event.state is EventState.PUBLISHED and event.club_id == fields.club_id
+    if fields.club_id and not is_published_for_club:
         check_club_admin(session, viewer_id, fields.club_id)
 
 

@@ -86,6 +86,15 @@ def test_club_member_cannot_publish_for_the_club(alice, bob):
     assert bob.post("/events", json=body).status_code == 403
 
 
+def test_former_admin_cannot_publish_a_draft_for_the_club(alice, bob):
+    club_id = create_club(alice, bob)
+    appoint_admin(alice, club_id, bob)
+    event_id = create_event(bob, clubId=club_id, state="draft")
+    alice.delete(f"/clubs/{club_id}/members/{bob.id}").raise_for_status()
+
+    assert update_event(bob, event_id, clubId=club_id, state="published").status_code == 403
+
+
 def test_club_only_event_is_listed_for_club_members_only(alice, bob, carol):
     create_event(alice, clubId=create_club(alice, bob), isClubOnly=True)
 
