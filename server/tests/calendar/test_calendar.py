@@ -1,8 +1,8 @@
 from datetime import date
 
 import pytest
-from tests.support.events import add_guests, create_event
 
+from tests.support.events import add_guests, create_event
 from tests.support.members import insert_block, insert_friendship
 from tests.support.trips import create_trip
 

@@ -1,9 +1,9 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from tests.support.events import add_guests, create_event, get_event
 
 from tests.support.clubs import appoint_admin, create_club, get_club
+from tests.support.events import add_guests, create_event, get_event
 from tests.support.members import insert_block
 
 

@@ -1,6 +1,6 @@
 import pytest
-from tests.support.events import create_event, list_event_titles
 
+from tests.support.events import create_event, list_event_titles
 from tests.support.trips import ANTWERP, create_trip, list_trip_items
 
 FESTIVAL = {
