@@ -96,6 +96,6 @@ test('removed post', async ({page}) => {
     route.fulfill({json: {...post, state: 'removed', removalReason: 'spam'}}),
   );
   await openApp(page, author, `/posts/${post.id}`);
-  await page.getByText('Cheap boots').waitFor();
+  await page.getByRole('article').getByText('Cheap boots').waitFor();
   await captureScreen(page, 'feed-removed');
 });
