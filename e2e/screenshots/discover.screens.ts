@@ -9,7 +9,7 @@ const openDiscover = async (
   email = 'free@example.com',
 ) => openApp(page, await connectSeededMember(email), `/discover?pane=${pane}`);
 
-const waitForGrid = (page: Page) => getButton(page, /^Jonas/).waitFor();
+const waitForGrid = (page: Page) => getButton(page, /^Imani/).waitFor();
 
 test('people and free filters', async ({page}) => {
   await openDiscover(page, 'people');
