@@ -86,7 +86,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
   },
   failure: {
-    maxWidth: '85%',
     minHeight: sizes.touchTarget,
     paddingTop: spacing.xs,
   },

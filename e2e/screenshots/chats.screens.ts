@@ -1,0 +1,80 @@
+import {expect, test} from '@playwright/test';
+import {getButton, openApp} from '../support/browser';
+import {
+  attachFile,
+  getBubble,
+  getComposer,
+  openThreadOnBothDevices,
+  sendDisappearingFile,
+  sendText,
+} from '../support/chats';
+import {connectSeededMember, createMember} from '../support/members';
+import {captureScreen} from './capture';
+
+test('chats with history', async ({page}) => {
+  await openApp(page, await connectSeededMember('free@example.com'), '/chats');
+  await page.getByText('Antwerp it is').waitFor();
+  await captureScreen(page, 'chats-list');
+
+  await getButton(page, 'New chat').click();
+  await page.getByRole('button', {name: /^Fleur/}).waitFor();
+  await captureScreen(page, 'chats-new');
+  await getButton(page, 'Close').click();
+
+  await getBubble(page, 'See you at the door').click();
+  await page.getByText('Tap to view once').waitFor();
+  await page.getByRole('slider').click();
+  await captureScreen(page, 'chats-thread');
+
+  await getButton(page, 'More options').click();
+  await captureScreen(page, 'chats-menu');
+  await page.keyboard.press('Escape');
+
+  await getButton(page, 'Attach').click();
+  await captureScreen(page, 'chats-attach');
+  await page.keyboard.press('Escape');
+
+  await getButton(page, 'Record a voice note').click();
+  await expect(page.getByRole('timer')).toHaveText(/^0:0[2-9]/);
+  await captureScreen(page, 'chats-recording');
+  await getButton(page, 'Discard recording').click();
+
+  await page.context().setOffline(true);
+  await sendText(page, 'Ten it is');
+  await captureScreen(page, 'chats-offline');
+});
+
+test('chats of a new member', async ({page}) => {
+  await openApp(page, await createMember('Kim'), '/chats');
+  await page.getByText('No chats yet').waitFor();
+  await captureScreen(page, 'chats-empty');
+});
+
+test('chats between strangers', async ({page, browser}) => {
+  const kim = await createMember('Kim', {privacyPreset: 'discreet'});
+  const sam = await createMember('Sam');
+  const samPage = await openThreadOnBothDevices(page, browser, [kim, sam]);
+  await captureScreen(page, 'chats-empty-thread');
+
+  await attachFile(page);
+  await getComposer(page).fill(
+    'I took this one last weekend, just before the lights came on. What do you think?',
+  );
+  await captureScreen(page, 'chats-attachment');
+  await getButton(page, 'Send').click();
+  await sendDisappearingFile(page);
+
+  await getBubble(samPage, 'Tap to view once').click();
+  await samPage.getByLabel('Disappearing photo').waitFor();
+  await captureScreen(samPage, 'chats-view-once');
+  await getButton(samPage, 'Close').click();
+
+  await sendText(samPage, 'Lovely picture');
+  await samPage.getByText('Tap to try again').waitFor();
+  await captureScreen(samPage, 'chats-refused');
+
+  await sam.request('PUT', `/users/${kim.id}/block`);
+  await page.getByText('Unavailable member').waitFor();
+  await captureScreen(page, 'chats-unavailable');
+  await samPage.context().close();
+});
