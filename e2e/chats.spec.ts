@@ -79,7 +79,8 @@ test('acceptance check 9: a block hides the blocker from Discover and disables t
   const threadUrl = bobPage.url();
   const searchForAlice = async () => {
     await bobPage.goto('/discover');
-    await bobPage.getByRole('textbox', {name: /Search/}).fill(displayName);
+    await getButton(bobPage, 'Search').click();
+    await bobPage.getByLabel('Search by name').fill(displayName);
   };
   await sendText(alicePage, 'Hello there');
   await searchForAlice();
@@ -97,7 +98,7 @@ test('acceptance check 9: a block hides the blocker from Discover and disables t
   await expect(getComposer(bobPage)).toBeDisabled();
   await expect(bobPage.getByText('Unavailable member')).toBeVisible();
   await searchForAlice();
-  await expect(bobPage.getByRole('heading', {name: /^No/})).toBeVisible();
+  await expect(bobPage.getByText('Nobody by that name')).toBeVisible();
   await expect(bobPage.getByText(displayName)).toHaveCount(0);
 });
 

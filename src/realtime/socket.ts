@@ -9,7 +9,7 @@ import type {
   ServerPayload,
 } from './events';
 
-export const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 
 let sharedSocket: Socket | undefined;
 

@@ -1,4 +1,4 @@
-"""Storing a message. A text message between friends takes five statements."""
+"""Storing a message. A text message that notifies nobody takes five statements."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -15,7 +15,7 @@ from clasp.errors import ForbiddenError, NotFoundError
 from clasp.media.models import Media, MediaKind
 from clasp.media.service import attach_media
 from clasp.notifications.models import Notification, NotificationKind
-from clasp.notifications.service import create_notifications, delete_notifications
+from clasp.notifications.service import create_notifications
 from clasp.rate_limits.service import RateLimit, consume_rate_limit
 from clasp.realtime.publisher import publish_event
 from clasp.users.models import User
@@ -102,8 +102,6 @@ def append_message(
 
 
 def notify_recipient(session: Session, message: ChatMessage, recipient_id: UUID) -> None:
-    """Keep one notification per conversation in the recipient's inbox."""
-    delete_notifications(session, target_id=message.conversation_id, recipient_id=recipient_id)
     create_notifications(
         session,
         recipient_ids=[recipient_id],

@@ -103,7 +103,7 @@ export const MessageList = ({conversation, threadQuery}: MessageListProps) => {
     <ActivityIndicator aria-label={t('common:loading')} color={colors.brand} />
   );
 
-  // FlatList, because an inverted FlashList reverses the mouse wheel in a browser.
+  // Not FlashList, which does not invert the mouse wheel along with the list.
   return (
     <View style={styles.list}>
       <FlatList
