@@ -21,16 +21,15 @@ const LONG_PRESS_MS = 800;
 
 /** Two members who are not friends, each with their shared thread open. */
 const test = base.extend<Pair>({
-  // eslint-disable-next-line no-empty-pattern
-  alice: async ({}, use) => use(await createMember(`Alice ${Date.now()}`)),
-  // eslint-disable-next-line no-empty-pattern
-  bob: async ({}, use) => use(await createMember('Bob')),
-  bobPage: async ({page, browser, alice, bob}, use) => {
+  alice: async ({}, provideFixture) =>
+    provideFixture(await createMember(`Alice ${Date.now()}`)),
+  bob: async ({}, provideFixture) => provideFixture(await createMember('Bob')),
+  bobPage: async ({page, browser, alice, bob}, provideFixture) => {
     const bobPage = await openThreadOnBothDevices(page, browser, [alice, bob]);
-    await use(bobPage);
+    await provideFixture(bobPage);
     await bobPage.context().close();
   },
-  alicePage: async ({page}, use) => use(page),
+  alicePage: async ({page}, provideFixture) => provideFixture(page),
 });
 
 const listMessages = async (member: Member) => {

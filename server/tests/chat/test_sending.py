@@ -1,10 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from tests.support.media import upload_animation, upload_voice
 
 from clasp.chat.sending import FIRST_MESSAGE_LIMIT
 from tests.support.chat import list_messages, open_conversation, store_message
+from tests.support.media import upload_animation, upload_voice
 from tests.support.members import insert_block, insert_friendship
 
 
