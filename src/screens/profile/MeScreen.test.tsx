@@ -17,6 +17,7 @@ const renderMe = async (me = {}) => {
     requiredVouchCount: 3,
   });
   mockRoute('get', '/trips', buildPage([]));
+  mockRoute('get', '/notifications/settings', {showsPreviews: false});
   const result = renderScreen(MeScreen, {me});
   await screen.findByText('2 requests');
   return result;

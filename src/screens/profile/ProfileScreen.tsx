@@ -11,6 +11,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {UserClubsSection} from '../clubs/components/UserClubsSection';
 import {PostList} from '../feed/components/PostList';
 import {UserTripsSection} from '../trips/components/UserTripsSection';
+import {FollowButton} from './components/FollowButton';
 import {ProfileFooter} from './components/ProfileFooter';
 import {ProfileMenu} from './components/ProfileMenu';
 import {ProfileOverview} from './components/ProfileOverview';
@@ -28,7 +29,10 @@ const ProfileContent = ({profile, isOwn}: ProfileContentProps) => {
     <PostList
       source={{type: 'user', id: profile.id}}
       header={
-        <ProfileOverview profile={profile} viewerKinkIds={isOwn ? [] : kinkIds}>
+        <ProfileOverview
+          profile={profile}
+          viewerKinkIds={isOwn ? [] : kinkIds}
+          action={!isOwn && <FollowButton profile={profile} />}>
           {!isOwn && <RelationshipSection profile={profile} />}
           <UserTripsSection userId={profile.id} />
           <UserClubsSection userId={profile.id} />

@@ -1,3 +1,4 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
@@ -5,6 +6,8 @@ import type {ConnectionList} from '../../../api/relationships';
 import type {UserSummary} from '../../../api/schema';
 import {Button} from '../../../components/buttons/Button';
 import {IconButton} from '../../../components/buttons/IconButton';
+import {Row} from '../../../components/layout/Stack';
+import {useOpenChat} from '../../../hooks/useOpenChat';
 import {useRelationshipActions} from '../hooks/useRelationshipActions';
 
 interface ConnectionActionsProps {
@@ -16,17 +19,26 @@ interface ConnectionActionsProps {
 export const ConnectionActions = ({list, user}: ConnectionActionsProps) => {
   const {t} = useTranslation(['profile', 'common']);
   const buildAction = useRelationshipActions(user);
+  const {openChat} = useOpenChat();
   const secondaryProps = {variant: 'secondary', isCompact: true} as const;
 
   switch (list) {
     case 'friends':
       return (
-        <IconButton
-          {...buildAction('removeFriend')}
-          icon={UserMinus}
-          size={20}
-          color="textMuted"
-        />
+        <Row>
+          <IconButton
+            icon={MessageCircle}
+            size={20}
+            label={t('member.message')}
+            onPress={() => openChat(user.id)}
+          />
+          <IconButton
+            {...buildAction('removeFriend')}
+            icon={UserMinus}
+            size={20}
+            color="textMuted"
+          />
+        </Row>
       );
     case 'incoming-requests':
       return (

@@ -11,6 +11,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useMe} from '../../../api/me';
+import {useNotificationSettings} from '../../../api/notifications';
 import {useOwnTrips} from '../../../api/trips';
 import {useOwnCounts} from '../../../api/users';
 import {ListRow} from '../../../components/layout/ListRow';
@@ -24,6 +25,7 @@ export const MeMenu = () => {
   const {ModerationConsole} = usePlatform();
   const requestCount = useOwnCounts().data?.requestCount;
   const nextTrip = useOwnTrips(false).data?.[0];
+  const {data: notificationSettings} = useNotificationSettings();
 
   return (
     <View>
@@ -58,6 +60,10 @@ export const MeMenu = () => {
       <ListRow
         icon={Bell}
         title={t('me.notifications')}
+        value={
+          notificationSettings &&
+          t(notificationSettings.showsPreviews ? 'me.previews' : 'me.discreet')
+        }
         onPress={() => navigate('NotificationSettings')}
       />
       <ListRow

@@ -33,7 +33,7 @@ const ProfileHeading = ({profile}: ProfileProps) => {
       t('member.distance', {distance: formatDistance(distanceKm)}),
   );
   return (
-    <View>
+    <Column isFlexible>
       <Row gap="sm">
         <Text role="heading" variant="display" style={styles.name}>
           {age ? t('member.nameWithAge', {name, age}) : name}
@@ -45,16 +45,21 @@ const ProfileHeading = ({profile}: ProfileProps) => {
           {details}
         </Text>
       ) : null}
-    </View>
+    </Column>
   );
 };
 
 const ProfileFacts = ({profile}: ProfileProps) => {
   const {t} = useTranslation('profile');
   const {verificationRank, lastActive, birthday} = profile;
+  const isVerified = verificationRank >= PHOTO_VERIFIED_RANK;
+
+  if (!isVerified && !lastActive && !birthday) {
+    return null;
+  }
   return (
     <Column gap="xs">
-      {verificationRank >= PHOTO_VERIFIED_RANK && (
+      {isVerified && (
         <FactLine
           icon={ShieldCheck}
           color="success"
@@ -89,6 +94,8 @@ const ProfileFacts = ({profile}: ProfileProps) => {
 interface ProfileOverviewProps extends ProfileProps {
   /** Kinks that the profile also lists are highlighted. */
   viewerKinkIds: string[];
+  /** A button beside the name. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
@@ -96,12 +103,16 @@ interface ProfileOverviewProps extends ProfileProps {
 export const ProfileOverview = ({
   profile,
   viewerKinkIds,
+  action,
   children,
 }: ProfileOverviewProps) => (
   <View>
     <PhotoPager photos={profile.photos} />
     <CoverPanel>
-      <ProfileHeading profile={profile} />
+      <Row gap="md">
+        <ProfileHeading profile={profile} />
+        {action}
+      </Row>
       <ProfileFacts profile={profile} />
       {profile.bio ? <Text>{profile.bio}</Text> : null}
       {profile.kinkIds?.length ? (

@@ -9,7 +9,7 @@ import {Button} from '../../../components/buttons/Button';
 import {Touchable} from '../../../components/buttons/Touchable';
 import {Notice} from '../../../components/feedback/Notice';
 import {Icon} from '../../../components/Icon';
-import {Column, Row} from '../../../components/layout/Stack';
+import {Row} from '../../../components/layout/Stack';
 import {AvatarStack} from '../../../components/people/Avatar';
 import {Text} from '../../../components/Text';
 import {sizes, spacing} from '../../../theme';
@@ -50,43 +50,35 @@ const FriendsLink = ({userId, friends}: FriendsLinkProps) => {
 export const RelationshipSection = ({profile}: {profile: MemberProfile}) => {
   const {t} = useTranslation('profile');
   const buildAction = useRelationshipActions(profile);
-  const {displayName: name, friendship, isFollowing} = profile;
+  const {displayName: name, friends, hasVouched} = profile;
+  const isVouchOffered = profile.canVouch && !hasVouched;
 
   return (
-    <Column gap="md">
-      <Row gap="sm" style={styles.connections}>
-        {profile.friends && (
-          <FriendsLink userId={profile.id} friends={profile.friends} />
-        )}
-        {/* A friend's posts reach the feed without a follow. */}
-        {(friendship !== 'friends' || isFollowing) && (
-          <Button
-            {...buildAction(isFollowing ? 'unfollow' : 'follow')}
-            variant={isFollowing ? 'secondary' : 'tinted'}
-            haptic="selection"
-            isCompact
-          />
-        )}
-        {profile.canVouch && !profile.hasVouched && (
-          <Button
-            {...buildAction('giveVouch')}
-            icon={ShieldCheck}
-            variant="tinted"
-            isCompact
-          />
-        )}
-      </Row>
-      {friendship === 'incoming' && (
+    <>
+      {(friends || isVouchOffered) && (
+        <Row gap="sm" style={styles.connections}>
+          {friends && <FriendsLink userId={profile.id} friends={friends} />}
+          {isVouchOffered && (
+            <Button
+              {...buildAction('giveVouch')}
+              icon={ShieldCheck}
+              variant="tinted"
+              isCompact
+            />
+          )}
+        </Row>
+      )}
+      {profile.friendship === 'incoming' && (
         <Notice
           icon={UserPlus}
           body={t('member.incomingRequest', {name})}
           action={buildAction('declineRequest')}
         />
       )}
-      {profile.hasVouched && (
+      {hasVouched && (
         <Notice icon={ShieldCheck} body={t('member.vouched', {name})} />
       )}
-    </Column>
+    </>
   );
 };
 
