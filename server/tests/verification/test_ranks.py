@@ -113,3 +113,9 @@ def test_rank_follows_a_vouchers_photo_verification(alice, vouchers, moderator):
 
     verify_photos(moderator, vouchers[0])
     assert get_rank(alice) == 2
+
+
+def test_deleting_a_vouchers_account_lowers_the_rank(alice, vouchers):
+    vouchers[0].delete("/me").raise_for_status()
+
+    assert get_rank(alice) == 1
