@@ -1,6 +1,9 @@
 import {expect, test, type Page} from '@playwright/test';
 import {getButton, openApp, openSecondDevice} from './support/browser';
+import {getBubble, openThreadOnBothDevices, sendText} from './support/chats';
 import {createFriendship, createMember} from './support/members';
+
+const LONG_PRESS_MS = 800;
 
 const chooseLevel = async (page: Page, field: string, level: string) => {
   const response = page.waitForResponse(
@@ -76,4 +79,27 @@ test('a block from the profile can be lifted from the blocked list', async ({
   await page.getByRole('dialog').getByText('Unblock', {exact: true}).click();
 
   await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
+});
+
+test('the blocker reports a message from the blocked list', async ({
+  page,
+  browser,
+}) => {
+  const alice = await createMember('Alice');
+  const bob = await createMember('Bob');
+  const bobPage = await openThreadOnBothDevices(page, browser, [alice, bob]);
+  await sendText(bobPage, 'Buy my course');
+  await expect(getBubble(page, 'Buy my course')).toBeVisible();
+  await bobPage.context().close();
+  await alice.request('PUT', `/users/${bob.id}/block`);
+
+  await page.goto('/me/blocked');
+  await getButton(page, 'Options for Bob').click();
+  await getButton(page, /Report your chat/).click();
+  await getBubble(page, 'Buy my course').click({delay: LONG_PRESS_MS});
+  await getButton(page, 'Report message').click();
+  await page.getByRole('radio', {name: /Spam/}).click();
+  await getButton(page, 'Send report').click();
+
+  await expect(page.getByText('Thanks for telling us')).toBeVisible();
 });
