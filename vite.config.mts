@@ -74,7 +74,7 @@ export default defineConfig(({mode}) => {
     build: {
       emptyOutDir: true,
       chunkSizeWarningLimit: 2000,
-      rolldownOptions: {moduleTypes},
+      rolldownOptions: {moduleTypes, checks: {moduleLevelDirective: false}},
     },
   };
 });
