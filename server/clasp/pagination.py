@@ -4,17 +4,20 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar, TypeVarTuple, cast
 from uuid import UUID
 
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
+from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy.orm import Session
 
 from clasp.errors import InvalidInputError
 from clasp.schemas import ApiModel
 
 Item = TypeVar("Item")
 Key = TypeVar("Key")
+Columns = TypeVarTuple("Columns")
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
@@ -64,3 +67,26 @@ class CursorCodec(Generic[Key]):
 
 
 TIME_CURSOR = CursorCodec(tuple[datetime, UUID])
+
+
+def load_time_page(
+    session: Session,
+    statement: Select[*Columns],
+    sort_key: tuple[SQLColumnExpression[Any], SQLColumnExpression[Any]],
+    paging: PageRequest,
+    *,
+    is_descending: bool = False,
+) -> tuple[list[tuple[*Columns]], str | None]:
+    """Return one page of `statement`, sorted by a time and an id, and the next cursor.
+
+    The statement is built per call, which is too slow for the most frequent requests.
+    """
+    if paging.cursor:
+        row_key, last_key = tuple_(*sort_key), TIME_CURSOR.decode_cursor(paging.cursor)
+        statement = statement.where(row_key < last_key if is_descending else row_key > last_key)
+    order = [column.desc() if is_descending else column for column in sort_key]
+    page_statement = statement.add_columns(*sort_key).order_by(*order).limit(paging.limit + 1)
+    rows, next_cursor = TIME_CURSOR.split_page(
+        session.execute(page_statement).all(), paging.limit, lambda row: (row[-2], row[-1])
+    )
+    return [cast(tuple[*Columns], row[:-2]) for row in rows], next_cursor

@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clasp.database import Base, CreationTime, UserReference, UuidPrimaryKey
@@ -33,6 +33,7 @@ class Club(Base):
             "scope <> 'local' OR (city IS NOT NULL AND lat IS NOT NULL AND lng IS NOT NULL)",
             name="local_club_location",
         ),
+        UniqueConstraint("owner_id", "client_id"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -43,15 +44,17 @@ class Club(Base):
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     # NULL for an archived club whose owner left it or deleted their account.
-    owner_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL"), index=True
-    )
+    owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    # Unique among one owner's clubs, so a transfer clears it.
+    client_id: Mapped[str | None]
     cover_key: Mapped[UUID | None] = mapped_column(
         ForeignKey("media.key", ondelete="SET NULL"), index=True
     )
     requires_approval: Mapped[bool] = mapped_column(default=False)
     state: Mapped[ClubState] = mapped_column(default=ClubState.ACTIVE)
     created_at: Mapped[CreationTime]
+    # When the text or an image last changed; moderators review the latest changes.
+    content_changed_at: Mapped[CreationTime] = mapped_column(server_default=func.now())
 
 
 class ClubMember(Base):

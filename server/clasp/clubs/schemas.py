@@ -11,6 +11,7 @@ from clasp.reports.models import ReportReason
 from clasp.schemas import (
     ApiModel,
     CityName,
+    ClientId,
     Latitude,
     Longitude,
     Omittable,
@@ -33,6 +34,7 @@ class ClubViewerStatus(StrEnum):
 class ClubCreation(ApiModel):
     """A local club needs `city`, `lat` and `lng`; an international club stores none of them."""
 
+    client_id: ClientId | None = None
     name: ClubName
     description: ClubDescription = ""
     scope: ClubScope

@@ -15,7 +15,9 @@ from clasp.media.service import replace_images
 from clasp.notifications.models import NotificationKind
 from clasp.notifications.service import create_notifications
 from clasp.rate_limits.service import RateLimit, consume_rate_limit
+from clasp.reports.targets import track_content_change
 from clasp.users.models import User
+from clasp.users.retries import find_created_row
 from clasp.visibility.users import is_active_user
 
 CLUB_CREATION_LIMIT = RateLimit("club_creation", max_count=50, window=timedelta(days=1))
@@ -29,6 +31,9 @@ def normalize_location(club: Club) -> None:
 
 
 def create_club(session: Session, owner_id: UUID, creation: ClubCreation) -> Club:
+    own_clubs = select(Club).filter_by(owner_id=owner_id)
+    if club := find_created_row(session, own_clubs, owner_id, creation.client_id):
+        return club
     consume_rate_limit(session, CLUB_CREATION_LIMIT, owner_id)
     club = Club(owner_id=owner_id, **dict(creation))
     normalize_location(club)
@@ -39,9 +44,7 @@ def create_club(session: Session, owner_id: UUID, creation: ClubCreation) -> Clu
     return club
 
 
-def update_club(session: Session, access: ClubAccess, changes: ClubUpdate) -> None:
-    access.require_admin()
-    access.require_active_club()
+def apply_changes(session: Session, access: ClubAccess, changes: ClubUpdate) -> None:
     club = access.club
     if "cover_key" in changes.model_fields_set:
         replace_images(
@@ -55,6 +58,13 @@ def update_club(session: Session, access: ClubAccess, changes: ClubUpdate) -> No
         if value is not None:
             setattr(club, name, value)
     normalize_location(club)
+
+
+def update_club(session: Session, access: ClubAccess, changes: ClubUpdate) -> None:
+    access.require_admin()
+    access.require_active_club()
+    with track_content_change(access.club):
+        apply_changes(session, access, changes)
 
 
 def set_club_archived(session: Session, access: ClubAccess, *, is_archived: bool) -> None:
@@ -73,7 +83,7 @@ def assign_owner(session: Session, club: Club, successor: ClubMember) -> None:
         .values(role=ClubRole.ADMIN)
     )
     successor.role = ClubRole.OWNER
-    club.owner_id = successor.user_id
+    club.owner_id, club.client_id = successor.user_id, None
     create_notifications(
         session,
         recipient_ids=[successor.user_id],

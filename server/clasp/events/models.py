@@ -2,7 +2,7 @@ from datetime import date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clasp.database import Base, CreationTime, UserReference, UuidPrimaryKey
@@ -39,10 +39,12 @@ class Event(Base):
         CheckConstraint("start_at < end_at", name="positive_duration"),
         CheckConstraint("club_id IS NOT NULL OR NOT is_club_only", name="club_only_has_club"),
         Index(None, "start_at", "id"),
+        UniqueConstraint("organiser_id", "client_id"),
     )
 
     id: Mapped[UuidPrimaryKey]
-    organiser_id: Mapped[UserReference] = mapped_column(index=True)
+    organiser_id: Mapped[UserReference]
+    client_id: Mapped[str | None]
     club_id: Mapped[UUID | None] = mapped_column(ForeignKey("clubs.id"), index=True)
     is_club_only: Mapped[bool] = mapped_column(default=False)
     type: Mapped[EventType]
@@ -74,6 +76,8 @@ class Event(Base):
     cancellation_note: Mapped[str] = mapped_column(server_default="")
     reminded_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
+    # When the text or an image last changed; moderators review the latest changes.
+    content_changed_at: Mapped[CreationTime] = mapped_column(server_default=func.now())
 
 
 class Rsvp(Base):

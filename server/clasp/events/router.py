@@ -11,6 +11,7 @@ from clasp.events.models import RsvpStatus
 from clasp.events.schemas import (
     AttendeePage,
     EventCancellation,
+    EventCreation,
     EventDay,
     EventDetail,
     EventFilters,
@@ -43,7 +44,7 @@ def list_event_days(session: RequestSession, viewer: Viewer, filters: Filters) -
 
 
 @router.post("", status_code=201)
-def create_event(session: RequestSession, viewer: Viewer, body: EventInput) -> EventDetail:
+def create_event(session: RequestSession, viewer: Viewer, body: EventCreation) -> EventDetail:
     event = service.create_event(session, viewer.id, body)
     return load_event_detail(session, viewer.id, event.id)
 

@@ -12,6 +12,7 @@ from clasp.pagination import Page
 from clasp.reports.models import ReportReason
 from clasp.schemas import (
     ApiModel,
+    ClientId,
     Latitude,
     Longitude,
     Omittable,
@@ -64,6 +65,10 @@ class EventInput(ApiModel):
         if self.is_club_only and self.club_id is None:
             raise ValueError("isClubOnly requires clubId")
         return self
+
+
+class EventCreation(EventInput):
+    client_id: ClientId | None = None
 
 
 class EventCancellation(ApiModel):

@@ -15,10 +15,12 @@ from clasp.events.access import check_event_open, get_managed_event
 from clasp.events.announcements import REMINDER_LEAD_TIME, queue_announcement
 from clasp.events.models import Event, EventState
 from clasp.events.rsvps import promote_waitlist
-from clasp.events.schemas import EventInput
+from clasp.events.schemas import EventCreation, EventInput
 from clasp.events.validation import check_input, check_published_update, get_listed_venue
 from clasp.media.service import copy_media, delete_media, replace_images
 from clasp.notifications.models import NotificationKind
+from clasp.reports.targets import track_content_change
+from clasp.users.retries import find_created_row
 
 WEEK = timedelta(weeks=1)
 
@@ -39,7 +41,10 @@ def apply_input(session: Session, viewer_id: UUID, event: Event, fields: EventIn
     session.flush()
 
 
-def create_event(session: Session, organiser_id: UUID, fields: EventInput) -> Event:
+def create_event(session: Session, organiser_id: UUID, fields: EventCreation) -> Event:
+    own_events = select(Event).filter_by(organiser_id=organiser_id)
+    if event := find_created_row(session, own_events, organiser_id, fields.client_id):
+        return event
     event = Event(organiser_id=organiser_id)
     apply_input(session, organiser_id, event, fields)
     return event
@@ -53,11 +58,14 @@ def update_event(session: Session, viewer_id: UUID, event_id: UUID, fields: Even
     event = get_managed_event(session, viewer_id, event_id, for_update=True)
     if event.state is EventState.DRAFT:
         apply_input(session, viewer_id, event, fields)
+        # Review starts at publication, however old the draft is.
+        event.content_changed_at = get_current_time()
         return
     check_event_open(event)
     check_published_update(session, event, fields)
     previous_time_and_place = get_time_and_place(event)
-    apply_input(session, viewer_id, event, fields)
+    with track_content_change(event):
+        apply_input(session, viewer_id, event, fields)
     if get_time_and_place(event) != previous_time_and_place:
         queue_announcement(session, event.id, NotificationKind.EVENT_CHANGED, viewer_id)
     if event.start_at > get_current_time() + REMINDER_LEAD_TIME:

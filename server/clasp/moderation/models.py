@@ -81,7 +81,7 @@ class Appeal(Base):
 
 
 class ContentReview(Base):
-    """Marks newly posted content as seen by a moderator."""
+    """Marks content as seen by a moderator, in the version that it had at `created_at`."""
 
     __tablename__ = "content_reviews"
 
@@ -92,4 +92,6 @@ class ContentReview(Base):
 # Content review pages through these large tables by age, across all authors.
 Index(None, Comment.created_at, Comment.id)
 Index(None, GalleryItem.created_at, GalleryItem.id)
+Index(None, User.content_changed_at, User.id)
+# Member look-up lists the newest accounts first.
 Index(None, User.created_at, User.id)

@@ -1,11 +1,11 @@
-"""Review of newly posted content that nobody has reported. Private messages are never listed."""
+"""Review of new and edited content that nobody has reported. Private messages are never listed."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select, tuple_
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -20,7 +20,7 @@ from clasp.moderation.members import load_member_references
 from clasp.moderation.models import ContentReview
 from clasp.moderation.sanctions import check_not_subject
 from clasp.moderation.schemas import CaseDecision, ContentPreview, DecisionAction, NewContent
-from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.pagination import Page, PageRequest, load_time_page
 from clasp.posts.models import Comment, Post, PostState
 from clasp.reports.models import ModerationCase, TargetType
 from clasp.reports.service import open_case
@@ -56,30 +56,41 @@ def is_reviewable(review_type: ReviewType, moderator_id: UUID) -> ColumnElement[
     return is_published & (author_id != moderator_id)
 
 
-def select_unreviewed(
-    review_type: ReviewType, moderator_id: UUID, cursor: str | None
-) -> Select[Any]:
-    model = TARGET_MODELS[TargetType(review_type)]
-    statement = select(model).where(
+def get_change_time(review_type: ReviewType) -> SQLColumnExpression[datetime]:
+    return {
+        ReviewType.POST: Post.created_at,
+        ReviewType.COMMENT: Comment.created_at,
+        ReviewType.GALLERY: GalleryItem.created_at,
+        ReviewType.EVENT: Event.content_changed_at,
+        ReviewType.CLUB: Club.content_changed_at,
+        ReviewType.USER: User.content_changed_at,
+    }[review_type]
+
+
+def select_unreviewed(review_type: ReviewType, moderator_id: UUID) -> Select[Any]:
+    """Select content whose current version has had neither a review nor a case."""
+    model, changed_at = TARGET_MODELS[TargetType(review_type)], get_change_time(review_type)
+    return select(model).where(
         is_reviewable(review_type, moderator_id),
-        model.created_at > get_current_time() - REVIEW_WINDOW,
-        ~exists().where(ContentReview.target_id == model.id),
-        ~exists().where(ModerationCase.target_id == model.id),
+        changed_at > get_current_time() - REVIEW_WINDOW,
+        ~exists().where(
+            ContentReview.target_id == model.id, ContentReview.created_at >= changed_at
+        ),
+        ~exists().where(
+            ModerationCase.target_id == model.id, ModerationCase.created_at >= changed_at
+        ),
     )
-    if cursor:
-        last_key = TIME_CURSOR.decode_cursor(cursor)
-        statement = statement.where(tuple_(model.created_at, model.id) < last_key)
-    return statement.order_by(model.created_at.desc(), model.id.desc())
 
 
 def list_new_content(
     session: Session, moderator_id: UUID, review_type: ReviewType, paging: PageRequest
 ) -> Page[NewContent]:
-    statement = select_unreviewed(review_type, moderator_id, paging.cursor).limit(paging.limit + 1)
-    targets, next_cursor = TIME_CURSOR.split_page(
-        session.scalars(statement).all(), paging.limit, lambda row: (row.created_at, row.id)
+    model, changed_at = TARGET_MODELS[TargetType(review_type)], get_change_time(review_type)
+    statement = select_unreviewed(review_type, moderator_id).add_columns(changed_at)
+    rows, next_cursor = load_time_page(
+        session, statement, (changed_at, model.id), paging, is_descending=True
     )
-    contents = list(map(extract_content, targets))
+    contents = [extract_content(target) for target, _ in rows]
     authors = load_member_references(session, (content.author_id for content in contents))
     media = load_media_objects(session, (key for row in contents for key in row.media_keys))
     items = [
@@ -93,12 +104,26 @@ def list_new_content(
                 media=[media[key] for key in content.media_keys if key in media],
                 is_disappearing=False,
                 preceding_messages=[],
-                created_at=target.created_at,
+                created_at=change_time,
             ),
         )
-        for target, content in zip(targets, contents, strict=True)
+        for (target, change_time), content in zip(rows, contents, strict=True)
     ]
     return Page(items=items, next_cursor=next_cursor)
+
+
+def claim_review(session: Session, target_id: UUID, changed_at: datetime) -> bool:
+    """Return False if a moderator has reviewed the target since `changed_at`."""
+    claim = (
+        insert(ContentReview)
+        .values(target_id=target_id)
+        .on_conflict_do_update(
+            index_elements=[ContentReview.target_id],
+            set_={"created_at": get_current_time()},
+            where=ContentReview.created_at < changed_at,
+        )
+    )
+    return session.scalar(claim.returning(ContentReview.target_id)) is not None
 
 
 def decide_new_content(
@@ -115,11 +140,12 @@ def decide_new_content(
     if target is None:
         raise NotFoundError("Target")
     check_not_subject(moderator_id, extract_content(target).author_id)
-    is_published = session.scalar(
-        select(is_reviewable(review_type, moderator_id)).where(model.id == target_id)
+    changed_at = session.scalar(
+        select(get_change_time(review_type)).where(
+            model.id == target_id, is_reviewable(review_type, moderator_id)
+        )
     )
-    claim = insert(ContentReview).values(target_id=target_id).on_conflict_do_nothing()
-    if not is_published or session.scalar(claim.returning(ContentReview.target_id)) is None:
+    if changed_at is None or not claim_review(session, target_id, changed_at):
         raise ConflictError("already_decided", "The content has already been reviewed.")
     if decision.action is not DecisionAction.DISMISS:
         apply_decision(session, moderator_id, open_case(session, target_type, target), decision)

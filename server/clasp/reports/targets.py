@@ -1,11 +1,13 @@
 """A uniform view of the eight kinds of row that members can report."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
 from clasp.chat.models import Message
+from clasp.clock import get_current_time
 from clasp.clubs.models import Club
 from clasp.events.models import Event
 from clasp.galleries.models import GalleryItem
@@ -54,7 +56,13 @@ def extract_content(target: Target) -> TargetContent:
             media_keys = wrap_optional_key(target.media_key)
             return TargetContent(target.sender_id, "", target.body or "", media_keys)
         case Event():
-            text = join_paragraphs(target.description, target.dress_code, target.ticket_url)
+            text = join_paragraphs(
+                target.description,
+                target.dress_code,
+                target.address,
+                target.ticket_url,
+                target.cancellation_note,
+            )
             media_keys = wrap_optional_key(target.cover_key)
             return TargetContent(target.organiser_id, target.title, text, media_keys)
         case Club():
@@ -69,3 +77,12 @@ def extract_content(target: Target) -> TargetContent:
             return TargetContent(None, target.name, text)
         case GalleryItem():
             return TargetContent(target.uploader_id, media_keys=[target.media_key])
+
+
+@contextmanager
+def track_content_change(target: User | Event | Club) -> Iterator[None]:
+    """List `target` for review again if the block changes its text or images."""
+    previous_content = extract_content(target)
+    yield
+    if extract_content(target) != previous_content:
+        target.content_changed_at = get_current_time()

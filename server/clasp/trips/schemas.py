@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from clasp.schemas import ApiModel, CityName, Latitude, Longitude, Omittable
+from clasp.schemas import ApiModel, CityName, ClientId, Latitude, Longitude, Omittable
 from clasp.users.schemas import UserSummary
 
 CalendarDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 12, 31))]
@@ -29,6 +29,7 @@ class TripUpdate(ApiModel):
 class TripCreation(TripUpdate):
     """Both dates are inclusive and local to the destination."""
 
+    client_id: ClientId | None = None
     city: CityName
     lat: Latitude
     lng: Longitude

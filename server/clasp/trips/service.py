@@ -11,6 +11,7 @@ from clasp.rate_limits.service import RateLimit, consume_rate_limit
 from clasp.trips.models import Trip
 from clasp.trips.policy import has_trip_ended
 from clasp.trips.schemas import TripCreation, TripUpdate
+from clasp.users.retries import find_created_row
 
 MAX_TRIP_DAY_COUNT = 366
 MAX_UPCOMING_TRIP_COUNT = 50
@@ -57,6 +58,9 @@ def save_trip(session: Session, trip: Trip, changes: TripUpdate) -> None:
 
 
 def create_trip(session: Session, viewer_id: UUID, creation: TripCreation) -> Trip:
-    trip = Trip(user_id=viewer_id)
+    own_trips = select(Trip).filter_by(user_id=viewer_id)
+    if trip := find_created_row(session, own_trips, viewer_id, creation.client_id):
+        return trip
+    trip = Trip(user_id=viewer_id, client_id=creation.client_id)
     save_trip(session, trip, creation)
     return trip

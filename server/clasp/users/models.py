@@ -124,6 +124,8 @@ class User(Base):
     member_until: Mapped[datetime | None]
 
     created_at: Mapped[CreationTime]
+    # When the text or an image last changed; moderators review the latest changes.
+    content_changed_at: Mapped[CreationTime] = mapped_column(server_default=func.now())
     last_active_at: Mapped[CreationTime]
     profile_completed_at: Mapped[datetime | None]
     rules_accepted_at: Mapped[datetime | None]

@@ -8,6 +8,7 @@ from clasp.clock import get_current_time
 from clasp.errors import ConflictError, InvalidInputError
 from clasp.geo import snap_to_grid
 from clasp.media.service import load_media_objects, replace_images
+from clasp.reports.targets import track_content_change
 from clasp.users.models import User
 from clasp.users.presets import PRESET_MESSAGE_POLICY, PRESET_VISIBILITY
 from clasp.users.schemas import OwnProfile, ProfileCreation, ProfileUpdate
@@ -63,7 +64,8 @@ def apply_changes(session: Session, user: User, changes: ProfileUpdate) -> None:
 def update_profile(session: Session, user: User, changes: ProfileUpdate) -> None:
     # The lock keeps parallel updates from overwriting each other's visibility levels.
     session.refresh(user, with_for_update={"key_share": True})
-    apply_changes(session, user, changes)
+    with track_content_change(user):
+        apply_changes(session, user, changes)
 
 
 def complete_profile(session: Session, user: User, profile: ProfileCreation) -> None:
@@ -72,6 +74,7 @@ def complete_profile(session: Session, user: User, profile: ProfileCreation) -> 
         raise ConflictError("profile_exists", "Profile setup is already complete.")
     user.visibility = {**PRESET_VISIBILITY[profile.privacy_preset]}
     user.message_policy = PRESET_MESSAGE_POLICY[profile.privacy_preset]
-    apply_changes(session, user, profile)
+    with track_content_change(user):
+        apply_changes(session, user, profile)
     now = get_current_time()
     user.profile_completed_at = user.rules_accepted_at = user.sensitive_data_consent_at = now

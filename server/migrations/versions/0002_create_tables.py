@@ -127,6 +127,12 @@ def upgrade() -> None:
         sa.Column("earned_rank", sa.Integer(), nullable=False),
         sa.Column("member_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "content_changed_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
         sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("profile_completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("rules_accepted_at", sa.DateTime(timezone=True), nullable=True),
@@ -140,6 +146,9 @@ def upgrade() -> None:
         sa.CheckConstraint("earned_rank BETWEEN 0 AND 2", name=op.f("ck_users_earned_rank_range")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(
+        op.f("ix_users_content_changed_at_id"), "users", ["content_changed_at", "id"], unique=False
     )
     op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"], unique=False)
     op.create_index(
@@ -562,6 +571,7 @@ def upgrade() -> None:
         "trips",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=True),
         sa.Column("city", sa.Text(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
@@ -573,10 +583,10 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_trips_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
+        sa.UniqueConstraint("user_id", "client_id", name=op.f("uq_trips_user_id_client_id")),
     )
     op.create_index(op.f("ix_trips_lat_to_date"), "trips", ["lat", "to_date"], unique=False)
     op.create_index(op.f("ix_trips_to_date"), "trips", ["to_date"], unique=False)
-    op.create_index(op.f("ix_trips_user_id"), "trips", ["user_id"], unique=False)
     op.create_table(
         "venues",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -646,12 +656,19 @@ def upgrade() -> None:
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Text(), nullable=True),
         sa.Column("cover_key", sa.Uuid(), nullable=True),
         sa.Column("requires_approval", sa.Boolean(), nullable=False),
         sa.Column(
             "state", sa.Enum("active", "archived", "removed", name="clubstate"), nullable=False
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "content_changed_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
         sa.CheckConstraint(
             "scope <> 'local' OR (city IS NOT NULL AND lat IS NOT NULL AND lng IS NOT NULL)",
             name=op.f("ck_clubs_local_club_location"),
@@ -663,9 +680,9 @@ def upgrade() -> None:
             ["owner_id"], ["users.id"], name=op.f("fk_clubs_owner_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
+        sa.UniqueConstraint("owner_id", "client_id", name=op.f("uq_clubs_owner_id_client_id")),
     )
     op.create_index(op.f("ix_clubs_cover_key"), "clubs", ["cover_key"], unique=False)
-    op.create_index(op.f("ix_clubs_owner_id"), "clubs", ["owner_id"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -979,6 +996,7 @@ def upgrade() -> None:
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("organiser_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=True),
         sa.Column("club_id", sa.Uuid(), nullable=True),
         sa.Column("is_club_only", sa.Boolean(), nullable=False),
         sa.Column(
@@ -1022,6 +1040,12 @@ def upgrade() -> None:
         sa.Column("cancellation_note", sa.Text(), server_default="", nullable=False),
         sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "content_changed_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
         sa.CheckConstraint(
             "club_id IS NOT NULL OR NOT is_club_only", name=op.f("ck_events_club_only_has_club")
         ),
@@ -1035,10 +1059,12 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_events_venue_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sa.UniqueConstraint(
+            "organiser_id", "client_id", name=op.f("uq_events_organiser_id_client_id")
+        ),
     )
     op.create_index(op.f("ix_events_club_id"), "events", ["club_id"], unique=False)
     op.create_index(op.f("ix_events_cover_key"), "events", ["cover_key"], unique=False)
-    op.create_index(op.f("ix_events_organiser_id"), "events", ["organiser_id"], unique=False)
     op.create_index(op.f("ix_events_start_at_id"), "events", ["start_at", "id"], unique=False)
     op.create_index(op.f("ix_events_venue_id"), "events", ["venue_id"], unique=False)
     op.create_table(

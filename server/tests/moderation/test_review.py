@@ -2,10 +2,12 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.events import build_event_body, create_event, update_event
 from tests.support.reports import (
     CONTENT_BUILDERS,
     create_post,
     decide_first_case,
+    get_profile_target,
     list_notices,
     send_report,
 )
@@ -76,3 +78,51 @@ def test_content_removed_through_the_queue_cannot_be_reviewed(alice, bob, modera
     decide_first_case(moderator, "remove")
 
     assert send_review(moderator, post, action="warn", reason="spam").status_code == 409
+
+
+def approve_content(moderator, review_type, target_id):
+    path = f"/moderation/content/{review_type}/{target_id}/decision"
+    moderator.post(path, json={"action": "dismiss"}).raise_for_status()
+
+
+EDITS_BY_REVIEW_TYPE = {
+    "user": lambda member, _: member.patch("/me", json={"bio": "Edited"}),
+    "event": lambda member, event_id: update_event(member, event_id, description="Edited"),
+    "club": lambda member, club_id: member.patch(f"/clubs/{club_id}", json={"name": "Edited"}),
+}
+
+
+@pytest.mark.parametrize("review_type", EDITS_BY_REVIEW_TYPE)
+def test_an_edit_lists_approved_content_again(review_type, alice, moderator):
+    target = (CONTENT_BUILDERS | {"user": get_profile_target})[review_type](alice)
+    approve_content(moderator, review_type, target.id)
+
+    EDITS_BY_REVIEW_TYPE[review_type](alice, target.id).raise_for_status()
+
+    assert list_new_ids(moderator, review_type) == [target.id]
+
+
+def test_an_edited_version_can_be_approved(alice, moderator):
+    approve_content(moderator, "user", alice.id)
+    alice.patch("/me", json={"bio": "Edited"})
+
+    approve_content(moderator, "user", alice.id)
+
+    assert list_new_ids(moderator, "user") == []
+
+
+def test_a_changed_setting_does_not_list_a_profile_again(alice, moderator):
+    approve_content(moderator, "user", alice.id)
+
+    alice.patch("/me", json={"language": "de"})
+
+    assert list_new_ids(moderator, "user") == []
+
+
+def test_an_old_draft_is_listed_when_it_is_published(alice, moderator, clock):
+    event_id = create_event(alice, state="draft")
+    clock.shift(timedelta(days=8))
+
+    alice.put(f"/events/{event_id}", json=build_event_body()).raise_for_status()
+
+    assert list_new_ids(moderator, "event") == [event_id]
