@@ -5,6 +5,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import {apiClient, fetchJson} from './client';
+import {useCreationRequest} from './creation';
 import {usePagedQuery} from './paging';
 import type {
   ClubCreation,
@@ -97,11 +98,12 @@ export const useClubAdminList = (clubId: string, list: 'requests' | 'bans') =>
 /** Creates a club, or edits the one with `clubId`. */
 export const useSaveClub = (clubId: string | undefined) => {
   const queryClient = useQueryClient();
+  const createClub = useCreationRequest<ClubDetail>('/clubs');
   return useMutation({
     mutationFn: async (body: ClubCreation) => {
       const response = clubId
         ? await apiClient.patch<ClubDetail>(`/clubs/${clubId}`, body)
-        : await apiClient.post<ClubDetail>('/clubs', body);
+        : await createClub(body);
       return response.data;
     },
     onSuccess: club => {

@@ -1,15 +1,9 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {apiClient} from './client';
+import {useCreationRequest} from './creation';
 import {eventKeys, invalidateEvents} from './events';
 import {usePagedQuery} from './paging';
 import type {EventDetail, EventInput, UserSummary} from './schema';
-
-const saveEvent = async (body: EventInput, eventId?: string) => {
-  const response = eventId
-    ? await apiClient.put<EventDetail>(`/events/${eventId}`, body)
-    : await apiClient.post<EventDetail>('/events', body);
-  return response.data;
-};
 
 const duplicateEvent = async (eventId: string) =>
   (await apiClient.post<EventDetail>(`/events/${eventId}/duplicate`)).data;
@@ -45,8 +39,15 @@ const useInvalidatingMutation = <Variables = void>(
 };
 
 /** Creates an event when `eventId` is undefined. */
-export const useSaveEvent = (eventId?: string) =>
-  useEventMutation((body: EventInput) => saveEvent(body, eventId));
+export const useSaveEvent = (eventId?: string) => {
+  const createEvent = useCreationRequest<EventDetail>('/events');
+  return useEventMutation(async (body: EventInput) => {
+    const response = eventId
+      ? await apiClient.put<EventDetail>(`/events/${eventId}`, body)
+      : await createEvent(body);
+    return response.data;
+  });
+};
 
 export const useDuplicateEvent = (eventId: string) =>
   useEventMutation(() => duplicateEvent(eventId));
@@ -54,8 +55,19 @@ export const useDuplicateEvent = (eventId: string) =>
 export const useCancelEvent = (eventId: string) =>
   useEventMutation((note: string) => cancelEvent(eventId, note));
 
-export const useDeleteDraft = (eventId: string) =>
-  useInvalidatingMutation(() => apiClient.delete(`/events/${eventId}`));
+export const useDeleteDraft = (eventId: string) => {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => apiClient.delete(`/events/${eventId}`),
+    // The draft's own query would answer 404 while its screens close.
+    onSuccess: () => {
+      queryClient.invalidateQueries({
+        queryKey: eventKeys.all,
+        predicate: ({queryKey}) => !queryKey.includes(eventId),
+      });
+    },
+  });
+};
 
 export const useEventBans = (eventId: string) =>
   usePagedQuery<UserSummary>({

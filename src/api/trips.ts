@@ -5,6 +5,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import {apiClient, fetchJson} from './client';
+import {useCreationRequest} from './creation';
 import {usePagedQuery, type PagedData} from './paging';
 import type {
   EventSummary,
@@ -89,11 +90,12 @@ export const useTripLocals = ({id, lat, lng, radiusKm}: OwnTrip) =>
 /** Creates a trip, or edits the one with `tripId`. */
 export const useSaveTrip = (tripId: string | undefined) => {
   const queryClient = useQueryClient();
+  const createTrip = useCreationRequest<OwnTrip>('/trips');
   return useMutation({
     mutationFn: async (body: TripCreation) => {
       const response = tripId
         ? await apiClient.patch<OwnTrip>(`/trips/${tripId}`, body)
-        : await apiClient.post<OwnTrip>('/trips', body);
+        : await createTrip(body);
       return response.data;
     },
     onSuccess: trip => {

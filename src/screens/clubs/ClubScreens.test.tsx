@@ -98,6 +98,7 @@ test('an international club is created without a city', async () => {
 
   await waitFor(() => expect(requests).toHaveLength(1));
   expect(requests[0].body).toEqual({
+    clientId: expect.any(String),
     name: 'Riders',
     description: '',
     scope: 'international',

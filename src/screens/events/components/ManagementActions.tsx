@@ -49,7 +49,8 @@ export const ManagementActions = ({event}: {event: EventDetail}) => {
     });
     if (isConfirmed) {
       deletion.mutate(undefined, {
-        onSuccess: () => navigation.dispatch(StackActions.popToTop()),
+        // Closes this screen and the draft's page below it.
+        onSuccess: () => navigation.dispatch(StackActions.pop(2)),
       });
     }
   };
