@@ -12,7 +12,7 @@ interface EventRowListProps {
 
 export const EventRowList = ({filters, emptyState}: EventRowListProps) => (
   <PagedList
-    query={useEvents(filters)}
+    query={useEvents(filters, {isPersisted: filters.scope === 'managed'})}
     keyExtractor={event => event.id}
     contentContainerStyle={styles.list}
     emptyState={emptyState}
