@@ -77,13 +77,28 @@ test('full, cancelled and missing events', async ({page}) => {
   await captureScreen(page, 'events-not-found');
 });
 
+test('guest list of a paying member', async ({page}) => {
+  await openEvent(page, 'paid@example.com', 'query=Winter Edition', '/guests');
+  await waitForText(page, '40 going');
+  await captureScreen(page, 'events-guests');
+});
+
+test('event page offline', async ({page, context}) => {
+  await openEvent(page, 'free@example.com', 'query=Rope basics');
+  await waitForText(page, 'Getting there');
+  await context.setOffline(true);
+  await waitForText(page, "You're offline");
+  await captureScreen(page, 'events-offline');
+});
+
 test('gallery', async ({page}) => {
   const search = 'query=Autumn&isPast=true';
   await openEvent(page, 'organiser@example.com', search, '/gallery');
   await getButton(page, /^Photo 1/).waitFor();
   await captureScreen(page, 'events-gallery');
   await getButton(page, /^Photo 1/).click();
-  await getButton(page, 'More options').click();
+  // The viewer becomes a dialog once it has faded in.
+  await page.getByRole('dialog').getByLabel('More options').click();
   await captureScreen(page, 'events-gallery-viewer');
 });
 

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Calendar} from 'react-native-calendars';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import Animated, {FadeIn} from 'react-native-reanimated';
 import {getDateLocale} from '../../i18n';
 import {spacing} from '../../theme';
 import {
@@ -12,6 +13,7 @@ import {shiftMonth} from './days';
 import {MonthHeader, type MonthHeaderProps} from './MonthHeader';
 
 const SWIPE_DISTANCE = 32;
+const MONTH_TRANSITION = FadeIn.duration(200);
 const GRID_THEME = {calendarBackground: 'transparent', weekVerticalMargin: 0};
 
 const EmptyHeader = () => null;
@@ -39,15 +41,16 @@ export const MonthCalendar = ({
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false}>
           <CalendarMarksContext value={marks}>
-            <Calendar
-              key={month}
-              current={`${month}-01`}
-              firstDay={getDateLocale().options?.weekStartsOn}
-              hideExtraDays
-              customHeader={EmptyHeader}
-              dayComponent={CalendarDay}
-              theme={GRID_THEME}
-            />
+            <Animated.View key={month} entering={MONTH_TRANSITION}>
+              <Calendar
+                current={`${month}-01`}
+                firstDay={getDateLocale().options?.weekStartsOn}
+                hideExtraDays
+                customHeader={EmptyHeader}
+                dayComponent={CalendarDay}
+                theme={GRID_THEME}
+              />
+            </Animated.View>
           </CalendarMarksContext>
         </View>
       </GestureDetector>

@@ -49,3 +49,12 @@ export const formatDayRange = ({fromDate, toDate}: DayRange): string => {
         to: formatDate(toDate, pattern),
       });
 };
+
+/** A later day extends a one-day range; any other day starts a new range. */
+export const selectRangeDay = (
+  range: DayRange | null,
+  day: string,
+): DayRange =>
+  range && range.fromDate === range.toDate && day > range.fromDate
+    ? {fromDate: range.fromDate, toDate: day}
+    : {fromDate: day, toDate: day};

@@ -2,12 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useClub} from '../../api/clubs';
 import type {ClubDetail} from '../../api/schema';
-import {QueryFallback} from '../../components/feedback/QueryBoundary';
-import {CoverSkeleton} from '../../components/feedback/Skeleton';
 import {RefreshableScrollView} from '../../components/layout/RefreshableScrollView';
 import {Screen} from '../../components/layout/Screen';
 import {TopTabs} from '../../components/layout/TopTabs';
 import type {ScreenProps} from '../../navigation/types';
+import {CoverFallbackScreen} from '../events/components/CoverFallbackScreen';
 import {ClubEvents} from './components/ClubEvents';
 import {ClubHeader} from './components/ClubHeader';
 import {ClubMemberPreview} from './components/ClubMemberPreview';
@@ -46,11 +45,7 @@ const ClubScreen = ({route}: ScreenProps<'Club'>) => {
   const query = useClub(route.params.clubId);
   const club = query.data;
   if (!club) {
-    return (
-      <Screen variant="overlay" layout="scroll">
-        <QueryFallback query={query} skeleton={<CoverSkeleton />} />
-      </Screen>
-    );
+    return <CoverFallbackScreen query={query} />;
   }
   const isJoinable = club.state === 'active' && !club.viewerRole;
   return (

@@ -6,8 +6,6 @@ import {useEvent} from '../../api/events';
 import {useMe} from '../../api/me';
 import type {EventDetail} from '../../api/schema';
 import {IconButton} from '../../components/buttons/IconButton';
-import {QueryFallback} from '../../components/feedback/QueryBoundary';
-import {CoverSkeleton} from '../../components/feedback/Skeleton';
 import {CoverPanel} from '../../components/layout/CoverPanel';
 import {RefreshableScrollView} from '../../components/layout/RefreshableScrollView';
 import {Screen} from '../../components/layout/Screen';
@@ -18,6 +16,10 @@ import {Text} from '../../components/Text';
 import {useShareLink} from '../../hooks/useShareLink';
 import type {ScreenProps} from '../../navigation/types';
 import {createStyles, spacing} from '../../theme';
+import {
+  COVER_HEIGHT,
+  CoverFallbackScreen,
+} from './components/CoverFallbackScreen';
 import {EventCover} from './components/EventCover';
 import {EventFacts} from './components/EventFacts';
 import {EventHosts} from './components/EventHosts';
@@ -81,11 +83,7 @@ const EventScreen = ({route}: ScreenProps<'Event'>) => {
   const event = query.data;
 
   if (!event) {
-    return (
-      <Screen variant="overlay" layout="scroll">
-        <QueryFallback query={query} skeleton={<CoverSkeleton />} />
-      </Screen>
-    );
+    return <CoverFallbackScreen query={query} />;
   }
 
   const renderFooter = () => {
@@ -127,7 +125,7 @@ const EventScreen = ({route}: ScreenProps<'Event'>) => {
 };
 
 const useStyles = createStyles(({colors}) => ({
-  cover: {width: '100%', aspectRatio: 1.6, backgroundColor: colors.fill},
+  cover: {height: COVER_HEIGHT, backgroundColor: colors.fill},
   title: {fontSize: 24, lineHeight: 30, letterSpacing: -0.4},
   sections: {marginTop: spacing.xs},
 }));

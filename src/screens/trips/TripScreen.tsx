@@ -8,8 +8,6 @@ import type {OwnTrip} from '../../api/schema';
 import {useDeleteTrip, useTrip} from '../../api/trips';
 import {IconButton} from '../../components/buttons/IconButton';
 import {confirmAction} from '../../components/feedback/confirm';
-import {QueryFallback} from '../../components/feedback/QueryBoundary';
-import {CoverSkeleton} from '../../components/feedback/Skeleton';
 import {CoverPanel} from '../../components/layout/CoverPanel';
 import {RefreshableScrollView} from '../../components/layout/RefreshableScrollView';
 import {Screen} from '../../components/layout/Screen';
@@ -20,6 +18,10 @@ import {useSheet} from '../../components/sheets/useSheet';
 import {Text} from '../../components/Text';
 import {useGoBack} from '../../hooks/useGoBack';
 import type {ScreenProps} from '../../navigation/types';
+import {
+  COVER_HEIGHT,
+  CoverFallbackScreen,
+} from '../events/components/CoverFallbackScreen';
 import {TripEvents} from './components/TripEvents';
 import {TripPeople} from './components/TripPeople';
 import {TripVenues} from './components/TripVenues';
@@ -80,11 +82,7 @@ const TripScreen = ({route, navigation}: ScreenProps<'Trip'>) => {
   };
 
   if (!query.data) {
-    return (
-      <Screen variant="overlay" layout="scroll">
-        <QueryFallback query={query} skeleton={<CoverSkeleton />} />
-      </Screen>
-    );
+    return <CoverFallbackScreen query={query} />;
   }
 
   return (
@@ -121,6 +119,8 @@ const TripScreen = ({route, navigation}: ScreenProps<'Trip'>) => {
   );
 };
 
-const styles = StyleSheet.create({cover: {width: '100%', height: 230}});
+const styles = StyleSheet.create({
+  cover: {width: '100%', height: COVER_HEIGHT},
+});
 
 export default TripScreen;

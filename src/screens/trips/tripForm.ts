@@ -23,12 +23,3 @@ export const tripFormSchema = object({
       dates => !dates || countDays(dates) <= MAX_TRIP_DAY_COUNT,
     ),
 });
-
-/** A later day extends a one-day range; any other day starts a new range. */
-export const selectRangeDay = (
-  range: DayRange | null,
-  day: string,
-): DayRange =>
-  range && range.fromDate === range.toDate && day > range.fromDate
-    ? {fromDate: range.fromDate, toDate: day}
-    : {fromDate: day, toDate: day};

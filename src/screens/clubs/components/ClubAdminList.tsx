@@ -1,4 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {useClubAdminList, useClubMemberAction} from '../../../api/clubs';
@@ -72,7 +74,7 @@ export const ClubAdminList = ({clubId, list}: ClubAdminListProps) => {
       )}
       emptyState={
         <EmptyState
-          illustration="people"
+          icon={list === 'requests' ? UserPlus : ShieldCheck}
           title={t(`${list}.emptyTitle`)}
           body={t(`${list}.emptyBody`)}
         />

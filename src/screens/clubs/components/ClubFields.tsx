@@ -26,6 +26,7 @@ export const ClubFields = ({onUploadingChange}: ClubFieldsProps) => {
     <>
       <ImageField
         label={t('form.cover')}
+        isLabelHidden
         value={values.cover}
         onChange={cover => setFieldValue('cover', cover)}
         onBusyChange={onUploadingChange}

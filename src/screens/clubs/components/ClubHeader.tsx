@@ -10,6 +10,7 @@ import {ListRow} from '../../../components/layout/ListRow';
 import {Column} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
 import {joinDetails} from '../../../utils/format';
+import {COVER_HEIGHT} from '../../events/components/CoverFallbackScreen';
 import {RemovalNotice} from '../../moderation/components/RemovalNotice';
 import {describeClub, describeViewerStatus} from '../presentation';
 import {ClubCover} from './ClubCover';
@@ -19,7 +20,7 @@ export const ClubHeader = ({club}: {club: ClubDetail}) => {
   const navigation = useNavigation();
   return (
     <>
-      <ClubCover club={club} height={220} />
+      <ClubCover club={club} height={COVER_HEIGHT} />
       <CoverPanel>
         <Column gap="xs">
           <Text variant="overline" color="accent">

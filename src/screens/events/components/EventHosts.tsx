@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import Shield from 'lucide-react-native/icons/shield';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import {useTranslation} from 'react-i18next';
 import type {EventDetail} from '../../../api/schema';
 import {IconTile} from '../../../components/layout/IconTile';
@@ -26,7 +26,7 @@ export const EventHosts = ({
         />
         {club && (
           <ListRow
-            leading={<IconTile icon={Shield} />}
+            leading={<IconTile icon={UsersRound} />}
             title={club.name}
             subtitle={t('detail.club')}
             onPress={() => navigation.navigate('Club', {clubId: club.id})}

@@ -26,7 +26,9 @@ export const EventPosts = ({event}: {event: EventDetail}) => {
           title={t('detail.posts')}
           action={isInAudience ? writeAction : undefined}>
           {!isInAudience && (
-            <Notice icon={Lock} body={t('detail.postsLocked')} />
+            <View style={styles.notice}>
+              <Notice icon={Lock} body={t('detail.postsLocked')} />
+            </View>
           )}
         </Section>
       </View>
@@ -36,5 +38,6 @@ export const EventPosts = ({event}: {event: EventDetail}) => {
 };
 
 const styles = StyleSheet.create({
-  heading: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+  heading: {paddingHorizontal: spacing.lg},
+  notice: {marginBottom: spacing.lg},
 });

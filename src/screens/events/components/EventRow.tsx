@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
 import {View} from 'react-native';
 import type {EventSummary} from '../../../api/schema';
 import {Card} from '../../../components/layout/Card';
@@ -13,6 +12,7 @@ import {
   getDistantCity,
   getLocationName,
 } from '../eventText';
+import {useIsCompactLayout} from '../useIsCompactLayout';
 import {EventCover} from './EventCover';
 import {EventStatus} from './EventStatus';
 
@@ -23,9 +23,10 @@ interface EventRowProps {
 }
 
 /** A compact card. The parent supplies the gutter and the gaps. */
-export const EventRow = memo(({event, isDateHidden}: EventRowProps) => {
+export const EventRow = ({event, isDateHidden}: EventRowProps) => {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
   return (
     <Card onPress={() => navigation.navigate('Event', {eventId: event.id})}>
       <Row gap="md">
@@ -45,12 +46,13 @@ export const EventRow = memo(({event, isDateHidden}: EventRowProps) => {
               getDistantCity(event),
             )}
           </Text>
+          {isCompact && <EventStatus event={event} />}
         </Column>
-        <EventStatus event={event} />
+        {!isCompact && <EventStatus event={event} />}
       </Row>
     </Card>
   );
-});
+};
 
 const useStyles = createStyles(({colors}) => ({
   thumbnail: {

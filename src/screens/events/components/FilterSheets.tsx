@@ -4,10 +4,14 @@ import {useMe} from '../../../api/me';
 import type {EventType} from '../../../api/schema';
 import {Button} from '../../../components/buttons/Button';
 import {Chip} from '../../../components/buttons/Chip';
-import {getMonth, getToday} from '../../../components/calendar/days';
+import {
+  getMonth,
+  getToday,
+  selectRangeDay,
+} from '../../../components/calendar/days';
 import {MonthCalendar} from '../../../components/calendar/MonthCalendar';
+import {Field} from '../../../components/inputs/Field';
 import {ChipGroup} from '../../../components/layout/ChipGroup';
-import {Section} from '../../../components/layout/Section';
 import {CityField} from '../../../components/location/CityField';
 import {getHome} from '../../../components/location/place';
 import {
@@ -63,7 +67,7 @@ export const AreaSheet = ({
           })
         }
       />
-      <Section title={t('filters.distance')}>
+      <Field label={t('filters.distance')}>
         <ChipGroup>
           {RADII_KM.map(radiusKm => (
             <Chip
@@ -77,7 +81,7 @@ export const AreaSheet = ({
             />
           ))}
         </ChipGroup>
-      </Section>
+      </Field>
     </FilterSheet>
   );
 };
@@ -94,13 +98,8 @@ export const DateSheet = ({
   const isPeriod = typeof dates === 'string';
   const range = isPeriod ? getPeriodRange(dates, today) : dates;
 
-  /** A later day extends a single chosen day; any other tap starts again. */
-  const selectDay = (day: string) => {
-    const firstDay =
-      !isPeriod && dates?.fromDate === dates?.toDate && dates?.fromDate;
-    const fromDate = firstDay && firstDay < day ? firstDay : day;
-    onChange({dates: {fromDate, toDate: day}});
-  };
+  const selectDay = (day: string) =>
+    onChange({dates: selectRangeDay(isPeriod ? null : dates, day)});
 
   return (
     <FilterSheet

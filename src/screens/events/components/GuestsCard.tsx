@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useMe} from '../../../api/me';
 import type {EventDetail} from '../../../api/schema';
 import {Chip} from '../../../components/buttons/Chip';
+import {Icon} from '../../../components/Icon';
 import {Card} from '../../../components/layout/Card';
 import {IconTile} from '../../../components/layout/IconTile';
 import {Column, Row} from '../../../components/layout/Stack';
@@ -13,10 +14,12 @@ import {AvatarStack} from '../../../components/people/Avatar';
 import {Text} from '../../../components/Text';
 import {joinDetails} from '../../../utils/format';
 import {formatGuestCount, formatGuests, isEventOpen} from '../eventText';
+import {useIsCompactLayout} from '../useIsCompactLayout';
 
 export const GuestsCard = ({event}: {event: EventDetail}) => {
   const {t} = useTranslation(['events', 'common']);
   const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
   const isLocked = !useMe().isMember && !event.canManage;
   const {capacity, goingCount, friendCount, interestedCount} = event;
 
@@ -54,16 +57,20 @@ export const GuestsCard = ({event}: {event: EventDetail}) => {
             </Text>
           )}
         </Column>
-        <Column style={styles.action}>
+        {isCompact ? (
+          <Icon
+            icon={isLocked ? Lock : ChevronRight}
+            size={18}
+            color="accent"
+          />
+        ) : (
           <Chip
             isSelected
             icon={isLocked ? Lock : undefined}
             label={t('common:actions.seeAll')}
           />
-        </Column>
+        )}
       </Row>
     </Card>
   );
 };
-
-const styles = StyleSheet.create({action: {maxWidth: '40%'}});

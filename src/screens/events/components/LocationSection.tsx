@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {EventDetail} from '../../../api/schema';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {showErrorToast, showToast} from '../../../components/feedback/toast';
@@ -7,6 +8,7 @@ import {ListRow} from '../../../components/layout/ListRow';
 import {Section} from '../../../components/layout/Section';
 import {MapPreview} from '../../../components/map/MapPreview';
 import {usePlatform} from '../../../services/context';
+import {spacing} from '../../../theme';
 import {getLocationName} from '../eventText';
 import {EVENT_TYPE_ICONS} from './EventCover';
 
@@ -35,15 +37,19 @@ export const LocationSection = ({event}: {event: EventDetail}) => {
         title={address || coordinates}
         subtitle={city}
         trailing={
-          <IconButton
-            icon={Copy}
-            size={20}
-            color="accent"
-            label={t('detail.copyLocation')}
-            onPress={copyLocation}
-          />
+          <View style={styles.copyButton}>
+            <IconButton
+              icon={Copy}
+              size={20}
+              color="accent"
+              label={t('detail.copyLocation')}
+              onPress={copyLocation}
+            />
+          </View>
         }
       />
     </Section>
   );
 };
+
+const styles = StyleSheet.create({copyButton: {marginRight: -spacing.md}});

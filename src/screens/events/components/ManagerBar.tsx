@@ -40,6 +40,7 @@ export const ManagerBar = ({event}: {event: EventDetail}) => {
       {isDraft ? (
         <Button
           label={t('form.publish')}
+          haptic="impact"
           isLoading={saveEvent.isPending}
           onPress={publishDraft}
           style={styles.button}

@@ -13,6 +13,7 @@ import {Screen} from '../../../components/layout/Screen';
 import {Row} from '../../../components/layout/Stack';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
 import {useGoBack} from '../../../hooks/useGoBack';
+import {usePlatform} from '../../../services/context';
 import {EventFields} from './EventFields';
 import {eventFormSchema} from './formSchema';
 import {
@@ -30,6 +31,7 @@ interface EventEditorProps {
 export const EventEditor = ({event, initialValues}: EventEditorProps) => {
   const {t} = useTranslation(['events', 'common']);
   const navigation = useNavigation();
+  const {device} = usePlatform();
   const goBack = useGoBack();
   const saving = useSaveEvent(event?.id);
   const [isCoverUploading, setIsCoverUploading] = useState(false);
@@ -46,6 +48,7 @@ export const EventEditor = ({event, initialValues}: EventEditorProps) => {
     const isPublished = savedEvent.state === 'published';
     const draftMessage = isPublished ? 'form.published' : 'form.draftSaved';
     showToast(t(isDraft ? draftMessage : 'form.saved'));
+    device.triggerHaptic?.('success');
     allowLeaving();
     if (event) {
       goBack();
@@ -67,6 +70,7 @@ export const EventEditor = ({event, initialValues}: EventEditorProps) => {
   const saveEvent = async (state: EventInput['state']) => {
     const validValues: EventFormValues | undefined = await formik.submitForm();
     if (!validValues) {
+      device.triggerHaptic?.('error');
       return;
     }
     const input = buildEventInput(validValues, state, event);

@@ -1,19 +1,16 @@
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import type {EventClub} from '../../../api/schema';
-import {Chip} from '../../../components/buttons/Chip';
-import {Field} from '../../../components/inputs/Field';
 import {FormTextField} from '../../../components/inputs/TextField';
-import {ChipGroup} from '../../../components/layout/ChipGroup';
 import {Section} from '../../../components/layout/Section';
 import {Column} from '../../../components/layout/Stack';
 import {ImageField} from '../../../components/media/ImageField';
-import {EVENT_TYPE_ICONS, EVENT_TYPES} from '../components/EventCover';
 import {MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH} from './formSchema';
 import type {EventFormValues} from './formValues';
 import {HostFields} from './HostFields';
 import {LocationFields} from './LocationFields';
 import {TimeFields} from './TimeFields';
+import {TypeField} from './TypeField';
 
 interface EventFieldsProps {
   storedClub?: EventClub | null;
@@ -41,20 +38,10 @@ export const EventFields = ({
           label={t('form.title')}
           maxCharacters={MAX_TITLE_LENGTH}
         />
-        <Field label={t('form.type')}>
-          <ChipGroup>
-            {EVENT_TYPES.map(type => (
-              <Chip
-                key={type}
-                kind="toggle"
-                icon={EVENT_TYPE_ICONS[type]}
-                label={t(`types.${type}`)}
-                isSelected={type === values.type}
-                onPress={() => setFieldValue('type', type)}
-              />
-            ))}
-          </ChipGroup>
-        </Field>
+        <TypeField
+          value={values.type}
+          onChange={type => setFieldValue('type', type)}
+        />
       </Column>
       <Section variant="heading" title={t('form.whereAndWhen')}>
         <Column gap="lg">

@@ -18,13 +18,14 @@ const TILE_COUNT = 4;
 export const GalleryPreview = ({event}: {event: EventDetail}) => {
   const {t} = useTranslation(['events', 'common']);
   const navigation = useNavigation();
-  const {data: photos, isLoading, refetch} = useGallery(event.id);
+  const {data: photos, isLoading, isPaused, refetch} = useGallery(event.id);
   const {tiles, pickPhotos, overlay} = useGalleryUploads(event.id);
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const openGallery = () =>
     navigation.navigate('EventGallery', {eventId: event.id});
 
-  if (photos?.length === 0 && !event.canAddPhotos) {
+  const isUnavailableOffline = !photos && isPaused;
+  if (isUnavailableOffline || (photos?.length === 0 && !event.canAddPhotos)) {
     return null;
   }
 

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {
   getMonth,
   getToday,
+  selectRangeDay,
   type DayRange,
 } from '../../../components/calendar/days';
 import {MonthCalendar} from '../../../components/calendar/MonthCalendar';
 import {Field} from '../../../components/inputs/Field';
 import {Card} from '../../../components/layout/Card';
 import {describeTripDates} from '../presentation';
-import {selectRangeDay} from '../tripForm';
 
 interface TripDatesFieldProps {
   value: DayRange | null;
