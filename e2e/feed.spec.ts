@@ -7,6 +7,7 @@ import {
   getDemoImagePath,
   type Member,
 } from './support/members';
+import {chooseFiles, createVideoFile} from './support/media';
 import {apiUrl} from './support/stack';
 
 const createPost = (author: Member, text: string, fields = {}) =>
@@ -161,5 +162,115 @@ test('a sideways swipe in the moment viewer skips to the next author', async ({
 
   await expect(page.getByText('By Piet', {exact: true})).toBeVisible({
     timeout: 5000,
+  });
+});
+
+test('a comment on a post with several pages of comments is shown at once', async ({
+  page,
+}) => {
+  const post = await createPost(viewer, 'Popular post');
+  for (let number = 1; number <= 55; number++) {
+    await viewer.request('POST', `/posts/${post.id}/comments`, {
+      clientId: randomUUID(),
+      text: `Comment ${number}`,
+    });
+  }
+  await openApp(page, viewer, `/posts/${post.id}`);
+  await page.getByText('Comment 1', {exact: true}).waitFor();
+
+  await page.getByLabel('Add a comment').fill('The latest word');
+  await getButton(page, 'Send comment').click();
+
+  await expect(page.getByLabel('Add a comment')).toHaveValue('');
+  await expect(page.getByText('The latest word')).toBeInViewport();
+});
+
+test('a deleted post leaves the feed', async ({page}) => {
+  await createPost(viewer, 'Kept post');
+  await createPost(viewer, 'Regretted post');
+  await openApp(page, viewer);
+
+  await getButton(page, 'More options').first().click();
+  await getButton(page, 'Delete').click();
+  await page.getByText('Delete this for everyone?').waitFor();
+  await getButton(page, 'Delete').click();
+
+  await expect(getPosts(page)).toHaveText([/Kept post/]);
+});
+
+test('a post written after the feed loaded is offered by the pill', async ({
+  page,
+}) => {
+  const friend = await createFriend(viewer, 'Amara');
+  await createPost(friend, 'Earlier post');
+  await page.clock.install();
+  await openApp(page, viewer);
+  await getPosts(page).waitFor();
+  await createPost(friend, 'Later post');
+
+  await page.clock.fastForward('00:31');
+  await getButton(page, 'New posts').click();
+
+  await expect(getPosts(page)).toContainText(['Later post', 'Earlier post']);
+});
+
+test('a post is sent without the photo whose upload was cancelled', async ({
+  page,
+}) => {
+  // The upload never receives a response.
+  await page.route(`${apiUrl}/media`, () => {});
+  await openApp(page, viewer);
+  await composePhotoPost(page, 'Text only');
+
+  await getButton(page, 'Remove').click();
+  await getButton(page, 'Post').click();
+
+  await expect(getPosts(page)).toHaveText([/Text only/]);
+  await expect(page.getByLabel('Photo 1 of 1')).toHaveCount(0);
+});
+
+test('a video moment plays to its end and closes the viewer', async ({
+  page,
+}) => {
+  await openApp(page, viewer);
+  await getButton(page, 'Add a moment').click();
+  await chooseFiles(page, 'Choose from library', createVideoFile());
+  await getButton(page, 'Share for 24 hours').click();
+
+  await page.getByText('Moment shared').waitFor();
+  await getButton(page, 'Your moment').click();
+
+  await page.waitForFunction(
+    () => document.querySelector('video')?.currentTime,
+  );
+  await expect(getButton(page, 'Pause')).toBeHidden();
+});
+
+test.describe('an open moment', () => {
+  test.beforeEach(async ({page}) => {
+    await createMoment(await createFriend(viewer, 'Amara'), 'Golden hour');
+    await openApp(page, viewer);
+    await getButton(page, 'New moments by Amara').click();
+    await getButton(page, 'Next').hover();
+  });
+
+  test('stays open while it is held', async ({page}) => {
+    await page.mouse.down();
+
+    // Longer than a photo is shown.
+    await page.waitForTimeout(7000);
+
+    await expect(page.getByText('Golden hour')).toBeVisible();
+  });
+
+  test('closes on a downward swipe', async ({page}) => {
+    await getButton(page, 'Pause').click();
+
+    await page.mouse.move(200, 300);
+    await page.mouse.down();
+    await page.mouse.move(200, 500, {steps: 8});
+    await page.mouse.up();
+
+    await expect(page.getByText('Golden hour')).toBeHidden();
   });
 });

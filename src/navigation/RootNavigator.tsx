@@ -15,18 +15,19 @@ import {useAppSelector} from '../store/hooks';
 import {useTheme} from '../theme';
 import {getAccessStage} from './accessStage';
 import {MemberEffects} from './MemberEffects';
-import {createLinking} from './screens';
 import {StageStack} from './StageStack';
+import {useStageLinking} from './useStageLinking';
 
 export const RootNavigator = () => {
   const {t} = useTranslation();
-  const {config, platform} = useServices();
+  const {platform} = useServices();
   const {scheme, colors} = useTheme();
   const isRestoring = useIsRestoring();
   const isSignedIn = useAppSelector(state => state.auth.isSignedIn);
   const profileQuery = useOwnProfileQuery(isSignedIn);
   const profile = (isSignedIn && profileQuery.data) || null;
   const stage = getAccessStage(profile);
+  const linkingProps = useStageLinking(stage);
   useLanguageSync(profile);
 
   useEffect(() => {
@@ -38,13 +39,16 @@ export const RootNavigator = () => {
   if (isSignedIn && !profile) {
     return <LaunchScreen query={profileQuery} />;
   }
+  if (!linkingProps) {
+    return null;
+  }
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   // The key discards every screen of a stage, and its state, when the stage ends.
   return (
     <OwnProfileContext key={stage} value={profile}>
       <NavigationContainer
-        linking={createLinking(config.webUrl, stage)}
+        {...linkingProps}
         theme={{
           ...baseTheme,
           colors: {...baseTheme.colors, background: colors.surface},

@@ -2,9 +2,10 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import {useEffect, type ReactNode} from 'react';
+import {useEffect, type ComponentProps, type ReactNode} from 'react';
 import {CrashBoundary} from '../components/feedback/CrashBoundary';
 import type {AccessStage} from './accessStage';
+import {RailLayout} from './RailLayout';
 import {getStageScreens} from './screens';
 import {TabNavigator} from './TabNavigator';
 import type {RootParams} from './types';
@@ -27,6 +28,10 @@ const renderInBoundary = ({children}: {children: ReactNode}) => (
   <CrashBoundary>{children}</CrashBoundary>
 );
 
+const renderWithRail = (props: ComponentProps<typeof RailLayout>) => (
+  <RailLayout {...props} />
+);
+
 export const StageStack = ({stage}: {stage: AccessStage}) => {
   // Loaded screens open at once, and also after the connection drops.
   useEffect(() => {
@@ -42,6 +47,7 @@ export const StageStack = ({stage}: {stage: AccessStage}) => {
 
   return (
     <Stack.Navigator
+      layout={stage === 'member' ? renderWithRail : undefined}
       screenOptions={{headerShown: false}}
       screenLayout={renderInBoundary}>
       {stage === 'member' && (

@@ -38,11 +38,9 @@ export const TabNavigator = () => {
 
   return (
     <Tab.Navigator
-      tabBar={renderTabBar}
-      screenOptions={{
-        headerShown: false,
-        tabBarPosition: isWide ? 'left' : 'bottom',
-      }}>
+      // RailLayout shows the tabs of a wide window.
+      tabBar={isWide ? () => null : renderTabBar}
+      screenOptions={{headerShown: false}}>
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Events" component={events.LazyScreen} />
       <Tab.Screen name="Discover" component={discover.LazyScreen} />

@@ -1,4 +1,3 @@
-import type {LinkingOptions} from '@react-navigation/native';
 import {authScreens} from '../screens/auth/routes';
 import {chatScreens} from '../screens/chats/routes';
 import {clubScreens} from '../screens/clubs/routes';
@@ -49,25 +48,3 @@ export const getStageScreens = (stage: AccessStage) => {
     ...screens.filter(({name}) => name !== FIRST_SCREENS[stage]),
   ];
 };
-
-export const createLinking = (
-  webUrl: string,
-  stage: AccessStage,
-): LinkingOptions<RootParams> => ({
-  prefixes: ['clasp://', webUrl],
-  config: {
-    initialRouteName: FIRST_SCREENS[stage],
-    screens: {
-      Tabs: {
-        screens: {
-          Feed: '',
-          Events: 'events',
-          Discover: 'discover',
-          Chats: 'chats',
-          Me: 'me',
-        },
-      },
-      ...Object.fromEntries(stackScreens.map(({name, path}) => [name, path])),
-    },
-  },
-});

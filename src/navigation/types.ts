@@ -57,9 +57,7 @@ export interface ScreenDefinition {
   presentation?: 'modal' | 'transparent';
 }
 
-export type ScreenRegistry<Routes> = Partial<
-  Record<keyof Routes, ScreenDefinition>
->;
+export type ScreenRegistry<Routes> = Record<keyof Routes, ScreenDefinition>;
 
 declare global {
   namespace ReactNavigation {

@@ -1,6 +1,8 @@
+import {useContext} from 'react';
 import {sizes, createStyles, radii, type ColorName} from '../../theme';
 import {CountBadge} from '../feedback/CountBadge';
 import {Icon, type IconComponent} from '../Icon';
+import {PastCoverContext} from '../layout/coverScroll';
 import {Touchable} from './Touchable';
 
 type IconButtonVariant = 'plain' | 'overlay' | 'primary';
@@ -27,20 +29,27 @@ export const IconButton = ({
   icon,
   label,
   onPress,
-  variant = 'plain',
-  color = ICON_COLORS[variant],
-  size = variant === 'plain' ? 24 : 20,
+  variant: requestedVariant = 'plain',
+  color,
+  size,
   badgeCount = 0,
   isDisabled = false,
 }: IconButtonProps) => {
   const styles = useStyles();
+  const isPastCover = useContext(PastCoverContext);
+  const variant =
+    requestedVariant === 'overlay' && isPastCover ? 'plain' : requestedVariant;
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, styles[variant], isDisabled && styles.disabled]}>
-      <Icon icon={icon} size={size} color={color} />
+      <Icon
+        icon={icon}
+        size={size ?? (variant === 'plain' ? 24 : 20)}
+        color={color ?? ICON_COLORS[variant]}
+      />
       <CountBadge count={badgeCount} style={styles.badge} />
     </Touchable>
   );

@@ -10,6 +10,7 @@ import {OfflineBanner} from '../feedback/OfflineBanner';
 import {
   CoverScrollContext,
   HeaderBackdrop,
+  PastCoverContext,
   useCoverScroll,
 } from './coverScroll';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
@@ -59,10 +60,17 @@ export const Screen = ({
           }
         />
       )}
-      <View style={[styles.column, {paddingBottom: bottomInset}]}>
+      <View
+        style={[
+          styles.column,
+          isWide && styles.wideColumn,
+          {paddingBottom: bottomInset},
+        ]}>
         {variant === 'overlay' && <HeaderBackdrop isVisible={isPastCover} />}
         {variant !== 'none' && (
-          <ScreenHeader variant={variant} {...headerProps} />
+          <PastCoverContext value={isPastCover}>
+            <ScreenHeader variant={variant} {...headerProps} />
+          </PastCoverContext>
         )}
         {!isEdgeToEdge && <OfflineBanner />}
         {layout === 'fixed' ? (
@@ -96,6 +104,8 @@ const useStyles = createStyles(({colors}) => ({
     maxWidth: sizes.contentWidth,
     backgroundColor: colors.surface,
   },
+  // Unlike a border, a shadow leaves the content its full width.
+  wideColumn: {boxShadow: `0 0 0 1px ${colors.border}`},
   fixed: {flex: 1},
   scroll: {flexGrow: 1},
   padded: {

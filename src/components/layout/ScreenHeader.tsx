@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type {ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -8,12 +8,14 @@ import {useGoBack} from '../../hooks/useGoBack';
 import {spacing} from '../../theme';
 import {IconButton} from '../buttons/IconButton';
 import {Text} from '../Text';
+import {PastCoverContext} from './coverScroll';
 import {Column} from './Stack';
 
 export interface ScreenHeaderProps {
   /**
    * `tab`: large title, no back button. `detail`: back button. `modal`: close
-   * button. `overlay`: buttons float over a cover picture.
+   * button. `overlay`: buttons float over a cover picture, and the title
+   * appears once the cover has scrolled away.
    */
   variant?: 'tab' | 'detail' | 'modal' | 'overlay';
   /** A string, or an element such as the logo. */
@@ -33,6 +35,8 @@ export const ScreenHeader = ({
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const isModal = variant === 'modal';
+  const isPastCover = useContext(PastCoverContext);
+  const visibleTitle = variant === 'overlay' && !isPastCover ? null : title;
 
   return (
     <View style={[styles.header, styles[variant], {marginTop: insets.top}]}>
@@ -45,16 +49,16 @@ export const ScreenHeader = ({
         />
       )}
       <Column isFlexible style={styles.title}>
-        {typeof title === 'string' ? (
+        {typeof visibleTitle === 'string' ? (
           <Text
             role="heading"
             variant={variant === 'tab' ? 'display' : 'heading'}
             numberOfLines={1}
             maxFontSizeMultiplier={1.4}>
-            {title}
+            {visibleTitle}
           </Text>
         ) : (
-          title
+          visibleTitle
         )}
       </Column>
       {actions}

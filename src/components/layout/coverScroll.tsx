@@ -12,6 +12,9 @@ type ScrollProps = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'>;
 /** Props for a screen's main list, through which the header follows its scroll position. */
 export const CoverScrollContext = createContext<ScrollProps>({});
 
+/** True inside a header whose cover has scrolled away. */
+export const PastCoverContext = createContext(false);
+
 export const useCoverScroll = (hasCover: boolean) => {
   const [isPastCover, setIsPastCover] = useState(false);
   const scrollProps = useMemo<ScrollProps>(

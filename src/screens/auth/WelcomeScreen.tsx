@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useRequestCode} from '../../api/auth';
 import {Intro} from '../../components/layout/Intro';
 import {Screen} from '../../components/layout/Screen';
@@ -8,7 +7,7 @@ import {Logo} from '../../components/Logo';
 import type {ScreenProps} from '../../navigation/types';
 import {setPendingEmail} from '../../store/authSlice';
 import {useAppDispatch} from '../../store/hooks';
-import {spacing} from '../../theme';
+import {createStyles, spacing} from '../../theme';
 import {EmailForm} from './components/EmailForm';
 import {WelcomeLinks} from './components/WelcomeLinks';
 import {WelcomeMosaic} from './components/WelcomeMosaic';
@@ -16,6 +15,7 @@ import {useCodeDelivery} from './useCodeDelivery';
 
 const WelcomeScreen = ({navigation}: ScreenProps<'Welcome'>) => {
   const {t} = useTranslation('auth');
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const delivery = useCodeDelivery(useRequestCode());
 
@@ -41,12 +41,13 @@ const WelcomeScreen = ({navigation}: ScreenProps<'Welcome'>) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({colors}) => ({
   content: {
     marginTop: -spacing.sm,
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.lg,
+    backgroundColor: colors.surface,
   },
-});
+}));
 
 export default WelcomeScreen;

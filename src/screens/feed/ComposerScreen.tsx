@@ -46,7 +46,7 @@ const ComposerScreen = ({route}: ScreenProps<'Composer'>) => {
     goBack();
   };
 
-  const confirmDiscard = async () => {
+  const confirmDraftDeletion = async () => {
     const isConfirmed = await confirmAction({
       title: t('composer.discardTitle'),
       body: t('composer.discardBody'),
@@ -71,7 +71,7 @@ const ComposerScreen = ({route}: ScreenProps<'Composer'>) => {
             color="textMuted"
             size={20}
             isDisabled={composer.isPublishing}
-            onPress={confirmDiscard}
+            onPress={confirmDraftDeletion}
           />
         )
       }

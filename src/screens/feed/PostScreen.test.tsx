@@ -20,11 +20,10 @@ const sendComment = async (text: string) => {
 };
 
 test('a sent comment appears under the post', async () => {
-  const comments = [];
   mockRoute('post', '/posts/post/comments', ({body}) =>
-    comments.push(buildComment('new', {text: body.text})),
+    buildComment('new', {text: body.text}),
   );
-  renderPost(comments);
+  renderPost();
 
   await sendComment('Lovely');
 

@@ -1,5 +1,5 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type TextInput} from 'react-native';
 import {useComments} from '../../api/comments';
@@ -26,6 +26,19 @@ const PostScreen = ({route}: ScreenProps<'Post'>) => {
   const inputRef = useRef<TextInput>(null);
   const listRef = useRef<FlashListRef<CommentDetail>>(null);
   const focusInput = () => inputRef.current?.focus();
+  const [sentCommentId, setSentCommentId] = useState<string>();
+  const sentComment = commentsQuery.data?.find(({id}) => id === sentCommentId);
+
+  useEffect(() => {
+    if (sentComment) {
+      listRef.current?.scrollToItem({
+        item: sentComment,
+        viewPosition: 0.5,
+        animated: true,
+      });
+      setSentCommentId(undefined);
+    }
+  }, [sentComment]);
 
   return (
     <Screen
@@ -37,7 +50,7 @@ const PostScreen = ({route}: ScreenProps<'Post'>) => {
             key={postId}
             postId={postId}
             inputRef={inputRef}
-            onSent={() => listRef.current?.scrollToEnd({animated: true})}
+            onSent={setSentCommentId}
           />
         )
       }>

@@ -60,6 +60,7 @@ const ProfileScreen = ({route, navigation}: ScreenProps<'Profile'>) => {
     <Screen
       variant="overlay"
       layout="fixed"
+      title={profile.displayName}
       actions={!isOwn && <ProfileMenu profile={profile} />}
       footer={
         isOwn ? (

@@ -9,7 +9,7 @@ import {
   venueSchema,
   type VenueFormValues,
 } from '../../../src/screens/discover/venueForm';
-import {confirmDiscard} from '../../../src/screens/moderation/components/confirmDiscard';
+import {confirmDiscard} from '../../../src/components/feedback/confirmDiscard';
 import {useEditVenue} from '../api';
 
 interface VenueEditSheetProps {

@@ -18,7 +18,7 @@ const createComment = (text: string) => ({clientId: createUuid(), text});
 interface CommentFormProps {
   postId: string;
   inputRef: Ref<TextInput>;
-  onSent: () => void;
+  onSent: (commentId: string) => void;
 }
 
 export const CommentForm = ({postId, inputRef, onSent}: CommentFormProps) => {
@@ -32,11 +32,11 @@ export const CommentForm = ({postId, inputRef, onSent}: CommentFormProps) => {
 
   const sendComment = () =>
     creation.mutate(comment, {
-      onSuccess: () => {
+      onSuccess: ({id}) => {
         setComment(current =>
           current === comment ? createComment('') : current,
         );
-        onSent();
+        onSent(id);
       },
     });
 

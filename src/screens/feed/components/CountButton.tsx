@@ -1,4 +1,11 @@
 import {StyleSheet} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
 import {Touchable} from '../../../components/buttons/Touchable';
 import {Icon, type IconComponent} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
@@ -20,24 +27,38 @@ export const CountButton = ({
   isActive = false,
   color = 'textMuted',
   onPress,
-}: CountButtonProps) => (
-  <Touchable
-    aria-label={label}
-    haptic="selection"
-    onPress={onPress}
-    style={styles.button}>
-    <Icon
-      icon={icon}
-      color={isActive ? 'brand' : color}
-      fill={isActive ? 'brand' : undefined}
-    />
-    {count > 0 && (
-      <Text variant="caption" weight="bold" color={color}>
-        {count}
-      </Text>
-    )}
-  </Touchable>
-);
+}: CountButtonProps) => {
+  const scale = useSharedValue(1);
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{scale: scale.get()}],
+  }));
+
+  const handlePress = () => {
+    scale.set(withSequence(withTiming(1.25, {duration: 90}), withSpring(1)));
+    onPress();
+  };
+
+  return (
+    <Touchable
+      aria-label={label}
+      haptic="selection"
+      onPress={handlePress}
+      style={styles.button}>
+      <Animated.View style={scaleStyle}>
+        <Icon
+          icon={icon}
+          color={isActive ? 'brand' : color}
+          fill={isActive ? 'brand' : undefined}
+        />
+      </Animated.View>
+      {count > 0 && (
+        <Text variant="caption" weight="bold" color={color}>
+          {count}
+        </Text>
+      )}
+    </Touchable>
+  );
+};
 
 const styles = StyleSheet.create({
   button: {

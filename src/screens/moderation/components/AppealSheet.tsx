@@ -7,7 +7,7 @@ import {FormTextField} from '../../../components/inputs/TextField';
 import {BottomSheet} from '../../../components/sheets/BottomSheet';
 import {MAX_NOTE_LENGTH} from '../../../const/reports';
 import {createTextSchema} from '../../../utils/validation';
-import {confirmDiscard} from './confirmDiscard';
+import {confirmDiscard} from '../../../components/feedback/confirmDiscard';
 
 interface AppealSheetProps {
   noticeId: string;

@@ -12,7 +12,7 @@ import {
 import {MAX_NOTE_LENGTH} from '../../../const/reports';
 import {i18n} from '../../../i18n';
 import {createTextSchema} from '../../../utils/validation';
-import {confirmDiscard} from './confirmDiscard';
+import {confirmDiscard} from '../../../components/feedback/confirmDiscard';
 import {ReportFields, ReportFooter, type ReportValues} from './ReportForm';
 import {ReportReceipt} from './ReportReceipt';
 

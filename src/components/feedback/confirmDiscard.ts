@@ -1,7 +1,7 @@
-import {confirmAction} from '../../../components/feedback/confirm';
-import {i18n} from '../../../i18n';
+import {i18n} from '../../i18n';
+import {confirmAction} from './confirm';
 
-/** Resolves to whether a sheet may close, asking if it has changes. */
+/** Resolves to whether a form may close, asking only if `hasChanges` is true. */
 export const confirmDiscard = async (hasChanges: boolean): Promise<boolean> =>
   !hasChanges ||
   confirmAction({

@@ -1,0 +1,73 @@
+import {
+  getFocusedRouteNameFromRoute,
+  StackActions,
+  useNavigation,
+  type NavigationState,
+} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Logo} from '../components/Logo';
+import {useIsWideLayout} from '../hooks/useIsWideLayout';
+import {createStyles, spacing} from '../theme';
+import {TabList} from './TabList';
+import type {RootParams, TabParams} from './types';
+
+const FULL_WIDTH_SCREENS: (keyof RootParams)[] = [
+  'ModerationConsole',
+  'Moments',
+  'ViewOnce',
+];
+
+interface RailLayoutProps {
+  /** The state of the member stack, whose first route holds the tabs. */
+  state: NavigationState;
+  children: ReactNode;
+}
+
+/** In a wide window, keeps the tabs at the side of every screen of the stack. */
+export const RailLayout = ({state, children}: RailLayoutProps) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const isFullWidth = FULL_WIDTH_SCREENS.some(
+    name => name === state.routes[state.index]?.name,
+  );
+
+  const [tabsRoute = {}] = state.routes;
+
+  const selectTab = (screen: keyof TabParams) =>
+    navigation.dispatch(StackActions.popTo('Tabs', {screen, merge: true}));
+
+  return (
+    <View style={styles.root}>
+      {isWide && !isFullWidth && (
+        <View style={[styles.rail, {paddingTop: insets.top}]}>
+          <View style={styles.logo}>
+            <Logo />
+          </View>
+          <TabList
+            variant="rail"
+            selectedName={getFocusedRouteNameFromRoute(tabsRoute) ?? 'Feed'}
+            onSelect={selectTab}
+          />
+        </View>
+      )}
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+};
+
+const useStyles = createStyles(({colors}) => ({
+  root: {flex: 1, flexDirection: 'row'},
+  rail: {
+    width: 240,
+    paddingHorizontal: spacing.lg,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  logo: {padding: spacing.md, marginBottom: spacing.md},
+  content: {flex: 1},
+}));
