@@ -274,3 +274,21 @@ test.describe('an open moment', () => {
     await expect(page.getByText('Golden hour')).toBeHidden();
   });
 });
+
+test('the saved feed is shown with a notice while the server is unreachable', async ({
+  page,
+}) => {
+  await createPost(viewer, 'Saved post');
+  await page.clock.install();
+  await openApp(page, viewer);
+  await page.waitForFunction(() =>
+    localStorage.getItem('clasp.queries')?.includes('Saved post'),
+  );
+  await page.route(`${apiUrl}/**`, route => route.abort());
+  await page.clock.fastForward('01:00');
+
+  await page.reload();
+
+  await expect(page.getByText("We can't reach Clasp")).toBeVisible();
+  await expect(getPosts(page)).toHaveText([/Saved post/]);
+});

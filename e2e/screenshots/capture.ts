@@ -30,6 +30,13 @@ const checkAccessibility = async (page: Page, name: string) => {
   expect.soft(severeViolations, `axe on ${name}`).toEqual([]);
 };
 
+/** Call before going offline, when the languages can no longer be downloaded. */
+export const preloadLanguages = async (page: Page) => {
+  for (const {language} of EXTRA_LAYOUTS) {
+    await page.evaluate(code => window.changeLanguage(code), language);
+  }
+};
+
 /**
  * Saves the screen in light and dark. Unless QUICK is set, it also runs axe on
  * both and saves a narrow window in German and a wide one.

@@ -6,7 +6,7 @@ import {
   getDemoImagePath,
 } from '../support/members';
 import {apiUrl} from '../support/stack';
-import {captureScreen} from './capture';
+import {captureScreen, preloadLanguages} from './capture';
 
 const openAsRobin = async (page: Page, route = '/') =>
   openApp(page, await connectSeededMember('free@example.com'), route);
@@ -63,6 +63,7 @@ test('moments', async ({page}) => {
 test('empty and offline feed', async ({page, context}) => {
   await openApp(page, await createMember('Newcomer'));
   await page.getByText('Follow people or join a club').waitFor();
+  await preloadLanguages(page);
   await context.setOffline(true);
   await captureScreen(page, 'feed-empty-offline');
 });

@@ -6,17 +6,21 @@ import {Icon} from '../Icon';
 import {Row} from '../layout/Stack';
 import {Text} from '../Text';
 
-export const OfflineBanner = () => {
-  const {t} = useTranslation();
+export const ConnectionBanner = ({text}: {text: string}) => {
   const styles = useStyles();
-  return useIsOnline() ? null : (
+  return (
     <Row role="alert" gap="sm" style={styles.banner}>
       <Icon icon={WifiOff} size={16} />
       <Text variant="caption" weight="semibold" style={styles.text}>
-        {t('offline.banner')}
+        {text}
       </Text>
     </Row>
   );
+};
+
+export const OfflineBanner = () => {
+  const {t} = useTranslation();
+  return useIsOnline() ? null : <ConnectionBanner text={t('offline.banner')} />;
 };
 
 const useStyles = createStyles(({colors}) => ({

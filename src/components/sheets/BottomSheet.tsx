@@ -4,6 +4,7 @@ import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {createStyles, radii, sizes, spacing} from '../../theme';
 import {Button} from '../buttons/Button';
 import {Overlays} from '../feedback/Overlays';
@@ -41,6 +42,7 @@ export const BottomSheet = ({
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
   const motion = useSheetMotion({isOpen, onClose, onClosed});
 
   return motion.isMounted ? (
@@ -61,16 +63,17 @@ export const BottomSheet = ({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={styles.container}>
+        style={[styles.container, isWide && styles.centeredContainer]}>
         <Animated.View
           style={[
             styles.sheet,
             isTall && styles.tall,
             {paddingBottom: insets.bottom},
+            isWide && styles.dialog,
             motion.sheetStyle,
           ]}>
           <View {...motion.dragHandlers} style={styles.dragArea}>
-            <View style={styles.handle} />
+            <View style={[styles.handle, isWide && styles.hiddenHandle]} />
             {title ? (
               <Row gap="md" style={styles.titleRow}>
                 <Column isFlexible>
@@ -119,6 +122,9 @@ const useStyles = createStyles(({colors}) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  centeredContainer: {justifyContent: 'center'},
+  dialog: {maxWidth: 480, paddingBottom: 0, borderRadius: radii.sheet},
+  hiddenHandle: {height: 0},
   tall: {height: '88%'},
   dragArea: {paddingHorizontal: spacing.lg},
   handle: {

@@ -8,9 +8,9 @@ import {Column, Row} from '../../../components/layout/Stack';
 import type {BirthdayParts} from '../profileForm';
 
 const PARTS = [
-  {name: 'day', length: 2, autoComplete: 'birthdate-day'},
-  {name: 'month', length: 2, autoComplete: 'birthdate-month'},
-  {name: 'year', length: 4, autoComplete: 'birthdate-year'},
+  {name: 'day', length: 2},
+  {name: 'month', length: 2},
+  {name: 'year', length: 4},
 ] as const;
 
 export const BirthdayField = () => {
@@ -22,7 +22,7 @@ export const BirthdayField = () => {
   return (
     <Field label={t('profile.birthday')} error={touched ? error : undefined}>
       <Row gap="sm">
-        {PARTS.map(({name, length, autoComplete}, index) => (
+        {PARTS.map(({name, length}, index) => (
           <Column key={name} isFlexible>
             <TextField
               ref={input => {
@@ -32,7 +32,7 @@ export const BirthdayField = () => {
               isLabelHidden
               value={value[name]}
               inputMode="numeric"
-              autoComplete={autoComplete}
+              hint={t(`profile.${name}`)}
               maxLength={length}
               onChangeText={text => {
                 const digits = text.replace(/\D/g, '');

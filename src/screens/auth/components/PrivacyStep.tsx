@@ -59,7 +59,14 @@ export const PrivacyStep = () => {
               isSelected={values.privacyPreset === preset}
               onSelect={() => setFieldValue('privacyPreset', preset)}>
               <ListRow
-                leading={<IconTile icon={icon} />}
+                leading={
+                  <IconTile
+                    icon={icon}
+                    background={
+                      values.privacyPreset === preset ? 'surface' : 'accentTint'
+                    }
+                  />
+                }
                 title={t(`setup.${preset}`)}
                 subtitle={t(`setup.${preset}Hint`)}
               />

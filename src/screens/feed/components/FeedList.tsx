@@ -4,9 +4,12 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {getErrorMessage} from '../../../api/errors';
 import type {FeedFilter, PostDetail} from '../../../api/schema';
 import {Button} from '../../../components/buttons/Button';
 import {EmptyState} from '../../../components/feedback/EmptyState';
+import {ConnectionBanner} from '../../../components/feedback/OfflineBanner';
+import {useIsOnline} from '../../../hooks/useIsOnline';
 import {spacing} from '../../../theme';
 import {useStableFeed} from '../hooks/useStableFeed';
 import {PostCardList} from './PostCardList';
@@ -42,6 +45,7 @@ export const FeedList = ({filter, header}: FeedListProps) => {
   const {t} = useTranslation('feed');
   const listRef = useRef<FlashListRef<PostDetail>>(null);
   const feed = useStableFeed(filter);
+  const isOnline = useIsOnline();
   useScrollToTop(listRef);
 
   const jumpToNewPosts = () => {
@@ -51,6 +55,9 @@ export const FeedList = ({filter, header}: FeedListProps) => {
 
   return (
     <>
+      {isOnline && feed.query.isRefetchError && (
+        <ConnectionBanner text={getErrorMessage(feed.query.error)} />
+      )}
       <PostCardList
         ref={listRef}
         query={feed.query}

@@ -13,7 +13,7 @@ import {Column, Row} from '../../../components/layout/Stack';
 import {MediaImage} from '../../../components/media/MediaImage';
 import {MediaVideo} from '../../../components/media/MediaVideo';
 import {Text} from '../../../components/Text';
-import {radii, spacing} from '../../../theme';
+import {radii, spacing, themes} from '../../../theme';
 import {useMomentProgress} from '../hooks/useMomentProgress';
 import type {MomentSequence} from '../hooks/useMomentSequence';
 import {AuthorLink} from './AuthorLink';
@@ -78,12 +78,6 @@ export const MomentSlide = ({moment, sequence, onClose}: MomentSlideProps) => {
         <ModerationNotice content={moment} />
       </Column>
       <View style={styles.stage}>
-        {media && (
-          <MediaImage
-            media={media}
-            style={[StyleSheet.absoluteFill, styles.backdrop]}
-          />
-        )}
         {media?.kind === 'video' && (
           <MediaVideo
             media={media}
@@ -125,8 +119,12 @@ export const MomentSlide = ({moment, sequence, onClose}: MomentSlideProps) => {
 const styles = StyleSheet.create({
   gutter: {paddingHorizontal: spacing.lg},
   header: {marginRight: -spacing.md},
-  stage: {flex: 1, overflow: 'hidden', borderRadius: radii.card},
-  backdrop: {opacity: 0.15},
+  stage: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: themes.dark.colors.mediaBackdrop,
+  },
   footer: {paddingBottom: spacing.md, paddingRight: 0},
   caption: {flex: 1, maxHeight: 126},
 });
