@@ -10,6 +10,8 @@ const fixedColors = {
   onMedia: '#FFFFFF',
   mediaBackdrop: '#000000',
   scrim: 'rgba(8, 12, 20, 0.6)',
+  /** The disc behind an icon over a picture. */
+  overlayControl: 'rgba(8, 12, 20, 0.78)',
 };
 
 const lightColors = {

@@ -64,7 +64,7 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: radii.pill,
   },
   plain: {},
-  overlay: {backgroundColor: colors.scrim},
+  overlay: {backgroundColor: colors.overlayControl},
   primary: {backgroundColor: colors.accent},
   disabled: {opacity: 0.45},
   badge: {position: 'absolute', top: 2, right: 0},

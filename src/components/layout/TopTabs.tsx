@@ -1,8 +1,12 @@
+import {useEffect, useRef, useState} from 'react';
 import {ScrollView} from 'react-native';
 import {createStyles, sizes, spacing} from '../../theme';
 import {Touchable} from '../buttons/Touchable';
 import type {SelectionProps} from '../inputs/options';
 import {Text} from '../Text';
+
+/** How much of the bar stays visible before the selected tab when it scrolls. */
+const LEADING_MARGIN = 64;
 
 export const TopTabs = <Value extends string>({
   options,
@@ -10,8 +14,21 @@ export const TopTabs = <Value extends string>({
   onChange,
 }: SelectionProps<Value>) => {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = value === null ? undefined : offsets[value];
+
+  useEffect(() => {
+    if (selectedOffset !== undefined) {
+      scrollRef.current?.scrollTo({
+        x: Math.max(selectedOffset - LEADING_MARGIN, 0),
+      });
+    }
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -26,6 +43,9 @@ export const TopTabs = <Value extends string>({
             aria-selected={isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
+            onLayout={({nativeEvent: {layout}}) =>
+              setOffsets(current => ({...current, [option.value]: layout.x}))
+            }
             style={[styles.tab, isSelected && styles.selectedTab]}>
             <Text
               weight={isSelected ? 'bold' : 'semibold'}
