@@ -5,7 +5,7 @@ from datetime import timedelta
 from typing import BinaryIO
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from clasp.chat import policy
@@ -19,7 +19,9 @@ from clasp.media.service import delete_media
 from clasp.media.storage import MediaVariant, get_content_type, get_media_path
 from clasp.realtime.publisher import publish_event
 from clasp.runtime import get_runtime
+from clasp.users.models import User
 from clasp.visibility.relationships import has_blocked
+from clasp.visibility.users import is_active_user
 
 UNOPENED_LIFETIME = timedelta(days=14)
 EXPIRY_BATCH_SIZE = 1000
@@ -58,6 +60,7 @@ def claim_disappearing_media(session: Session, viewer_id: UUID, message_id: UUID
             Message.disappearing,
             policy.is_received_message(viewer_id),
             ~has_blocked(Message.sender_id, viewer_id),
+            exists().where(User.id == Message.sender_id, is_active_user()),
         )
         .with_for_update()
     )

@@ -1,4 +1,4 @@
-"""Storing a message. A text message that notifies nobody takes five statements."""
+"""Storing a message. In an answered thread, text that notifies nobody takes five statements."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -23,6 +23,7 @@ from clasp.visibility import VIEWER_ID
 from clasp.visibility.relationships import are_friends
 
 FIRST_MESSAGE_LIMIT = RateLimit("first_message", max_count=50, window=timedelta(hours=1))
+UNANSWERED_MESSAGE_LIMIT = RateLimit("unanswered_message", max_count=200, window=timedelta(hours=1))
 # Messages within this time of an unread notification do not notify again.
 NOTIFICATION_INTERVAL = timedelta(minutes=1)
 # Only the server learns whether a GIF or WebP file is animated.
@@ -44,13 +45,16 @@ IS_NOTIFICATION_SUPPRESSED = or_(
     func.coalesce(Participant.focused_until > CURRENT_TIME, False),
     HAS_RECENT_NOTIFICATION,
 )
+HAS_RECIPIENT_WRITTEN = exists().where(
+    Message.conversation_id == Conversation.id, Message.sender_id == User.id
+)
 # Participant and User are the recipient's. The row lock serialises a conversation's messages.
 LOCK_CONVERSATION = (
     select(
         Conversation,
         User.id.label("recipient_id"),
         policy.get_send_refusal(VIEWER_ID).label("refusal"),
-        are_friends(VIEWER_ID, User.id).label("is_friend"),
+        (~are_friends(VIEWER_ID, User.id) & ~HAS_RECIPIENT_WRITTEN).label("is_unsolicited"),
         IS_NOTIFICATION_SUPPRESSED.label("is_notification_suppressed"),
     )
     .join(Participant, Participant.conversation_id == Conversation.id)
@@ -126,8 +130,10 @@ def send_message(session: Session, sender_id: UUID, creation: MessageCreation) -
         return build_message(session, duplicate.Message, duplicate.Media)
     if context.refusal is not None:
         raise ForbiddenError(context.refusal, policy.REFUSAL_MESSAGES[context.refusal])
-    if context.Conversation.last_sequence_number == 0 and not context.is_friend:
-        consume_rate_limit(session, FIRST_MESSAGE_LIMIT, sender_id)
+    if context.is_unsolicited:
+        is_first = context.Conversation.last_sequence_number == 0
+        limit = FIRST_MESSAGE_LIMIT if is_first else UNANSWERED_MESSAGE_LIMIT
+        consume_rate_limit(session, limit, sender_id)
 
     message = append_message(session, context.Conversation, sender_id, creation)
     if not context.is_notification_suppressed:

@@ -3,4 +3,4 @@ from datetime import timedelta
 from clasp.chat.disappearing import expire_unopened_media
 from clasp.jobs import Job
 
-JOBS = [Job("expire_unopened_media", expire_unopened_media, interval=timedelta(minutes=5))]
+JOBS = [Job("chat.expire_unopened_media", expire_unopened_media, interval=timedelta(minutes=5))]

@@ -8,6 +8,7 @@ import pytest
 from clasp.chat.disappearing import UNOPENED_LIFETIME
 from clasp.chat.models import Message
 from clasp.media.storage import get_media_directory
+from clasp.users.models import UserStatus
 from tests.support.chat import list_messages, store_message
 from tests.support.members import insert_block
 
@@ -92,10 +93,17 @@ def test_block_by_the_sender_withdraws_unopened_media(alice, bob, message):
     assert view_message(bob, message).status_code == 404
 
 
+@pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.DELETED])
+def test_media_of_an_unavailable_sender_does_not_open(alice, bob, message, status):
+    alice.update_columns(status=status)
+
+    assert view_message(bob, message).status_code == 404
+
+
 def test_job_expires_unopened_media(bob, conversation_id, message, media_directory, clock, run_job):
     clock.shift(UNOPENED_LIFETIME)
 
-    run_job("expire_unopened_media")
+    run_job("chat.expire_unopened_media")
 
     assert list_messages(bob, conversation_id)[0]["state"] == "expired"
     assert not media_directory.exists()
@@ -104,7 +112,7 @@ def test_job_expires_unopened_media(bob, conversation_id, message, media_directo
 def test_job_keeps_media_within_its_lifetime(bob, message, clock, run_job):
     clock.shift(UNOPENED_LIFETIME - timedelta(hours=1))
 
-    run_job("expire_unopened_media")
+    run_job("chat.expire_unopened_media")
 
     assert view_message(bob, message).status_code == 200
 

@@ -1,7 +1,9 @@
 from concurrent.futures import ThreadPoolExecutor
+from dataclasses import replace
 
 import pytest
 
+from clasp.chat import sending
 from clasp.chat.sending import FIRST_MESSAGE_LIMIT
 from tests.support.chat import list_messages, open_conversation, store_message
 from tests.support.media import upload_animation, upload_voice
@@ -180,7 +182,31 @@ def test_rate_limit_exempts_friends(rate_limited_alice, bob, conversation_id, co
     assert "message" in connect_socket(rate_limited_alice).send_message(conversation_id, body="Hi")
 
 
-def test_sending_text_takes_five_statements(alice, conversation_id, count_statements):
-    store_message(alice, conversation_id, body="First")
+@pytest.fixture
+def unanswered_socket(alice, conversation_id, connect_socket, monkeypatch):
+    """The socket of Alice, who has used up her follow-up messages to strangers."""
+    monkeypatch.setattr(
+        sending, "UNANSWERED_MESSAGE_LIMIT", replace(sending.UNANSWERED_MESSAGE_LIMIT, max_count=1)
+    )
+    for body in ("First", "Second"):
+        store_message(alice, conversation_id, body=body)
+    return connect_socket(alice)
 
-    assert count_statements(lambda: store_message(alice, conversation_id, body="Second")) == 5
+
+def test_unanswered_messages_to_strangers_are_rate_limited(unanswered_socket, conversation_id):
+    acknowledgement = unanswered_socket.send_message(conversation_id, body="Third")
+
+    assert acknowledgement["error"]["code"] == "rate_limited"
+
+
+def test_rate_limit_exempts_an_answered_thread(unanswered_socket, bob, conversation_id):
+    store_message(bob, conversation_id, body="Reply")
+
+    assert "message" in unanswered_socket.send_message(conversation_id, body="Third")
+
+
+def test_sending_text_takes_five_statements(alice, bob, conversation_id, count_statements):
+    store_message(bob, conversation_id, body="First")
+    store_message(alice, conversation_id, body="Notifies Bob")
+
+    assert count_statements(lambda: store_message(alice, conversation_id, body="Third")) == 5
