@@ -1,11 +1,11 @@
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Path, Query, Response
+from fastapi import APIRouter, Query, Response
 
 from clasp.auth.dependencies import Viewer
 from clasp.dependencies import RequestSession
 from clasp.events import attendees, listing, rsvps, service
+from clasp.events.dependencies import EventId
 from clasp.events.ics import ICS_MEDIA_TYPE, build_ics
 from clasp.events.models import RsvpStatus
 from clasp.events.schemas import (
@@ -27,7 +27,6 @@ from clasp.users.schemas import UserSummary
 
 router = APIRouter(prefix="/events", tags=["events"])
 
-EventId = Annotated[UUID, Path(alias="eventId")]
 Filters = Annotated[EventFilters, Query()]
 
 

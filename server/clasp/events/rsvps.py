@@ -17,7 +17,7 @@ from clasp.events.access import (
 from clasp.events.models import Event, EventBan, Rsvp, RsvpStatus
 from clasp.events.policy import ATTENDING_STATUSES, can_manage_event, has_rsvp
 from clasp.notifications.models import NotificationKind
-from clasp.notifications.service import create_notifications
+from clasp.notifications.service import create_notifications, delete_notifications
 from clasp.users.models import User
 from clasp.users.summaries import get_visible_user
 from clasp.visibility.users import is_active_user
@@ -85,6 +85,7 @@ def set_rsvp(session: Session, user_id: UUID, event_id: UUID, status: RsvpStatus
 
 def delete_rsvp(session: Session, event: Event, user_id: UUID) -> None:
     session.execute(delete(Rsvp).where(Rsvp.event_id == event.id, Rsvp.user_id == user_id))
+    delete_notifications(session, target_id=event.id, recipient_id=user_id)
     promote_waitlist(session, event)
 
 

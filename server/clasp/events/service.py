@@ -10,6 +10,8 @@ from sqlalchemy.orm import Session
 
 from clasp.cities.service import find_nearest_city
 from clasp.clock import get_current_time
+from clasp.clubs.models import Club
+from clasp.clubs.policy import can_see_club
 from clasp.errors import ConflictError
 from clasp.events.access import check_event_open, get_managed_event
 from clasp.events.announcements import REMINDER_LEAD_TIME, queue_announcement
@@ -54,8 +56,20 @@ def get_time_and_place(event: Event) -> tuple[object, ...]:
     return event.start_at, event.end_at, event.venue_id, event.address, event.lat, event.lng
 
 
+def keep_hidden_club(
+    session: Session, viewer_id: UUID, event: Event, fields: EventInput
+) -> EventInput:
+    """A form cannot send back a club that it never received, and must not unrestrict the event."""
+    if event.club_id is None or fields.club_id is not None:
+        return fields
+    if session.scalar(select(can_see_club(viewer_id)).where(Club.id == event.club_id)):
+        return fields
+    return fields.model_copy(update={"club_id": event.club_id, "is_club_only": event.is_club_only})
+
+
 def update_event(session: Session, viewer_id: UUID, event_id: UUID, fields: EventInput) -> None:
     event = get_managed_event(session, viewer_id, event_id, for_update=True)
+    fields = keep_hidden_club(session, viewer_id, event, fields)
     if event.state is EventState.DRAFT:
         apply_input(session, viewer_id, event, fields)
         # Review starts at publication, however old the draft is.

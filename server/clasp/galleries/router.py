@@ -5,7 +5,7 @@ from fastapi import APIRouter, Path
 
 from clasp.auth.dependencies import Viewer
 from clasp.dependencies import RequestSession
-from clasp.events.router import EventId
+from clasp.events.dependencies import EventId
 from clasp.galleries import service
 from clasp.galleries.schemas import GalleryItemCreation, GalleryPhoto
 from clasp.pagination import Page, Paging

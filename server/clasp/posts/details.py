@@ -9,8 +9,10 @@ from sqlalchemy import DateTime, Integer, Row, Uuid, bindparam, exists, func, se
 from sqlalchemy.orm import Session
 
 from clasp.clubs.models import Club
+from clasp.clubs.policy import can_see_club
 from clasp.errors import NotFoundError
 from clasp.events.models import Event
+from clasp.events.policy import can_see_event
 from clasp.media.service import load_media_objects
 from clasp.moderation.audit import load_removal_reasons
 from clasp.pagination import TIME_CURSOR, Page, PageRequest
@@ -33,9 +35,12 @@ ROW_LIMIT = bindparam("row_limit", type_=Integer)
 IS_OLDER_THAN_CURSOR = tuple_(Post.created_at, Post.id) < CURSOR_KEY
 NEWEST_FIRST = (Post.created_at.desc(), Post.id.desc())
 
+# An author keeps their post when its club or event is hidden from them.
 AUDIENCE_NAME = func.coalesce(
-    select(Club.name).where(Club.id == Post.club_id).scalar_subquery(),
-    select(Event.title).where(Event.id == Post.event_id).scalar_subquery(),
+    select(Club.name).where(Club.id == Post.club_id, can_see_club(VIEWER_ID)).scalar_subquery(),
+    select(Event.title)
+    .where(Event.id == Post.event_id, can_see_event(VIEWER_ID))
+    .scalar_subquery(),
 )
 LIKE_COUNT = select(func.count()).where(PostLike.post_id == Post.id).correlate(Post)
 COMMENT_COUNT = (
@@ -74,6 +79,11 @@ def build_page_parameters(
     }
 
 
+def get_audience_ids(row: PostRow) -> dict[str, UUID | None]:
+    """Leave out the link to a club or event that is hidden from the viewer."""
+    return {"club_id": None, "event_id": None} if row.audience_name is None else {}
+
+
 def build_post_details(
     session: Session, viewer_id: UUID, rows: Sequence[PostRow]
 ) -> list[PostDetail]:
@@ -83,7 +93,7 @@ def build_post_details(
     removal_reasons = load_removal_reasons(session, TargetType.POST, removed_ids)
     return [
         PostDetail(
-            **row._asdict(),
+            **row._asdict() | get_audience_ids(row),
             author=authors[row.author_id],
             media=[media[key] for key in row.media_keys if key in media],
             removal_reason=removal_reasons.get(row.id),

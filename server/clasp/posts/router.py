@@ -4,7 +4,9 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Query
 
 from clasp.auth.dependencies import Viewer
+from clasp.clubs.dependencies import ClubId
 from clasp.dependencies import RequestSession
+from clasp.events.dependencies import EventId
 from clasp.pagination import Page, Paging
 from clasp.posts import audiences, comments, details, feed, moments, service, timelines
 from clasp.posts.feed import FeedFilter
@@ -16,10 +18,13 @@ from clasp.posts.schemas import (
     PostCreation,
     PostDetail,
 )
+from clasp.users.dependencies import UserId
 
 router = APIRouter(tags=["posts"])
 
-PathId = Annotated[UUID, Path(alias="id")]
+PostId = Annotated[UUID, Path(alias="postId")]
+CommentId = Annotated[UUID, Path(alias="commentId")]
+MomentId = Annotated[UUID, Path(alias="momentId")]
 
 
 @router.get("/feed")
@@ -32,23 +37,23 @@ def list_feed_posts(
     return feed.list_feed_posts(session, viewer.id, feed_filter, page)
 
 
-@router.get("/users/{id}/posts")
+@router.get("/users/{userId}/posts")
 def list_user_posts(
-    session: RequestSession, viewer: Viewer, user_id: PathId, page: Paging
+    session: RequestSession, viewer: Viewer, user_id: UserId, page: Paging
 ) -> Page[PostDetail]:
     return timelines.list_user_posts(session, viewer.id, user_id, page)
 
 
-@router.get("/clubs/{id}/posts")
+@router.get("/clubs/{clubId}/posts")
 def list_club_posts(
-    session: RequestSession, viewer: Viewer, club_id: PathId, page: Paging
+    session: RequestSession, viewer: Viewer, club_id: ClubId, page: Paging
 ) -> Page[PostDetail]:
     return timelines.list_club_posts(session, viewer.id, club_id, page)
 
 
-@router.get("/events/{id}/posts")
+@router.get("/events/{eventId}/posts")
 def list_event_posts(
-    session: RequestSession, viewer: Viewer, event_id: PathId, page: Paging
+    session: RequestSession, viewer: Viewer, event_id: EventId, page: Paging
 ) -> Page[PostDetail]:
     return timelines.list_event_posts(session, viewer.id, event_id, page)
 
@@ -64,42 +69,42 @@ def create_post(session: RequestSession, viewer: Viewer, body: PostCreation) -> 
     return details.get_post_detail(session, viewer.id, post_id)
 
 
-@router.get("/posts/{id}")
-def get_post(session: RequestSession, viewer: Viewer, post_id: PathId) -> PostDetail:
+@router.get("/posts/{postId}")
+def get_post(session: RequestSession, viewer: Viewer, post_id: PostId) -> PostDetail:
     return details.get_post_detail(session, viewer.id, post_id)
 
 
-@router.delete("/posts/{id}", status_code=204)
-def delete_post(session: RequestSession, viewer: Viewer, post_id: PathId) -> None:
+@router.delete("/posts/{postId}", status_code=204)
+def delete_post(session: RequestSession, viewer: Viewer, post_id: PostId) -> None:
     service.delete_own_post(session, viewer.id, post_id)
 
 
-@router.put("/posts/{id}/like", status_code=204)
-def like_post(session: RequestSession, viewer: Viewer, post_id: PathId) -> None:
+@router.put("/posts/{postId}/like", status_code=204)
+def like_post(session: RequestSession, viewer: Viewer, post_id: PostId) -> None:
     service.like_post(session, viewer.id, post_id)
 
 
-@router.delete("/posts/{id}/like", status_code=204)
-def unlike_post(session: RequestSession, viewer: Viewer, post_id: PathId) -> None:
+@router.delete("/posts/{postId}/like", status_code=204)
+def unlike_post(session: RequestSession, viewer: Viewer, post_id: PostId) -> None:
     service.unlike_post(session, viewer.id, post_id)
 
 
-@router.get("/posts/{id}/comments")
+@router.get("/posts/{postId}/comments")
 def list_comments(
-    session: RequestSession, viewer: Viewer, post_id: PathId, page: Paging
+    session: RequestSession, viewer: Viewer, post_id: PostId, page: Paging
 ) -> Page[CommentDetail]:
     return comments.list_comments(session, viewer.id, post_id, page)
 
 
-@router.post("/posts/{id}/comments", status_code=201)
+@router.post("/posts/{postId}/comments", status_code=201)
 def create_comment(
-    session: RequestSession, viewer: Viewer, post_id: PathId, body: CommentCreation
+    session: RequestSession, viewer: Viewer, post_id: PostId, body: CommentCreation
 ) -> CommentDetail:
     return comments.create_comment(session, viewer.id, post_id, body)
 
 
-@router.delete("/comments/{id}", status_code=204)
-def delete_comment(session: RequestSession, viewer: Viewer, comment_id: PathId) -> None:
+@router.delete("/comments/{commentId}", status_code=204)
+def delete_comment(session: RequestSession, viewer: Viewer, comment_id: CommentId) -> None:
     comments.delete_comment(session, viewer.id, comment_id)
 
 
@@ -108,6 +113,6 @@ def list_moments(session: RequestSession, viewer: Viewer, page: Paging) -> Page[
     return moments.list_moments(session, viewer.id, page)
 
 
-@router.put("/moments/{id}/view", status_code=204)
-def mark_moment_viewed(session: RequestSession, viewer: Viewer, moment_id: PathId) -> None:
+@router.put("/moments/{momentId}/view", status_code=204)
+def mark_moment_viewed(session: RequestSession, viewer: Viewer, moment_id: MomentId) -> None:
     moments.mark_moment_viewed(session, viewer.id, moment_id)

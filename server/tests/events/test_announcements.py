@@ -146,3 +146,14 @@ def test_cancelled_event_sends_no_reminder(event_id, alice, bob, clock, run_work
     run_worker()
 
     assert "event_reminder" not in bob.list_notification_kinds()
+
+
+def test_blocking_the_organiser_withdraws_the_events_notifications(
+    alice, bob, event_id, run_worker
+):
+    update_event(alice, event_id, address="Side entrance").raise_for_status()
+    run_worker()
+
+    bob.put(f"/users/{alice.id}/block")
+
+    assert bob.list_notification_kinds() == []

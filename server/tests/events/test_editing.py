@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from clasp.clock import get_current_time
+from clasp.reports.models import TargetType
 from tests.support.clubs import appoint_admin, create_club
 from tests.support.events import (
     add_guests,
@@ -165,3 +166,22 @@ def test_deleting_a_duplicate_keeps_the_original_cover(alice):
     alice.delete(f"/events/{draft['id']}").raise_for_status()
 
     assert alice.get(get_event(alice, event_id)["cover"]["url"]).status_code == 200
+
+
+def test_edit_keeps_the_restriction_to_a_hidden_club(alice, bob, carol, create_member):
+    club_id = create_club(alice, bob)
+    appoint_admin(alice, club_id, bob)
+    event_id = create_event(bob, clubId=club_id, isClubOnly=True)
+    insert_three_reports(create_member, TargetType.CLUB, club_id)
+
+    update_event(bob, event_id, clubId=None, isClubOnly=False).raise_for_status()
+
+    assert list_event_titles(carol) == []
+
+
+def test_edit_can_take_an_event_out_of_a_visible_club(alice, bob):
+    event_id = create_event(alice, clubId=create_club(alice), isClubOnly=True)
+
+    update_event(alice, event_id, clubId=None, isClubOnly=False).raise_for_status()
+
+    assert list_event_titles(bob) == ["Second Skin"]

@@ -2,8 +2,15 @@ import pytest
 from sqlalchemy import update
 
 from clasp.clubs.models import Club, ClubState
-from tests.support.events import add_guests
-from tests.support.members import insert_block, insert_follow, insert_friendship
+from clasp.reports.models import TargetType
+from tests.support.clubs import create_club
+from tests.support.events import add_guests, create_event
+from tests.support.members import (
+    insert_block,
+    insert_follow,
+    insert_friendship,
+    insert_three_reports,
+)
 from tests.support.posts import create_post, list_texts, submit_post
 
 READERS = {
@@ -114,3 +121,24 @@ def test_audience_options_are_own_clubs_and_events(bob, club_id, event_id, join_
 
 def test_stranger_has_no_audience_options(bob, club_id, event_id):
     assert bob.get("/me/post-audiences").json() == {"clubs": [], "events": []}
+
+
+def test_own_post_does_not_name_a_hidden_club(alice, bob, create_member):
+    club_id = create_club(alice, bob)
+    post = create_post(bob, audience="club", clubId=club_id)
+
+    insert_three_reports(create_member, TargetType.CLUB, club_id)
+
+    detail = bob.get(f"/posts/{post['id']}").json()
+    assert (detail["audienceName"], detail["clubId"]) == (None, None)
+
+
+def test_own_post_does_not_name_the_event_of_a_blocker(alice, bob):
+    event_id = create_event(alice)
+    add_guests(event_id, bob)
+    post = create_post(bob, audience="event", eventId=event_id)
+
+    alice.put(f"/users/{bob.id}/block")
+
+    detail = bob.get(f"/posts/{post['id']}").json()
+    assert (detail["audienceName"], detail["eventId"]) == (None, None)
