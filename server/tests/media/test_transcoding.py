@@ -1,13 +1,7 @@
 import errno
-import os
-import signal
-import subprocess
-import sys
 import threading
 import time
-from contextlib import contextmanager
 from datetime import timedelta
-from pathlib import Path
 from uuid import UUID
 
 import av
@@ -18,9 +12,9 @@ from clasp.media import transcoding
 from clasp.media.storage import get_staging_directory
 from clasp.media.transcoding import LEASE_DURATION, MAX_ATTEMPT_COUNT, acquire_lease
 from clasp.media.videos import convert_video
+from dev.processes import run_worker_process
 from tests.support.media import download_file, draw_quadrants, encode_video, post_file
 
-SERVER_DIRECTORY = Path(__file__).parents[2]
 AFTER_LEASE_EXPIRY = LEASE_DURATION + timedelta(seconds=1)
 
 
@@ -29,24 +23,6 @@ def wait_until(condition, timeout_seconds=90):
     while not condition():
         assert time.monotonic() < deadline, f"condition not met within {timeout_seconds} s"
         threading.Event().wait(0.02)
-
-
-@contextmanager
-def run_worker_until_killed(settings):
-    """Run a real worker process, and end it with SIGKILL on exit."""
-    environment = os.environ | {
-        "DATABASE_URL": settings.database_url,
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-    }
-    command = [sys.executable, "-m", "dev.worker"]
-    with subprocess.Popen(
-        command, cwd=SERVER_DIRECTORY, env=environment, process_group=0
-    ) as process:
-        try:
-            yield
-        finally:
-            # The group includes the scheduler, which is a child process of the worker.
-            os.killpg(process.pid, signal.SIGKILL)
 
 
 def upload_video(member, content=None):
@@ -66,7 +42,7 @@ def test_video_survives_a_worker_killed_while_transcoding(alice, runtime, settin
     content = encode_video(image=draw_quadrants(1280, 720), frame_times=[0, 0.033, 0.066, 20])
     key = upload_video(alice, content)
     partial_output = get_staging_directory(settings, key) / "attempt-1" / "display"
-    with run_worker_until_killed(settings):
+    with run_worker_process(settings):
         wait_until(partial_output.exists)
     assert get_upload(alice, key)["state"] == "processing"
 
@@ -74,7 +50,7 @@ def test_video_survives_a_worker_killed_while_transcoding(alice, runtime, settin
     with runtime.open_transaction() as session:
         session.execute(text("UPDATE media SET lease_expires_at = now()"))
     run_job("media.enqueue_unclaimed_videos")
-    with run_worker_until_killed(settings):
+    with run_worker_process(settings):
         wait_until(lambda: get_upload(alice, key)["state"] != "processing")
 
     video = av.open(download_file(alice, get_upload(alice, key)["url"]))

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.media import upload_ready_video
+from tests.support.media import LOCATION_TAG, encode_located_image, upload_file, upload_ready_video
 from tests.support.reports import (
     TEXT,
     create_message,
@@ -151,3 +151,25 @@ def test_evidence_expires_unless_an_appeal_is_pending(
     run_job("moderation.delete_expired_evidence")
 
     assert len(moderator.get(f"/moderation/cases/{case_id}").json()["versions"]) == expected_count
+
+
+@pytest.fixture
+def located_photo(alice, bob):
+    key = upload_file(alice, encode_located_image())["key"]
+    return create_message(alice, bob, None, kind="image", mediaKey=key, disappearing=True)
+
+
+def test_uploaded_evidence_has_no_location(located_photo, bob, moderator, client):
+    path, content = view_and_report(bob, located_photo)
+
+    bob.put(path, files={"file": content}).raise_for_status()
+
+    assert (
+        LOCATION_TAG not in client.get(get_evidence_urls(moderator)[0]).raise_for_status().content
+    )
+
+
+def test_original_with_a_location_is_refused_as_evidence(located_photo, bob):
+    path, _ = view_and_report(bob, located_photo)
+
+    assert bob.put(path, files={"file": encode_located_image()}).status_code == 422

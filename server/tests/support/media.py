@@ -6,7 +6,7 @@ from fractions import Fraction
 from io import BytesIO
 
 import av
-from PIL import Image
+from PIL import ExifTags, Image
 
 from clasp.media.transcoding import transcode_video
 
@@ -14,6 +14,7 @@ RED, GREEN, BLUE, WHITE = (255, 0, 0), (0, 255, 0), (0, 0, 255), (255, 255, 255)
 # Top left, top right, bottom left, bottom right.
 QUADRANT_COLORS = [RED, GREEN, BLUE, WHITE]
 SAMPLE_RATE = 48_000
+LOCATION_TAG = b"Kreuzberg"
 
 
 def draw_quadrants(width=96, height=64):
@@ -35,6 +36,14 @@ def encode_image(image, image_format="JPEG", **options):
     content = BytesIO()
     image.save(content, image_format, **options)
     return content.getvalue()
+
+
+def encode_located_image(image_format="JPEG"):
+    """An image with LOCATION_TAG in its GPS data, its XMP and its comment."""
+    exif = Image.Exif()
+    exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSAreaInformation] = LOCATION_TAG
+    options = {"exif": exif.tobytes(), "xmp": b"<x>%b</x>" % LOCATION_TAG, "comment": LOCATION_TAG}
+    return encode_image(draw_quadrants(), image_format, **options)
 
 
 def encode_animation(image_format="GIF", durations=(100, 200, 300)):
