@@ -40,9 +40,11 @@ def notify_attendees(session: Session, announcement: EventAnnouncement) -> None:
             is_active_user(),
         )
     )
-    # A cancellation also reaches those who can no longer open the event, as when its organiser
-    # has deleted their account.
-    if announcement.kind is not NotificationKind.EVENT_CANCELLED:
+    if announcement.kind is NotificationKind.EVENT_CANCELLED:
+        # Also reaches those who can no longer open the event, because a moderator has removed it
+        # or its organiser has deleted their account.
+        recipients = recipients.where(Event.state != EventState.PUBLISHED)
+    else:
         recipients = recipients.where(Event.state == EventState.PUBLISHED, can_see_event(User.id))
     create_notifications(
         session,

@@ -5,7 +5,7 @@ from collections.abc import Collection, Iterable, Sequence
 from functools import partial
 from uuid import UUID, uuid4
 
-from sqlalchemy import Uuid, any_, bindparam, delete, select, update
+from sqlalchemy import Uuid, any_, bindparam, delete, exists, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -22,6 +22,7 @@ from clasp.media.storage import (
 )
 from clasp.runtime import get_runtime
 from clasp.settings import Settings
+from clasp.users.models import User, UserStatus
 
 SELECT_MEDIA = select(Media).where(Media.key == any_(bindparam("keys", type_=ARRAY(Uuid))))
 
@@ -130,8 +131,16 @@ def copy_media(session: Session, key: UUID, *, owner_id: UUID) -> Media:
 
 
 def set_media_served(session: Session, keys: Collection[UUID], *, is_served: bool) -> None:
-    """Switch the signed paths of `keys` off or on again, keeping the files."""
-    session.execute(update(Media).where(Media.key.in_(keys)).values(is_served=is_served))
+    """Switch the signed paths of `keys` off or on again, keeping the files.
+
+    The media of a deleted account stays off.
+    """
+    statement = update(Media).where(Media.key.in_(keys)).values(is_served=is_served)
+    if is_served:
+        statement = statement.where(
+            exists().where(User.id == Media.uploader_id, User.status != UserStatus.DELETED)
+        )
+    session.execute(statement)
 
 
 def delete_media(session: Session, keys: Collection[UUID]) -> None:

@@ -7,9 +7,16 @@ from sqlalchemy.orm import Session
 
 from clasp.chat.models import Message
 from clasp.chat.service import set_message_removed
+from clasp.clubs.models import Club, ClubState
+from clasp.events.access import is_event_open
+from clasp.events.announcements import queue_announcement
+from clasp.events.models import Event
 from clasp.galleries.models import GalleryItem, GalleryItemState
 from clasp.media.service import delete_media, set_media_served
+from clasp.notifications.models import NotificationKind
 from clasp.notifications.service import delete_notifications
+from clasp.posts.comments import withdraw_comment_notifications
+from clasp.posts.models import Comment
 from clasp.reports.models import TargetType
 from clasp.reports.targets import TARGET_MODELS, Target, extract_content
 from clasp.users.models import User, UserStatus
@@ -40,18 +47,23 @@ def set_target_state(session: Session, target: Any, state: str) -> None:
 
 
 def clear_profile(session: Session, user: User) -> dict[str, Any]:
-    removed_values = {"bio": user.bio, "photo_keys": list(map(str, user.photo_keys))}
+    removed_values = {
+        "pronouns": user.pronouns,
+        "bio": user.bio,
+        "photo_keys": list(map(str, user.photo_keys)),
+    }
     set_media_served(session, user.photo_keys, is_served=False)
-    user.bio, user.photo_keys = "", []
+    user.pronouns, user.bio, user.photo_keys = "", "", []
     revoke_outdated_verification(session, user)
     return removed_values
 
 
 def restore_profile(session: Session, user: User, removed_values: dict[str, Any]) -> None:
-    """Restore the bio and photos without overwriting what the member has added since."""
+    """Restore the text and photos without overwriting what the member has added since."""
     if user.status is UserStatus.DELETED:
         return
     photo_keys = [*user.photo_keys, *map(UUID, removed_values["photo_keys"])]
+    user.pronouns = user.pronouns or removed_values["pronouns"]
     user.bio = user.bio or removed_values["bio"]
     user.photo_keys = photo_keys[:MAX_PROFILE_PHOTOS]
     set_media_served(session, user.photo_keys, is_served=True)
@@ -68,9 +80,24 @@ def remove_target(
     if target is None or target.state == REMOVED_STATE:
         return None
     removed_values = {"state": target.state.value}
+    if isinstance(target, Event) and is_event_open(target):
+        queue_announcement(
+            session, target.id, NotificationKind.EVENT_CANCELLED, target.organiser_id
+        )
     set_target_state(session, target, REMOVED_STATE)
     delete_notifications(session, target_id=target_id)
+    if isinstance(target, Comment):
+        withdraw_comment_notifications(session, target)
     return removed_values
+
+
+def restore_content(session: Session, target: Target, state: str) -> None:
+    if isinstance(target, Club) and target.owner_id is None:
+        state = ClubState.ARCHIVED
+    set_target_state(session, target, state)
+    if isinstance(target, Event) and is_event_open(target):
+        delete_notifications(session, target_id=target.id, kind=NotificationKind.EVENT_CANCELLED)
+        queue_announcement(session, target.id, NotificationKind.EVENT_CHANGED, target.organiser_id)
 
 
 def restore_target(
@@ -80,7 +107,7 @@ def restore_target(
     if isinstance(target, User):
         restore_profile(session, target, removed_values)
     elif target is not None and target.state == REMOVED_STATE:
-        set_target_state(session, target, removed_values["state"])
+        restore_content(session, target, removed_values["state"])
 
 
 def unhide_gallery_item(session: Session, item_id: UUID) -> None:

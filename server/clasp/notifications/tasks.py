@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from clasp.clock import get_current_time
 from clasp.jobs import Job
 from clasp.notifications.models import Notification, PushDevice
-from clasp.notifications.policy import can_show_notification
+from clasp.notifications.policy import can_push_notification
 from clasp.notifications.preferences import load_settings
 from clasp.notifications.provider import PushMessage, PushSender
 from clasp.notifications.service import PUSH_JOB
@@ -44,7 +44,7 @@ def send_push(session: Session, sender: PushSender, notification_id: UUID) -> No
     notification = session.scalar(
         select(Notification)
         .where(Notification.id == notification_id, Notification.is_push_pending)
-        .where(can_show_notification())
+        .where(can_push_notification())
         .with_for_update(skip_locked=True)
     )
     if notification is None:

@@ -105,8 +105,15 @@ def delete_comment(session: Session, viewer_id: UUID, comment_id: UUID) -> None:
     if viewer_id not in (comment.author_id, post_author_id):
         raise ForbiddenError("forbidden", "Only its author or the post's may delete a comment.")
     session.execute(delete(Comment).where(Comment.id == comment_id))
+    withdraw_comment_notifications(session, comment)
+
+
+def withdraw_comment_notifications(session: Session, comment: Comment) -> None:
+    """Call once `comment` is deleted or removed. Its author's other comments keep theirs."""
     has_other_comment = exists().where(
-        Comment.post_id == comment.post_id, Comment.author_id == comment.author_id
+        Comment.post_id == comment.post_id,
+        Comment.author_id == comment.author_id,
+        Comment.state == PostState.VISIBLE,
     )
     if not session.scalar(select(has_other_comment)):
         delete_notifications(

@@ -12,6 +12,7 @@ from clasp.galleries.models import GalleryItem, GalleryItemState
 from clasp.media.service import set_media_served
 from clasp.moderation.audit import record_action
 from clasp.moderation.models import ActionKind
+from clasp.notifications.service import delete_notifications
 from clasp.pagination import TIME_CURSOR, Page, PageRequest
 from clasp.rate_limits.service import RateLimit, consume_rate_limit
 from clasp.reports.models import (
@@ -119,7 +120,13 @@ def create_report(session: Session, reporter_id: UUID, creation: ReportCreation)
 def request_gallery_review(session: Session, *, requester_id: UUID, item_id: UUID) -> None:
     """Hide a gallery photo that shows the requester until a moderator decides."""
     report = find_own_report(session, requester_id, TargetType.GALLERY, item_id)
-    if report is None or report.status is not ReportStatus.OPEN:
+    if report is not None and report.status is not ReportStatus.OPEN:
+        # A decided report for another reason does not use up the pictured member's request.
+        if not report.is_reporter_pictured:
+            session.delete(report)
+            delete_notifications(session, target_id=report.id)
+        report = None
+    if report is None:
         creation = ReportCreation(
             target_type=TargetType.GALLERY, target_id=item_id, reason=ReportReason.OTHER
         )

@@ -3,6 +3,7 @@ from unittest.mock import Mock
 import pytest
 
 from clasp.notifications.service import PUSH_JOB
+from tests.support.reports import decide_first_case, get_profile_target, send_report
 
 
 @pytest.fixture
@@ -84,3 +85,16 @@ def test_device_follows_the_account_that_registered_it_last(carol, send_push, no
     notify_alice()
 
     assert list_bodies(send_push) == []
+
+
+def test_suspended_member_receives_only_the_moderation_notice(
+    alice, bob, moderator, send_push, run_job
+):
+    bob.put(f"/users/{alice.id}/friendship")
+    send_report(bob, get_profile_target(alice))
+    decide_first_case(moderator, "suspend")
+
+    run_job(PUSH_JOB)
+
+    assert alice.list_notification_kinds() == ["friend_request", "moderation_notice"]
+    assert send_push.call_count == 1

@@ -5,6 +5,7 @@ import pytest
 
 from clasp.clock import get_current_time
 from tests.support.members import insert_friendship
+from tests.support.reports import decide_first_case, get_profile_target, send_report
 from tests.support.verification import get_rank, verify_photos
 
 
@@ -119,3 +120,20 @@ def test_deleting_a_vouchers_account_lowers_the_rank(alice, vouchers):
     vouchers[0].delete("/me").raise_for_status()
 
     assert get_rank(alice) == 1
+
+
+@pytest.fixture
+def suspended_voucher(vouchers, bob, moderator):
+    send_report(bob, get_profile_target(vouchers[0]))
+    decide_first_case(moderator, "suspend")
+    return vouchers[0]
+
+
+def test_suspending_a_voucher_lowers_the_rank(alice, suspended_voucher):
+    assert get_rank(alice) == 1
+
+
+def test_unsuspending_a_voucher_restores_the_rank(alice, suspended_voucher, moderator):
+    moderator.delete(f"/moderation/members/{suspended_voucher.id}/suspension").raise_for_status()
+
+    assert get_rank(alice) == 2
