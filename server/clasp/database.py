@@ -7,6 +7,7 @@ from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
+from psycopg import RawCursor
 from sqlalchemy import (
     URL,
     ColumnElement,
@@ -84,8 +85,14 @@ def create_database_engine(database_url: str) -> Engine:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
-        # JIT compilation takes longer than any statement of this application runs.
-        connect_args={"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+        # With native $1 placeholders, psycopg does not parse long statements on every execution.
+        paramstyle="numeric_dollar",
+        connect_args={
+            "cursor_factory": RawCursor,
+            "connect_timeout": 5,
+            # JIT compilation takes longer than any statement of this application runs.
+            "options": "-c timezone=UTC -c jit=off",
+        },
     )
 
 

@@ -19,8 +19,8 @@ async def get_app_runtime(request: Request) -> Runtime:
 AppRuntime = Annotated[Runtime, Depends(get_app_runtime)]
 
 
-async def open_request_session(runtime: AppRuntime) -> AsyncIterator[Session]:
-    session = runtime.create_session()
+async def open_request_session(request: Request) -> AsyncIterator[Session]:
+    session = request.app.state.runtime.create_session()
     try:
         yield session
         # Reads commit too: psycopg discards its prepared statements on rollback.

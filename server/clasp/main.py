@@ -1,5 +1,6 @@
 """Builds the ASGI application."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -7,6 +8,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from clasp.auth.activity import store_activity_periodically
 from clasp.errors import register_error_handlers
 from clasp.headers import SecurityHeadersMiddleware
 from clasp.logs import configure_logging
@@ -20,14 +22,23 @@ from clasp.settings import Settings
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    activity_task = asyncio.create_task(store_activity_periodically(app.state.runtime))
     async with app.state.socket_server.listen_for_events():
         yield
+    activity_task.cancel()
     app.state.runtime.engine.dispose()
 
 
 def create_api() -> FastAPI:
     """Return the routes without a runtime, which is enough to generate the OpenAPI document."""
-    app = FastAPI(title="Clasp", version=version("clasp"), openapi_url=None, lifespan=run_lifespan)
+    app = FastAPI(
+        title="Clasp",
+        version=version("clasp"),
+        openapi_url=None,
+        lifespan=run_lifespan,
+        # Traces would carry URLs, which hold search terms and coordinates.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
+    )
     app.include_router(create_api_router())
     app.webhooks.include_router(webhook_router)
     register_error_handlers(app)

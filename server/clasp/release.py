@@ -1,5 +1,7 @@
 """Release entry point: `uvicorn --factory clasp.release:create_release_app`."""
 
+import gc
+
 from fastapi import FastAPI
 
 from clasp.main import create_app
@@ -9,4 +11,7 @@ from clasp.settings import Settings
 
 def create_release_app() -> FastAPI:
     settings = Settings()
-    return create_app(settings, load_providers(settings))
+    app = create_app(settings, load_providers(settings))
+    # Routes and statements live as long as the process; full collections need not visit them.
+    gc.freeze()
+    return app

@@ -3,6 +3,7 @@
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from typing import TypeVar
+from uuid import UUID
 
 from sqlalchemy.orm import Session, sessionmaker
 from starlette.concurrency import run_in_threadpool
@@ -21,6 +22,8 @@ class Runtime:
         self.providers = providers
         self.engine = create_database_engine(settings.database_url)
         self.celery = create_celery(settings)
+        # Users who made a request since their activity was last stored.
+        self.active_user_ids: set[UUID] = set()
         self.create_session = sessionmaker(
             self.engine, expire_on_commit=False, info={"runtime": self}
         )

@@ -20,10 +20,11 @@ async def get_client_ip(request: Request) -> str:
     return request.client.host if request.client else ""
 
 
-async def get_auth_session_id(runtime: AppRuntime, credentials: Credentials) -> UUID:
+async def get_auth_session_id(request: Request, credentials: Credentials) -> UUID:
     if credentials is None:
         raise UnauthorizedError
-    return decode_token(runtime.settings, credentials.credentials, "access").auth_session_id
+    settings = request.app.state.runtime.settings
+    return decode_token(settings, credentials.credentials, "access").auth_session_id
 
 
 ClientIp = Annotated[str, Depends(get_client_ip)]

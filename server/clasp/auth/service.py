@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from clasp.auth.bans import check_address_not_banned
@@ -11,7 +11,7 @@ from clasp.auth.codes import SIGN_IN_PURPOSE, consume_code
 from clasp.auth.models import AuthSession
 from clasp.auth.schemas import TokenPair, VerifyRequest
 from clasp.auth.tokens import create_token_pair, decode_token
-from clasp.clock import CURRENT_TIME, get_current_time
+from clasp.clock import get_current_time
 from clasp.errors import UnauthorizedError
 from clasp.realtime.publisher import publish_access_change
 from clasp.runtime import get_runtime
@@ -25,14 +25,6 @@ SELECT_SESSION_USER = (
     select(User)
     .join(AuthSession, AuthSession.user_id == User.id)
     .where(AuthSession.id == bindparam("auth_session_id"), User.status != UserStatus.DELETED)
-)
-# Losing this write in a crash is harmless, so its commit does not wait for the disk.
-UPDATE_LAST_ACTIVE = (
-    update(User)
-    .where(User.id == bindparam("user_id"))
-    .values(last_active_at=CURRENT_TIME)
-    .returning(func.set_config("synchronous_commit", "off", True))
-    .execution_options(synchronize_session=False)
 )
 
 
@@ -96,11 +88,10 @@ def sign_out(session: Session, refresh_token: str) -> None:
 
 
 def authenticate_session(session: Session, auth_session_id: UUID) -> User:
-    """Return the auth session's user. Call first in a transaction: it may commit."""
+    """Return the auth session's user. Their activity is stored later, by clasp.auth.activity."""
     user = session.scalar(SELECT_SESSION_USER, {"auth_session_id": auth_session_id})
     if user is None:
         raise UnauthorizedError
     if get_current_time() - user.last_active_at >= ACTIVITY_RESOLUTION:
-        session.execute(UPDATE_LAST_ACTIVE, {"user_id": user.id})
-        session.commit()
+        get_runtime(session).active_user_ids.add(user.id)
     return user

@@ -15,6 +15,7 @@ from sqlalchemy import (
     false,
     func,
     select,
+    true,
     union_all,
 )
 from sqlalchemy.orm import Session
@@ -80,7 +81,8 @@ def select_cell_counts(filter_names: FilterNames) -> Select[float, float, int]:
         select(User.home_lat, User.home_lng, func.count().label("user_count"))
         .where(is_on_map, is_public)
         .group_by(User.home_lat, User.home_lng),
-        select(User.home_lat, User.home_lng, correction).where(is_on_map, is_exception),
+        # `is_(true())` keeps the planner from scanning the home index for these few rows.
+        select(User.home_lat, User.home_lng, correction).where(is_on_map.is_(true()), is_exception),
     ).subquery()
     row_index = map_grid.compute_row_index(homes.c.home_lat).label("row_index")
     column_index = map_grid.compute_column_index(homes.c.home_lat, homes.c.home_lng).label("column")

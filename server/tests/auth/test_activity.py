@@ -1,0 +1,16 @@
+from datetime import timedelta
+
+from clasp.auth.activity import store_activity
+from clasp.clock import get_current_time
+
+
+def test_request_marks_the_member_as_online(create_member, bob, runtime, monkeypatch):
+    # Keeps the API's own periodic task from storing the activity in parallel.
+    monkeypatch.setattr("clasp.auth.activity.store_activity", lambda session: None)
+    returning_member = create_member(last_active_at=get_current_time() - timedelta(days=3))
+
+    returning_member.get("/me")
+    with runtime.open_transaction() as session:
+        store_activity(session)
+
+    assert bob.get(f"/users/{returning_member.id}").json()["lastActive"] == "online"
