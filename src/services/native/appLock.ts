@@ -12,17 +12,24 @@ const requestUnlock = (title: string): Promise<boolean> =>
     authenticationPrompt: {title},
   }).then(Boolean, () => false);
 
+/** Without one, Android stores the item unprotected instead of failing. */
+const hasDeviceLock = async (): Promise<boolean> =>
+  (await Keychain.isPasscodeAuthAvailable()) ||
+  (await Keychain.getSupportedBiometryType()) !== null;
+
+const storeLockItem = (title: string): Promise<boolean> =>
+  Keychain.setGenericPassword('lock', 'enabled', {
+    service,
+    accessControl,
+    accessible: Keychain.ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
+    authenticationPrompt: {title},
+  }).then(Boolean, () => false);
+
 export const nativeAppLock: AppLock = {
-  enableLock: title =>
-    Keychain.setGenericPassword('lock', 'enabled', {
-      service,
-      accessControl,
-      accessible: Keychain.ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
-      authenticationPrompt: {title},
-    }).then(
-      () => requestUnlock(title),
-      () => false,
-    ),
+  enableLock: async title =>
+    (await hasDeviceLock()) &&
+    (await storeLockItem(title)) &&
+    requestUnlock(title),
   disableLock: async () => {
     await Keychain.resetGenericPassword({service});
   },

@@ -1,20 +1,7 @@
+import '../../../test/nativeLibraries';
 import * as Keychain from 'react-native-keychain';
 import {nativeAppLock} from './appLock';
 import {nativeTokenStore} from './tokenStore';
-
-jest.mock('react-native-keychain', () => {
-  const items = new Map();
-  return {
-    ...jest.requireActual('react-native-keychain'),
-    setGenericPassword: jest.fn(async (_, password, {service}) =>
-      items.set(service, {password}),
-    ),
-    getGenericPassword: jest.fn(
-      async ({service}) => items.get(service) ?? false,
-    ),
-    resetGenericPassword: jest.fn(async ({service}) => items.delete(service)),
-  };
-});
 
 const TOKENS = {accessToken: 'a', refreshToken: 'r'};
 
@@ -32,8 +19,18 @@ test('cleared tokens load as null', async () => {
   expect(await nativeTokenStore.loadTokens()).toBeNull();
 });
 
+test('the lock can be enabled on a device with a passcode', async () => {
+  expect(await nativeAppLock.enableLock('Unlock')).toBe(true);
+});
+
 test('the lock cannot be enabled on a device without a passcode', async () => {
-  Keychain.setGenericPassword.mockRejectedValueOnce(new Error('no passcode'));
+  Keychain.isPasscodeAuthAvailable.mockResolvedValueOnce(false);
+
+  expect(await nativeAppLock.enableLock('Unlock')).toBe(false);
+});
+
+test('the lock cannot be enabled when the keychain refuses its item', async () => {
+  Keychain.setGenericPassword.mockRejectedValueOnce(new Error('refused'));
 
   expect(await nativeAppLock.enableLock('Unlock')).toBe(false);
 });

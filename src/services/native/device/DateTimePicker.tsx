@@ -1,13 +1,14 @@
 import SystemPicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import {format, parse, parseISO} from 'date-fns';
+import {format, max, parse, parseISO} from 'date-fns';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {Button} from '../../../components/buttons/Button';
 import {Touchable} from '../../../components/buttons/Touchable';
 import {BottomSheet} from '../../../components/sheets/BottomSheet';
+import {getDateLocale} from '../../../i18n';
 import {useTheme} from '../../../theme';
 import type {DateTimePickerProps} from '../../device';
 
@@ -23,17 +24,18 @@ export const DateTimePicker = ({
   onChange,
   children,
 }: DateTimePickerProps) => {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
   const {scheme} = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const pattern = PATTERNS[mode];
+  const earliestDate = minimumDate ? parseISO(minimumDate) : undefined;
   const selectedDate = value
     ? parse(value, pattern, TIME_REFERENCE_DATE)
-    : new Date();
+    : max([new Date(), earliestDate ?? 0]);
   const pickerProps = {
     mode,
     value: selectedDate,
-    minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
+    minimumDate: earliestDate,
     onValueChange: (_event: unknown, date: Date) =>
       onChange(format(date, pattern)),
   };
@@ -63,7 +65,7 @@ export const DateTimePicker = ({
         <SystemPicker
           {...pickerProps}
           display="spinner"
-          locale={i18n.language}
+          locale={getDateLocale().code}
           themeVariant={scheme}
         />
       </BottomSheet>
