@@ -9,4 +9,13 @@ module.exports = {
     ],
     'react-native-worklets/plugin',
   ],
+  env: {
+    test: {
+      plugins: [
+        // Jest runs CommonJS, and a test sets its own environment variables.
+        '@babel/plugin-transform-dynamic-import',
+        ['transform-inline-environment-variables', false],
+      ],
+    },
+  },
 };
