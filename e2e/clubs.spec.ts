@@ -1,7 +1,7 @@
 import {expect, test} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import {getButton, openApp, openSecondDevice} from './support/browser';
-import {createMember, type Member} from './support/members';
+import {createMember, getDemoImagePath, type Member} from './support/members';
 
 const createClub = (owner: Member, fields = {}) =>
   owner.request('POST', '/clubs', {
@@ -73,4 +73,69 @@ test('the owner hands the club over before leaving', async ({page}) => {
   await getButton(page, 'Make owner').click();
 
   await expect(getButton(page, /^Robin.*Owner/)).toBeVisible();
+});
+
+test('the owner uploads a cover', async ({page}) => {
+  const owner = await createMember('Jonas');
+  const club = await createClub(owner);
+  await openApp(page, owner, `/clubs/${club.id}`);
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Edit club').click();
+  await getButton(page, 'Add a photo').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose from library').click();
+  await (await fileChooser).setFiles(getDemoImagePath('bar-1'));
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Change photo').waitFor();
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(async () => (await owner.request('GET', `/clubs/${club.id}`)).cover)
+    .not.toBeNull();
+});
+
+test('the owner archives a club and reopens it', async ({page}) => {
+  const owner = await createMember('Jonas');
+  const club = await createClub(owner);
+  await openApp(page, owner, `/clubs/${club.id}`);
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Archive club').click();
+  await page.getByText(`Archive ${club.name}?`).waitFor();
+  await getButton(page, 'Archive club').click();
+  await page.getByText('This club is archived').waitFor();
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Reopen club').click();
+
+  await expect(getButton(page, 'Write a post')).toBeVisible();
+});
+
+test.describe('the owner of a club with a second member', () => {
+  test.beforeEach(async ({page}) => {
+    const owner = await createMember('Jonas');
+    const member = await createMember('Piet');
+    const club = await createClub(owner);
+    await member.request('PUT', `/clubs/${club.id}/membership`);
+    await openApp(page, owner, `/clubs/${club.id}/members`);
+    await getButton(page, 'Manage Piet').click();
+  });
+
+  test('removes the member', async ({page}) => {
+    await getButton(page, 'Remove from club').click();
+    await page.getByText('Remove Piet?').waitFor();
+    await getButton(page, 'Remove from club').click();
+
+    await expect(page.getByText('Piet', {exact: true})).toBeHidden();
+  });
+
+  test('bans the member and lifts the ban', async ({page}) => {
+    await getButton(page, 'Ban from club').click();
+    await page.getByText('Ban Piet?').waitFor();
+    await getButton(page, 'Ban from club').click();
+    await page.getByRole('tab', {name: 'Banned'}).click();
+    await getButton(page, 'Lift ban').click();
+
+    await expect(page.getByText('Nobody is banned')).toBeVisible();
+  });
 });

@@ -1,7 +1,8 @@
 import {expect, test, type Page} from '@playwright/test';
-import {addDays, addHours, format} from 'date-fns';
+import {format} from 'date-fns';
 import {readFileSync} from 'node:fs';
 import {getButton, openApp} from './support/browser';
+import {createEvent, NEXT_WEEK, sendRsvp} from './support/events';
 import {
   createFriendship,
   createMember,
@@ -10,23 +11,6 @@ import {
 } from './support/members';
 
 const GUEST_COUNT = 40;
-const NEXT_WEEK = addDays(new Date(), 7);
-
-const createEvent = (organiser: Member, fields = {}) =>
-  organiser.request('POST', '/events', {
-    type: 'party',
-    title: 'Second Skin',
-    startAt: NEXT_WEEK,
-    endAt: addHours(NEXT_WEEK, 8),
-    timeZone: 'Europe/Berlin',
-    lat: 52.52,
-    lng: 13.405,
-    state: 'published',
-    ...fields,
-  });
-
-const sendRsvp = (member: Member, eventId: string) =>
-  member.request('PUT', `/events/${eventId}/rsvp`, {status: 'going'});
 
 const getGuestNames = (page: Page) => page.getByText(/^Guest \d+$/);
 
