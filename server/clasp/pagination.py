@@ -1,7 +1,7 @@
 """Keyset pagination: `{items, nextCursor}` responses and opaque cursors."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated, Any, Generic, TypeVar, TypeVarTuple, cast
@@ -76,6 +76,7 @@ def load_time_page(
     paging: PageRequest,
     *,
     is_descending: bool = False,
+    parameters: Mapping[str, object] | None = None,
 ) -> tuple[list[tuple[*Columns]], str | None]:
     """Return one page of `statement`, sorted by a time and an id, and the next cursor.
 
@@ -87,6 +88,8 @@ def load_time_page(
     order = [column.desc() if is_descending else column for column in sort_key]
     page_statement = statement.add_columns(*sort_key).order_by(*order).limit(paging.limit + 1)
     rows, next_cursor = TIME_CURSOR.split_page(
-        session.execute(page_statement).all(), paging.limit, lambda row: (row[-2], row[-1])
+        session.execute(page_statement, parameters).all(),
+        paging.limit,
+        lambda row: (row[-2], row[-1]),
     )
     return [cast(tuple[*Columns], row[:-2]) for row in rows], next_cursor

@@ -1,9 +1,17 @@
 """The base class and field types of request and response bodies."""
 
-from typing import Annotated, Any, TypeVar
+from typing import Annotated, Any, Self, TypeVar
 
 import regex
-from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, EmailStr, Field
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    EmailStr,
+    Field,
+    model_validator,
+)
 from pydantic.alias_generators import to_camel
 
 Value = TypeVar("Value")
@@ -54,3 +62,14 @@ Longitude = Annotated[float, Field(ge=-180, le=180)]
 CityName = Annotated[str, limit_text_length(100, min_length=1)]
 SearchQuery = Annotated[str, limit_text_length(100)]
 ClientId = Annotated[str, Field(pattern=r"^[\w.:-]{1,64}$")]
+
+
+class OptionalCoordinates(ApiModel):
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+
+    @model_validator(mode="after")
+    def require_both_coordinates(self) -> Self:
+        if (self.lat is None) != (self.lng is None):
+            raise ValueError("lat and lng must be given together")
+        return self

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import case, delete, select, tuple_
+from sqlalchemy import case, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -12,7 +12,7 @@ from clasp.chat.service import refresh_conversation_between
 from clasp.errors import NotFoundError
 from clasp.events.rsvps import withdraw_rsvps_between
 from clasp.notifications.models import Notification
-from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.pagination import Page, PageRequest, load_time_page
 from clasp.relationships.models import Block
 from clasp.relationships.service import check_distinct_users, remove_follow, remove_friendship
 from clasp.users.locks import lock_users
@@ -24,14 +24,13 @@ from clasp.visibility.users import is_active_user
 IS_NAME_VISIBLE = is_active_user() & ~has_blocked(User.id, VIEWER_ID)
 SELECT_BLOCKED_MEMBERS = (
     select(
-        User.id.label("user_id"),
-        case((IS_NAME_VISIBLE, User.display_name)).label("display_name"),
-        Block.created_at.label("blocked_at"),
-        select_conversation_id(VIEWER_ID, User.id).label("conversation_id"),
+        User.id,
+        case((IS_NAME_VISIBLE, User.display_name)),
+        Block.created_at,
+        select_conversation_id(VIEWER_ID, User.id),
     )
     .join_from(Block, User, User.id == Block.blocked_id)
     .where(Block.blocker_id == VIEWER_ID)
-    .order_by(Block.created_at.desc(), Block.blocked_id.desc())
 )
 
 
@@ -61,13 +60,21 @@ def unblock_user(session: Session, blocker_id: UUID, blocked_id: UUID) -> None:
 def list_blocked_members(
     session: Session, viewer_id: UUID, paging: PageRequest
 ) -> Page[BlockedMember]:
-    statement = SELECT_BLOCKED_MEMBERS.limit(paging.limit + 1)
-    if paging.cursor:
-        sort_key = TIME_CURSOR.decode_cursor(paging.cursor)
-        statement = statement.where(tuple_(Block.created_at, Block.blocked_id) < sort_key)
-    rows, next_cursor = TIME_CURSOR.split_page(
-        session.execute(statement, {"viewer_id": viewer_id}).all(),
-        paging.limit,
-        lambda row: (row.blocked_at, row.user_id),
+    rows, next_cursor = load_time_page(
+        session,
+        SELECT_BLOCKED_MEMBERS,
+        (Block.created_at, Block.blocked_id),
+        paging,
+        is_descending=True,
+        parameters={"viewer_id": viewer_id},
     )
-    return Page(items=[BlockedMember.model_validate(row) for row in rows], next_cursor=next_cursor)
+    items = [
+        BlockedMember(
+            user_id=user_id,
+            display_name=name,
+            blocked_at=blocked_at,
+            conversation_id=conversation_id,
+        )
+        for user_id, name, blocked_at, conversation_id in rows
+    ]
+    return Page(items=items, next_cursor=next_cursor)

@@ -10,11 +10,11 @@ from clasp.clubs.access import ClubAccess
 from clasp.clubs.models import ClubBan, ClubJoinRequest, ClubMember, ClubRole
 from clasp.clubs.policy import can_see_club_member
 from clasp.clubs.schemas import ClubMemberEntry
-from clasp.pagination import TIME_CURSOR, CursorCodec, Page, PageRequest
+from clasp.pagination import CursorCodec, Page, PageRequest, load_time_page
 from clasp.search import contains_text
 from clasp.users.models import User
 from clasp.users.schemas import UserSummary
-from clasp.users.summaries import load_user_summaries
+from clasp.users.summaries import load_summary_page, load_user_summaries
 from clasp.visibility import VIEWER_ID
 from clasp.visibility.users import can_see_user_id
 
@@ -78,17 +78,9 @@ def list_users_for_admin(
 ) -> Page[UserSummary]:
     """List the users in the club's rows of `model`, oldest row first."""
     access.require_admin()
-    sort_key = (model.created_at, model.user_id)
-    statement = select(*sort_key).where(
+    statement = select(model.user_id).where(
         model.club_id == access.club.id, can_see_user_id(access.viewer_id, model.user_id)
     )
-    if page.cursor:
-        statement = statement.where(tuple_(*sort_key) > TIME_CURSOR.decode_cursor(page.cursor))
-    rows, next_cursor = TIME_CURSOR.split_page(
-        session.execute(statement.order_by(*sort_key).limit(page.limit + 1)).all(),
-        page.limit,
-        lambda row: (row.created_at, row.user_id),
-    )
-    users = load_user_summaries(session, access.viewer_id, [row.user_id for row in rows])
-    items = [users[row.user_id] for row in rows if row.user_id in users]
-    return Page(items=items, next_cursor=next_cursor)
+    rows, next_cursor = load_time_page(session, statement, (model.created_at, model.user_id), page)
+    user_ids = [user_id for (user_id,) in rows]
+    return load_summary_page(session, access.viewer_id, user_ids, next_cursor)

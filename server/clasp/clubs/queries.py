@@ -169,7 +169,9 @@ def load_club_page(
     return Page(items=items, next_cursor=next_cursor)
 
 
-def search_clubs(session: Session, viewer_id: UUID, search: ClubSearch) -> Page[ClubSummary]:
+def search_clubs(
+    session: Session, viewer_id: UUID, search: ClubSearch, page: PageRequest
+) -> Page[ClubSummary]:
     """Sort by distance from the search's origin, if it has one, and then by name."""
     parameters = {
         "viewer_id": viewer_id,
@@ -179,7 +181,7 @@ def search_clubs(session: Session, viewer_id: UUID, search: ClubSearch) -> Page[
         "lng": search.lng,
     }
     statement = SEARCH_STATEMENTS_BY_IS_JOINED[search.is_joined]
-    return load_club_page(session, statement, parameters, PageRequest(search.cursor, search.limit))
+    return load_club_page(session, statement, parameters, page)
 
 
 def list_user_clubs(

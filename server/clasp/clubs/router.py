@@ -23,9 +23,9 @@ router = APIRouter(tags=["clubs"])
 
 @router.get("/clubs")
 def search_clubs(
-    search: Annotated[ClubSearch, Query()], viewer: Viewer, session: RequestSession
+    search: Annotated[ClubSearch, Query()], page: Paging, viewer: Viewer, session: RequestSession
 ) -> Page[ClubSummary]:
-    return queries.search_clubs(session, viewer.id, search)
+    return queries.search_clubs(session, viewer.id, search, page)
 
 
 @router.post("/clubs", status_code=201)

@@ -1,12 +1,9 @@
 from enum import StrEnum
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal
 from uuid import UUID
-
-from pydantic import Field, model_validator
 
 from clasp.clubs.models import ClubRole, ClubScope, ClubState
 from clasp.media.schemas import MediaObject
-from clasp.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
 from clasp.reports.models import ReportReason
 from clasp.schemas import (
     ApiModel,
@@ -15,6 +12,7 @@ from clasp.schemas import (
     Latitude,
     Longitude,
     Omittable,
+    OptionalCoordinates,
     SearchQuery,
     limit_text_length,
 )
@@ -58,20 +56,10 @@ class ClubUpdate(ApiModel):
     requires_approval: bool | None = None
 
 
-class ClubSearch(ApiModel):
+class ClubSearch(OptionalCoordinates):
     query: SearchQuery = ""
     scope: ClubScope | None = None
     is_joined: bool | None = None
-    lat: Latitude | None = None
-    lng: Longitude | None = None
-    cursor: Annotated[str | None, Field(max_length=8192)] = None
-    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
-
-    @model_validator(mode="after")
-    def require_both_coordinates(self) -> Self:
-        if (self.lat is None) != (self.lng is None):
-            raise ValueError("lat and lng must be given together")
-        return self
 
 
 class ClubRoleChange(ApiModel):

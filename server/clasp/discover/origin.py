@@ -1,12 +1,12 @@
 """The point that a search by distance starts from."""
 
-from typing import Annotated, Self
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field
 
 from clasp.pagination import CursorCodec
-from clasp.schemas import ApiModel, Latitude, Longitude
+from clasp.schemas import OptionalCoordinates
 from clasp.users.models import User
 
 # Above half of the Earth's circumference, so it excludes no point.
@@ -14,18 +14,10 @@ MAX_RADIUS_KM = 20_100
 DISTANCE_CURSOR = CursorCodec(tuple[Annotated[float, Field(ge=0, le=MAX_RADIUS_KM)], UUID])
 
 
-class OriginSearch(ApiModel):
+class OriginSearch(OptionalCoordinates):
     """Without `lat` and `lng`, the origin is the viewer's home."""
 
-    lat: Latitude | None = None
-    lng: Longitude | None = None
     radius_km: Annotated[float, Field(gt=0, le=MAX_RADIUS_KM)] | None = None
-
-    @model_validator(mode="after")
-    def require_both_coordinates(self) -> Self:
-        if (self.lat is None) != (self.lng is None):
-            raise ValueError("lat and lng must be given together")
-        return self
 
     def get_origin(self, viewer: User) -> tuple[float, float]:
         if self.lat is not None and self.lng is not None:

@@ -12,14 +12,14 @@ from clasp.events.access import check_manager, get_managed_event, get_visible_ev
 from clasp.events.models import EventBan, Rsvp, RsvpStatus
 from clasp.events.policy import can_see_attendance
 from clasp.events.schemas import Attendee, AttendeePage
-from clasp.pagination import TIME_CURSOR, CursorCodec, Page, PageRequest
+from clasp.pagination import TIME_CURSOR, CursorCodec, Page, PageRequest, load_time_page
 from clasp.search import normalize_text
 from clasp.users.models import User
 from clasp.users.schemas import UserSummary
-from clasp.users.summaries import load_user_summaries
+from clasp.users.summaries import load_summary_page, load_user_summaries
 from clasp.visibility import VIEWER_ID
 from clasp.visibility.relationships import select_friend_ids
-from clasp.visibility.users import can_see_user
+from clasp.visibility.users import can_see_user, can_see_user_id
 
 
 class ViewerRole(Enum):
@@ -106,20 +106,9 @@ def list_bans(
     session: Session, viewer_id: UUID, event_id: UUID, page: PageRequest
 ) -> Page[UserSummary]:
     get_managed_event(session, viewer_id, event_id)
+    statement = select(EventBan.user_id).where(
+        EventBan.event_id == event_id, can_see_user_id(viewer_id, EventBan.user_id)
+    )
     sort_key = (EventBan.created_at, EventBan.user_id)
-    statement = (
-        select(*sort_key)
-        .join(User, User.id == EventBan.user_id)
-        .where(EventBan.event_id == event_id, can_see_user(viewer_id))
-        .order_by(*sort_key)
-        .limit(page.limit + 1)
-    )
-    if page.cursor:
-        statement = statement.where(tuple_(*sort_key) > TIME_CURSOR.decode_cursor(page.cursor))
-    rows, next_cursor = TIME_CURSOR.split_page(
-        session.execute(statement).all(), page.limit, lambda row: (row.created_at, row.user_id)
-    )
-    users = load_user_summaries(session, viewer_id, [row.user_id for row in rows])
-    return Page(
-        items=[users[row.user_id] for row in rows if row.user_id in users], next_cursor=next_cursor
-    )
+    rows, next_cursor = load_time_page(session, statement, sort_key, page)
+    return load_summary_page(session, viewer_id, [user_id for (user_id,) in rows], next_cursor)

@@ -16,6 +16,7 @@ from clasp.schemas import (
     Latitude,
     Longitude,
     Omittable,
+    OptionalCoordinates,
     SearchQuery,
     limit_text_length,
 )
@@ -84,11 +85,9 @@ class EventScope(StrEnum):
     DRAFTS = "drafts"
 
 
-class EventFilters(ApiModel):
+class EventFilters(OptionalCoordinates):
     """Dates are local to each event. Without `fromDate`, events that have ended are left out."""
 
-    lat: Latitude | None = None
-    lng: Longitude | None = None
     radius_km: Annotated[float, Field(gt=0, le=20_100)] | None = None
     from_date: EventDate | None = None
     to_date: EventDate | None = None
@@ -98,12 +97,6 @@ class EventFilters(ApiModel):
     venue_id: UUID | None = None
     scope: EventScope = EventScope.ALL
     is_past: Annotated[bool, Field(description="List ended events, latest first.")] = False
-
-    @model_validator(mode="after")
-    def validate_origin(self) -> Self:
-        if (self.lat is None) != (self.lng is None):
-            raise ValueError("lat and lng must be given together")
-        return self
 
 
 class EventVenue(ApiModel):

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import DateTime, Integer, Uuid, bindparam, select, tuple_
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from clasp.errors import ForbiddenError, NotFoundError
@@ -13,22 +13,13 @@ from clasp.galleries.schemas import GalleryPhoto
 from clasp.media.models import MediaKind
 from clasp.media.service import attach_media, delete_media, load_media_objects
 from clasp.moderation.audit import load_removal_reasons
-from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.pagination import Page, PageRequest, load_time_page
 from clasp.reports.models import TargetType
 from clasp.users.summaries import load_user_summaries
 from clasp.visibility import VIEWER_ID
 
-SELECT_FIRST_PAGE = (
-    select(GalleryItem)
-    .where(GalleryItem.event_id == bindparam("event_id"), can_see_gallery_item(VIEWER_ID))
-    .order_by(GalleryItem.created_at.desc(), GalleryItem.id.desc())
-    .limit(bindparam("row_limit", type_=Integer))
-)
-SELECT_NEXT_PAGE = SELECT_FIRST_PAGE.where(
-    tuple_(GalleryItem.created_at, GalleryItem.id)
-    < tuple_(
-        bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid)
-    )
+SELECT_VISIBLE_ITEMS = select(GalleryItem).where(
+    GalleryItem.event_id == bindparam("event_id"), can_see_gallery_item(VIEWER_ID)
 )
 
 
@@ -60,16 +51,15 @@ def list_photos(
     session: Session, viewer_id: UUID, event_id: UUID, page: PageRequest
 ) -> Page[GalleryPhoto]:
     _, is_manager = get_visible_event(session, viewer_id, event_id)
-    statement = SELECT_FIRST_PAGE
-    parameters = {"viewer_id": viewer_id, "event_id": event_id, "row_limit": page.limit + 1}
-    if page.cursor:
-        statement = SELECT_NEXT_PAGE
-        parameters["cursor_time"], parameters["cursor_id"] = TIME_CURSOR.decode_cursor(page.cursor)
-    items, next_cursor = TIME_CURSOR.split_page(
-        session.scalars(statement, parameters).all(),
-        page.limit,
-        lambda item: (item.created_at, item.id),
+    rows, next_cursor = load_time_page(
+        session,
+        SELECT_VISIBLE_ITEMS,
+        (GalleryItem.created_at, GalleryItem.id),
+        page,
+        is_descending=True,
+        parameters={"viewer_id": viewer_id, "event_id": event_id},
     )
+    items = [item for (item,) in rows]
     photos = build_photos(session, viewer_id, items, is_manager=is_manager)
     return Page(items=photos, next_cursor=next_cursor)
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from clasp.database import inline_constant
@@ -20,14 +20,13 @@ from clasp.moderation.sanctions import (
     settle_appeal,
 )
 from clasp.moderation.schemas import AppealDecision, PendingAppeal
-from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.pagination import Page, PageRequest, load_time_page
 from clasp.reports.models import ModerationCase
 
 
 def list_pending_appeals(
     session: Session, moderator_id: UUID, paging: PageRequest
 ) -> Page[PendingAppeal]:
-    sort_columns = (Appeal.created_at, Appeal.action_id)
     statement = (
         select(Appeal, ModerationAction)
         .join(ModerationAction)
@@ -35,17 +34,9 @@ def list_pending_appeals(
             Appeal.status == inline_constant(AppealStatus.PENDING),
             ModerationAction.subject_id != moderator_id,
         )
-        .order_by(*sort_columns)
-        .limit(paging.limit + 1)
     )
-    if paging.cursor:
-        last_key = TIME_CURSOR.decode_cursor(paging.cursor)
-        statement = statement.where(tuple_(*sort_columns) > last_key)
-    rows, next_cursor = TIME_CURSOR.split_page(
-        session.execute(statement).all(),
-        paging.limit,
-        lambda row: (row[0].created_at, row[0].action_id),
-    )
+    sort_key = (Appeal.created_at, Appeal.action_id)
+    rows, next_cursor = load_time_page(session, statement, sort_key, paging)
     entries = build_audit_entries(session, [action for _, action in rows])
     appeals = [
         PendingAppeal(

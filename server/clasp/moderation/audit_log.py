@@ -3,13 +3,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from clasp.moderation.members import load_member_references
 from clasp.moderation.models import ModerationAction
 from clasp.moderation.schemas import AuditEntry
-from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.pagination import Page, PageRequest, load_time_page
 
 
 def build_audit_entries(session: Session, actions: Sequence[ModerationAction]) -> list[AuditEntry]:
@@ -38,18 +38,12 @@ def list_audit_entries(
     session: Session, moderator_id: UUID, subject_id: UUID | None, paging: PageRequest
 ) -> Page[AuditEntry]:
     """List the newest first, without the entries about the reading moderator."""
-    statement = (
-        select(ModerationAction)
-        .where(ModerationAction.subject_id.is_distinct_from(moderator_id))
-        .order_by(ModerationAction.created_at.desc(), ModerationAction.id.desc())
-        .limit(paging.limit + 1)
+    statement = select(ModerationAction).where(
+        ModerationAction.subject_id.is_distinct_from(moderator_id)
     )
     if subject_id is not None:
         statement = statement.where(ModerationAction.subject_id == subject_id)
-    if paging.cursor:
-        sort_key = tuple_(ModerationAction.created_at, ModerationAction.id)
-        statement = statement.where(sort_key < TIME_CURSOR.decode_cursor(paging.cursor))
-    actions, next_cursor = TIME_CURSOR.split_page(
-        session.scalars(statement).all(), paging.limit, lambda row: (row.created_at, row.id)
-    )
+    sort_key = (ModerationAction.created_at, ModerationAction.id)
+    rows, next_cursor = load_time_page(session, statement, sort_key, paging, is_descending=True)
+    actions = [action for (action,) in rows]
     return Page(items=build_audit_entries(session, actions), next_cursor=next_cursor)

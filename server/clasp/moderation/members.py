@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import or_, select, tuple_
+from sqlalchemy import or_, select
 from sqlalchemy.orm import Session
 
 from clasp.errors import ConflictError, NotFoundError
@@ -16,7 +16,7 @@ from clasp.moderation.sanctions import (
     set_suspended,
 )
 from clasp.moderation.schemas import MemberRecord, MemberReference
-from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.pagination import Page, PageRequest, load_time_page
 from clasp.reports.models import TargetType
 from clasp.schemas import normalize_email
 from clasp.search import contains_text
@@ -37,19 +37,14 @@ def search_members(session: Session, query: str, paging: PageRequest) -> Page[Me
         if query
         else User.status == UserStatus.SUSPENDED
     )
-    statement = (
-        select(User)
-        .where(is_match, User.status != UserStatus.DELETED, User.profile_completed_at.is_not(None))
-        .order_by(User.created_at.desc(), User.id.desc())
-        .limit(paging.limit + 1)
+    statement = select(User).where(
+        is_match, User.status != UserStatus.DELETED, User.profile_completed_at.is_not(None)
     )
-    if paging.cursor:
-        last_key = TIME_CURSOR.decode_cursor(paging.cursor)
-        statement = statement.where(tuple_(User.created_at, User.id) < last_key)
-    users, next_cursor = TIME_CURSOR.split_page(
-        session.scalars(statement).all(), paging.limit, lambda user: (user.created_at, user.id)
+    sort_key = (User.created_at, User.id)
+    rows, next_cursor = load_time_page(session, statement, sort_key, paging, is_descending=True)
+    return Page(
+        items=[MemberRecord.model_validate(user) for (user,) in rows], next_cursor=next_cursor
     )
-    return Page(items=list(map(MemberRecord.model_validate, users)), next_cursor=next_cursor)
 
 
 def unsuspend_member(session: Session, moderator_id: UUID, user_id: UUID) -> None:

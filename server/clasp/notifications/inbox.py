@@ -1,14 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_, update
+from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
 from clasp.clock import get_current_time
 from clasp.notifications.models import KIND_CATEGORIES, Notification
 from clasp.notifications.policy import can_show_notification
 from clasp.notifications.schemas import InboxItem
-from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.pagination import Page, PageRequest, load_time_page
 from clasp.users.summaries import load_user_summaries
 from clasp.visibility import VIEWER_ID
 
@@ -23,16 +23,16 @@ COUNT_UNREAD = select(func.count()).select_from(
 
 
 def list_inbox(session: Session, viewer_id: UUID, paging: PageRequest) -> Page[InboxItem]:
-    statement = SELECT_INBOX.order_by(Notification.created_at.desc(), Notification.id.desc())
-    if paging.cursor:
-        sort_key = TIME_CURSOR.decode_cursor(paging.cursor)
-        statement = statement.where(tuple_(Notification.created_at, Notification.id) < sort_key)
-    rows, next_cursor = TIME_CURSOR.split_page(
-        session.scalars(statement.limit(paging.limit + 1), {"viewer_id": viewer_id}).all(),
-        paging.limit,
-        lambda row: (row.created_at, row.id),
+    rows, next_cursor = load_time_page(
+        session,
+        SELECT_INBOX,
+        (Notification.created_at, Notification.id),
+        paging,
+        is_descending=True,
+        parameters={"viewer_id": viewer_id},
     )
-    actors = load_user_summaries(session, viewer_id, (row.actor_id for row in rows if row.actor_id))
+    actor_ids = (row.actor_id for (row,) in rows if row.actor_id)
+    actors = load_user_summaries(session, viewer_id, actor_ids)
     items = [
         InboxItem(
             id=row.id,
@@ -44,7 +44,7 @@ def list_inbox(session: Session, viewer_id: UUID, paging: PageRequest) -> Page[I
             is_read=row.read_at is not None,
             created_at=row.created_at,
         )
-        for row in rows
+        for (row,) in rows
     ]
     return Page(items=items, next_cursor=next_cursor)
 

@@ -79,7 +79,7 @@ def build_page_parameters(
     }
 
 
-def get_audience_ids(row: PostRow) -> dict[str, UUID | None]:
+def get_audience_ids(row: PostRow) -> dict[str, Any]:
     """Leave out the link to a club or event that is hidden from the viewer."""
     return {"club_id": None, "event_id": None} if row.audience_name is None else {}
 

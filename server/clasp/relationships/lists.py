@@ -1,6 +1,5 @@
 """Searchable pages of connections: friends by name, the others newest first."""
 
-from collections.abc import Sequence
 from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
@@ -16,7 +15,7 @@ from clasp.relationships.connections import SUBJECT_ID, DatedConnections
 from clasp.search import contains_text, normalize_text
 from clasp.users.models import ProfileField, User
 from clasp.users.schemas import UserSummary
-from clasp.users.summaries import load_user_summaries
+from clasp.users.summaries import load_summary_page
 from clasp.visibility import VIEWER_ID
 from clasp.visibility.users import can_see_field, can_see_user
 
@@ -74,21 +73,13 @@ def build_parameters(
     }
 
 
-def build_page(
-    session: Session, viewer_id: UUID, user_ids: Sequence[UUID], next_cursor: str | None
-) -> Page[UserSummary]:
-    summaries = load_user_summaries(session, viewer_id, user_ids)
-    items = [summaries[user_id] for user_id in user_ids if user_id in summaries]
-    return Page(items=items, next_cursor=next_cursor)
-
-
 def list_connections(
     session: Session, statement: DatedConnections, viewer_id: UUID, query: str, paging: PageRequest
 ) -> Page[UserSummary]:
     sort_key = TIME_CURSOR.decode_cursor(paging.cursor) if paging.cursor else FIRST_TIME_KEY
     rows = session.execute(statement, build_parameters(viewer_id, query, paging, sort_key)).all()
     rows, next_cursor = TIME_CURSOR.split_page(rows, paging.limit, lambda row: (row[1], row[0]))
-    return build_page(session, viewer_id, [row.id for row in rows], next_cursor)
+    return load_summary_page(session, viewer_id, [row.id for row in rows], next_cursor)
 
 
 def list_friends(
@@ -110,4 +101,4 @@ def list_friends(
         raise NotFoundError("User")
     rows = session.execute(statement, parameters).all()
     rows, next_cursor = NAME_CURSOR.split_page(rows, paging.limit, lambda row: (row[1], row[0]))
-    return build_page(session, viewer_id, [row.id for row in rows], next_cursor)
+    return load_summary_page(session, viewer_id, [row.id for row in rows], next_cursor)

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, tuple_
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -13,7 +13,7 @@ from clasp.media.service import set_media_served
 from clasp.moderation.audit import record_action
 from clasp.moderation.models import ActionKind
 from clasp.notifications.service import delete_notifications
-from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.pagination import Page, PageRequest, load_time_page
 from clasp.rate_limits.service import RateLimit, consume_rate_limit
 from clasp.reports.models import (
     IS_CASE_OPEN,
@@ -142,16 +142,9 @@ def request_gallery_review(session: Session, *, requester_id: UUID, item_id: UUI
 
 
 def list_own_reports(session: Session, reporter_id: UUID, paging: PageRequest) -> Page[OwnReport]:
-    statement = (
-        select(Report)
-        .where(Report.reporter_id == reporter_id)
-        .order_by(Report.created_at.desc(), Report.id.desc())
-        .limit(paging.limit + 1)
+    statement = select(Report).where(Report.reporter_id == reporter_id)
+    sort_key = (Report.created_at, Report.id)
+    rows, next_cursor = load_time_page(session, statement, sort_key, paging, is_descending=True)
+    return Page(
+        items=[OwnReport.model_validate(report) for (report,) in rows], next_cursor=next_cursor
     )
-    if paging.cursor:
-        last_key = TIME_CURSOR.decode_cursor(paging.cursor)
-        statement = statement.where(tuple_(Report.created_at, Report.id) < last_key)
-    reports, next_cursor = TIME_CURSOR.split_page(
-        session.scalars(statement).all(), paging.limit, lambda row: (row.created_at, row.id)
-    )
-    return Page(items=list(map(OwnReport.model_validate, reports)), next_cursor=next_cursor)

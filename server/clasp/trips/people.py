@@ -33,7 +33,7 @@ from clasp.trips.policy import (
 from clasp.trips.schemas import SharedTrip, TripFriend
 from clasp.users.models import ProfileField, User
 from clasp.users.schemas import UserSummary
-from clasp.users.summaries import get_visible_user, load_user_summaries
+from clasp.users.summaries import get_visible_user, load_summary_page, load_user_summaries
 from clasp.visibility import VIEWER_ID
 from clasp.visibility.relationships import are_friends, select_friend_ids
 from clasp.visibility.users import can_discover_user, can_see_field, can_see_user
@@ -143,8 +143,7 @@ def list_friends(session: Session, trip: Trip, page: PageRequest) -> Page[TripFr
 
 def list_travellers(session: Session, trip: Trip, page: PageRequest) -> Page[UserSummary]:
     rows, next_cursor = load_people_rows(session, SELECT_TRAVELLERS, trip, page)
-    users = load_user_summaries(session, trip.user_id, [row.id for row in rows])
-    return Page(items=[users[row.id] for row in rows if row.id in users], next_cursor=next_cursor)
+    return load_summary_page(session, trip.user_id, [row.id for row in rows], next_cursor)
 
 
 def list_shared_trips(session: Session, viewer_id: UUID, user_id: UUID) -> Page[SharedTrip]:

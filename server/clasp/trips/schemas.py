@@ -1,29 +1,29 @@
 from datetime import date
-from typing import Annotated, Self
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field
 
-from clasp.schemas import ApiModel, CityName, ClientId, Latitude, Longitude, Omittable
+from clasp.schemas import (
+    ApiModel,
+    CityName,
+    ClientId,
+    Latitude,
+    Longitude,
+    Omittable,
+    OptionalCoordinates,
+)
 from clasp.users.schemas import UserSummary
 
 CalendarDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 12, 31))]
 
 
-class TripUpdate(ApiModel):
+class TripUpdate(OptionalCoordinates):
     """Absent and null fields stay unchanged."""
 
     city: CityName | None = None
-    lat: Latitude | None = None
-    lng: Longitude | None = None
     from_date: CalendarDate | None = None
     to_date: CalendarDate | None = None
-
-    @model_validator(mode="after")
-    def require_both_coordinates(self) -> Self:
-        if (self.lat is None) != (self.lng is None):
-            raise ValueError("lat and lng must be given together")
-        return self
 
 
 class TripCreation(TripUpdate):

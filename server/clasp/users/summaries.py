@@ -1,6 +1,6 @@
 """Loads members as other members see them in lists."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import Uuid, any_, bindparam, select
@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from clasp.errors import NotFoundError
 from clasp.media.models import Media
 from clasp.media.service import build_media_object
+from clasp.pagination import Page
 from clasp.runtime import get_runtime
 from clasp.users.models import ProfileField, User
 from clasp.users.schemas import UserSummary
@@ -46,6 +47,14 @@ def load_user_summaries(
         )
         for user_id, display_name, is_member, verification_rank, photo in rows
     }
+
+
+def load_summary_page(
+    session: Session, viewer_id: UUID, user_ids: Sequence[UUID], next_cursor: str | None
+) -> Page[UserSummary]:
+    summaries = load_user_summaries(session, viewer_id, user_ids)
+    items = [summaries[user_id] for user_id in user_ids if user_id in summaries]
+    return Page(items=items, next_cursor=next_cursor)
 
 
 def get_visible_user(session: Session, viewer_id: UUID, user_id: UUID) -> User:

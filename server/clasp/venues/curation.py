@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from clasp.errors import NotFoundError
@@ -11,7 +11,7 @@ from clasp.moderation.audit import record_action
 from clasp.moderation.models import ActionKind
 from clasp.notifications.models import NotificationKind
 from clasp.notifications.service import create_notifications
-from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.pagination import Page, PageRequest, load_time_page
 from clasp.reports.models import TargetType
 from clasp.search import contains_text
 from clasp.users.summaries import load_user_summaries
@@ -40,14 +40,8 @@ def list_venues_in_state(
 ) -> Page[ModeratedVenue]:
     """List venues oldest first, so that suggestions are decided in order of arrival."""
     statement = select(Venue).where(Venue.state == state, contains_text(Venue.name, query))
-    if paging.cursor:
-        last_key = TIME_CURSOR.decode_cursor(paging.cursor)
-        statement = statement.where(tuple_(Venue.created_at, Venue.id) > last_key)
-    statement = statement.order_by(Venue.created_at, Venue.id).limit(paging.limit + 1)
-    venues, next_cursor = TIME_CURSOR.split_page(
-        session.scalars(statement).all(), paging.limit, lambda venue: (venue.created_at, venue.id)
-    )
-    items = build_moderated_venues(session, moderator_id, venues)
+    rows, next_cursor = load_time_page(session, statement, (Venue.created_at, Venue.id), paging)
+    items = build_moderated_venues(session, moderator_id, [venue for (venue,) in rows])
     return Page(items=items, next_cursor=next_cursor)
 
 

@@ -2,17 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from clasp.database import inline_constant
-from clasp.errors import ForbiddenError, NotFoundError
+from clasp.errors import NotFoundError
 from clasp.media.service import delete_media, load_media_objects
 from clasp.moderation.audit import record_action
 from clasp.moderation.models import ActionKind
+from clasp.moderation.sanctions import check_not_subject
 from clasp.notifications.models import NotificationKind
 from clasp.notifications.service import create_notifications
-from clasp.pagination import TIME_CURSOR, Page, PageRequest
+from clasp.pagination import Page, PageRequest, load_time_page
 from clasp.reports.models import TargetType
 from clasp.users.locks import lock_users
 from clasp.users.models import User
@@ -42,17 +43,9 @@ def list_pending_verifications(
     session: Session, moderator_id: UUID, paging: PageRequest
 ) -> Page[PendingVerification]:
     """List the oldest submissions first, without the moderator's own."""
-    sort_columns = PhotoVerification.submitted_at, PhotoVerification.id
-    statement = SELECT_PENDING.where(User.id != moderator_id).order_by(*sort_columns)
-    if paging.cursor:
-        statement = statement.where(
-            tuple_(*sort_columns) > TIME_CURSOR.decode_cursor(paging.cursor)
-        )
-    rows, next_cursor = TIME_CURSOR.split_page(
-        session.execute(statement.limit(paging.limit + 1)).all(),
-        paging.limit,
-        lambda row: (row.PhotoVerification.submitted_at, row.PhotoVerification.id),
-    )
+    statement = SELECT_PENDING.where(User.id != moderator_id)
+    sort_key = (PhotoVerification.submitted_at, PhotoVerification.id)
+    rows, next_cursor = load_time_page(session, statement, sort_key, paging)
     media = load_media_objects(
         session, (key for attempt, _ in rows for key in [attempt.selfie_key, *attempt.photo_keys])
     )
@@ -101,8 +94,7 @@ def decide_verification(
     session: Session, moderator_id: UUID, verification_id: UUID, decision: VerificationDecision
 ) -> None:
     attempt = lock_pending_verification(session, verification_id)
-    if attempt.user_id == moderator_id:
-        raise ForbiddenError("own_case", "A moderator cannot decide a case about themselves.")
+    check_not_subject(moderator_id, attempt.user_id)
     if attempt.selfie_key:
         delete_media(session, [attempt.selfie_key])
     attempt.state = SelfieState.APPROVED if decision.is_approved else SelfieState.REJECTED
