@@ -34,3 +34,5 @@ def declare_database_queues(database_url: str) -> None:
     with celery.connection_for_write() as connection:
         for name in (DEFAULT_QUEUE, VIDEO_QUEUE):
             Queue(name, routing_key=name)(connection.default_channel).declare()
+        # Declaring leaves the channel's transaction open, and closing the channel does not end it.
+        connection.default_channel.session.close()  # type: ignore[attr-defined]

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, Index, and_, case, func, text
+from sqlalchemy import CheckConstraint, ColumnElement, Index, and_, case, func, literal_column, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
@@ -80,8 +80,9 @@ class User(Base):
         ),
         Index(
             "ix_users_display_name_trigram",
-            text("normalize_text(display_name) gin_trgm_ops"),
+            literal_column("normalize_text(display_name)").label("normalized_name"),
             postgresql_using="gin",
+            postgresql_ops={"normalized_name": "gin_trgm_ops"},
         ),
         Index(None, "home_lat", "home_lng", "id"),
         # Lets the map count the members whom a stranger sees with an index-only scan.

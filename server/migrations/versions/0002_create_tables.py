@@ -154,9 +154,10 @@ def upgrade() -> None:
     op.create_index(
         "ix_users_display_name_trigram",
         "users",
-        [sa.literal_column("normalize_text(display_name) gin_trgm_ops")],
+        [sa.literal_column("normalize_text(display_name)").label("normalized_name")],
         unique=False,
         postgresql_using="gin",
+        postgresql_ops={"normalized_name": "gin_trgm_ops"},
     )
     op.create_index(
         op.f("ix_users_home_lat_home_lng_id"), "users", ["home_lat", "home_lng", "id"], unique=False
