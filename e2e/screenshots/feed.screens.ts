@@ -5,6 +5,7 @@ import {
   createMember,
   getDemoImagePath,
 } from '../support/members';
+import {chooseFiles} from '../support/media';
 import {apiUrl} from '../support/stack';
 import {captureScreen, preloadLanguages} from './capture';
 
@@ -12,9 +13,7 @@ const openAsRobin = async (page: Page, route = '/') =>
   openApp(page, await connectSeededMember('free@example.com'), route);
 
 const chooseImages = async (page: Page, button: string, names: string[]) => {
-  const chooser = page.waitForEvent('filechooser');
-  await getButton(page, button).click();
-  await (await chooser).setFiles(names.map(getDemoImagePath));
+  await chooseFiles(page, button, names.map(getDemoImagePath));
   await getButton(page, 'Remove')
     .nth(names.length - 1)
     .waitFor();
@@ -46,6 +45,15 @@ test('composer', async ({page}) => {
   await captureScreen(page, 'feed-composer-failed');
   await getButton(page, 'Friends').click();
   await captureScreen(page, 'feed-audience');
+});
+
+test('composer during an upload', async ({page}) => {
+  // The upload never receives a response.
+  await page.route(`${apiUrl}/media`, () => {});
+  await openAsRobin(page, '/new-post');
+  await chooseFiles(page, 'Add photos or a video', getDemoImagePath('bar-2'));
+  await getButton(page, 'Cancel upload').waitFor();
+  await captureScreen(page, 'feed-composer-uploading');
 });
 
 test('moments', async ({page}) => {

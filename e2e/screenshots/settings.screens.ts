@@ -1,6 +1,8 @@
 import {test} from '@playwright/test';
+import notificationTexts from '../../src/i18n/locales/en/notifications.json';
 import {openApp} from '../support/browser';
 import {connectSeededMember, createMember} from '../support/members';
+import {apiUrl} from '../support/stack';
 import {captureScreen} from './capture';
 
 const SCREENS = [
@@ -41,4 +43,36 @@ test('empty inbox', async ({page}) => {
   await openApp(page, await createMember('Newcomer'), '/notifications');
   await page.getByText('Nothing new yet').waitFor();
   await captureScreen(page, 'settings-inbox-empty');
+});
+
+test('inbox with every kind of notification', async ({page}) => {
+  const member = await connectSeededMember('free@example.com');
+  const [template] = (await member.request('GET', '/notifications')).items;
+  const items = Object.entries(notificationTexts.kinds).map(
+    ([kind, text], index) => ({
+      ...template,
+      id: kind,
+      kind,
+      category: kind.startsWith('event') ? 'events' : null,
+      actor: text.includes('{{name}}') ? template.actor : null,
+      subject: 'Second Skin: Winter Edition',
+      isRead: index > 2,
+    }),
+  );
+  await page.route(`${apiUrl}/notifications`, route =>
+    route.fulfill({json: {items, nextCursor: null}}),
+  );
+  await openApp(page, member, '/notifications');
+  await page.getByText('liked your post').waitFor();
+  await captureScreen(page, 'settings-inbox-full');
+});
+
+test('end of the profile form', async ({page}) => {
+  await openApp(
+    page,
+    await connectSeededMember('free@example.com'),
+    '/me/edit',
+  );
+  await page.getByText('Leather', {exact: true}).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-edit-profile-end');
 });

@@ -20,7 +20,7 @@ const FULL_WIDTH_SCREENS: (keyof RootParams)[] = [
 ];
 
 interface RailLayoutProps {
-  /** The state of the member stack, whose first route holds the tabs. */
+  /** The state of the member stack. */
   state: NavigationState;
   children: ReactNode;
 }
@@ -31,11 +31,13 @@ export const RailLayout = ({state, children}: RailLayoutProps) => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const isFullWidth = FULL_WIDTH_SCREENS.some(
-    name => name === state.routes[state.index]?.name,
-  );
+  const route = state.routes[state.index];
+  const isFullWidth = FULL_WIDTH_SCREENS.some(name => name === route?.name);
 
-  const [tabsRoute = {}] = state.routes;
+  const selectedName =
+    route?.name === 'Tabs'
+      ? (getFocusedRouteNameFromRoute(route) ?? 'Feed')
+      : undefined;
 
   const selectTab = (screen: keyof TabParams) =>
     navigation.dispatch(StackActions.popTo('Tabs', {screen, merge: true}));
@@ -49,7 +51,7 @@ export const RailLayout = ({state, children}: RailLayoutProps) => {
           </View>
           <TabList
             variant="rail"
-            selectedName={getFocusedRouteNameFromRoute(tabsRoute) ?? 'Feed'}
+            selectedName={selectedName}
             onSelect={selectTab}
           />
         </View>

@@ -35,7 +35,7 @@ const lightColors = {
 };
 
 export type ColorName = keyof typeof lightColors;
-export type Colors = Record<ColorName, string>;
+type Colors = Record<ColorName, string>;
 
 const darkColors: Colors = {
   ...fixedColors,

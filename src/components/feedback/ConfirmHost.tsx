@@ -84,6 +84,8 @@ const useStyles = createStyles(({colors}) => ({
     flexGrow: 0,
     width: '100%',
     maxWidth: 360,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },

@@ -1,4 +1,4 @@
-export interface Confirmation {
+interface Confirmation {
   title: string;
   body: string;
   confirmLabel: string;

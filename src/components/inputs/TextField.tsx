@@ -6,7 +6,7 @@ import {countCharacters} from '../../utils/validation';
 import type {IconComponent} from '../Icon';
 import {Field, FieldBox, type FieldProps} from './Field';
 
-export interface TextFieldProps extends FieldProps, TextInputProps {
+interface TextFieldProps extends FieldProps, TextInputProps {
   icon?: IconComponent;
   /** Shows a counter. Longer text stays in the field, for validation to refuse. */
   maxCharacters?: number;

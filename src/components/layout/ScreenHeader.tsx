@@ -22,6 +22,8 @@ export interface ScreenHeaderProps {
   title?: ReactNode;
   /** Icon buttons at the trailing edge. */
   actions?: ReactNode;
+  /** Replaces the back arrow. Defaults to true for `modal`. */
+  hasCloseButton?: boolean;
   onBack?: () => void;
 }
 
@@ -29,12 +31,12 @@ export const ScreenHeader = ({
   variant = 'detail',
   title,
   actions,
+  hasCloseButton = variant === 'modal',
   onBack,
 }: ScreenHeaderProps) => {
   const {t} = useTranslation();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
-  const isModal = variant === 'modal';
   const isPastCover = useContext(PastCoverContext);
   const visibleTitle = variant === 'overlay' && !isPastCover ? null : title;
 
@@ -42,8 +44,8 @@ export const ScreenHeader = ({
     <View style={[styles.header, styles[variant], {marginTop: insets.top}]}>
       {variant !== 'tab' && (
         <IconButton
-          icon={isModal ? X : ChevronLeft}
-          label={t(isModal ? 'actions.close' : 'actions.back')}
+          icon={hasCloseButton ? X : ChevronLeft}
+          label={t(hasCloseButton ? 'actions.close' : 'actions.back')}
           variant={variant === 'overlay' ? 'overlay' : 'plain'}
           onPress={onBack ?? goBack}
         />

@@ -29,7 +29,7 @@ export const UserRow = ({user, subtitle, trailing, onPress}: UserRowProps) => {
         <Column isFlexible>
           <UserName user={user} />
           {subtitle ? (
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
+            <Text variant="caption" color="textMuted" numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}

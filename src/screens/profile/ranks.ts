@@ -6,7 +6,7 @@ export const RANK_NAMES = ['age', 'photo', 'vouched', 'member'] as const;
 export const PHOTO_VERIFIED_RANK = 1;
 export const VOUCHED_RANK = 2;
 
-export type VerificationStep =
+type VerificationStep =
   | 'addPhoto'
   | 'takeSelfie'
   | 'awaitReview'

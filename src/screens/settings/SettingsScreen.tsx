@@ -1,6 +1,10 @@
 import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Eye from 'lucide-react-native/icons/eye';
+import FileText from 'lucide-react-native/icons/file-text';
 import Languages from 'lucide-react-native/icons/languages';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {useMe} from '../../api/me';
 import {SegmentedControl} from '../../components/inputs/SegmentedControl';
@@ -18,7 +22,12 @@ import {AccountRows} from './components/AccountRows';
 import {AppLockRow} from './components/AppLockRow';
 
 const THEMES = ['system', 'light', 'dark'] as const;
-const LEGAL_PAGES = ['rules', 'terms', 'privacy', 'contact'] as const;
+const LEGAL_PAGES = [
+  {page: 'rules', icon: BookOpen},
+  {page: 'terms', icon: FileText},
+  {page: 'privacy', icon: Lock},
+  {page: 'contact', icon: LifeBuoy},
+] as const;
 
 const SettingsScreen = ({navigation}: ScreenProps<'Settings'>) => {
   const {t} = useTranslation(['settings', 'notifications', 'legal']);
@@ -63,9 +72,10 @@ const SettingsScreen = ({navigation}: ScreenProps<'Settings'>) => {
       </Section>
       <Section title={t('sections.about')}>
         <Column>
-          {LEGAL_PAGES.map(page => (
+          {LEGAL_PAGES.map(({page, icon}) => (
             <ListRow
               key={page}
+              icon={icon}
               title={t(`legal:${page}.title`)}
               onPress={() => navigation.navigate('Legal', {page})}
             />

@@ -17,6 +17,7 @@ import {createStyles, radii, spacing} from '../../../theme';
 import {MAX_PHOTO_COUNT} from '../profileForm';
 
 const PHOTO_ASPECT_RATIO = 4 / 5;
+const COLUMN_COUNT = 3;
 
 interface PhotoTileProps {
   photo: MediaObject;
@@ -72,6 +73,10 @@ export const PhotosField = ({
   });
   const isUploading = upload?.status === 'uploading';
 
+  // The second row appears once the first is full.
+  const slotCount =
+    photos.length < COLUMN_COUNT ? COLUMN_COUNT : MAX_PHOTO_COUNT;
+
   useEffect(() => {
     onUploadingChange(isUploading);
     return () => onUploadingChange(false);
@@ -116,7 +121,7 @@ export const PhotosField = ({
       label={t('profile.photos')}
       hint={photos.length > 1 ? t('profile.photosHint') : undefined}>
       <View style={styles.grid}>
-        {Array.from({length: MAX_PHOTO_COUNT}, (_, index) => (
+        {Array.from({length: slotCount}, (_, index) => (
           <View key={index} style={styles.slot}>
             {renderSlot(index)}
           </View>
@@ -129,7 +134,7 @@ export const PhotosField = ({
 
 const useStyles = createStyles(({colors}) => ({
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs},
-  slot: {width: '33.3%', padding: spacing.xs},
+  slot: {width: `${100 / COLUMN_COUNT}%`, padding: spacing.xs},
   tile: {
     aspectRatio: PHOTO_ASPECT_RATIO,
     overflow: 'hidden',

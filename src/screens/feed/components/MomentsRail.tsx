@@ -106,7 +106,7 @@ export const MomentsRail = () => {
 };
 
 const useStyles = createStyles(({colors}) => ({
-  rail: {paddingHorizontal: spacing.md, paddingBottom: spacing.xs},
+  rail: {paddingHorizontal: spacing.md, paddingVertical: spacing.xs},
   item: {width: 80, alignItems: 'center', gap: spacing.xs},
   ring: {
     padding: 2,

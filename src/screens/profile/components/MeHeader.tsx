@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useMe} from '../../../api/me';
 import {useOwnCounts} from '../../../api/users';
 import {Chip} from '../../../components/buttons/Chip';
+import {IconButton} from '../../../components/buttons/IconButton';
 import {Touchable} from '../../../components/buttons/Touchable';
 import {Column, Row} from '../../../components/layout/Stack';
 import {Avatar} from '../../../components/people/Avatar';
@@ -12,11 +14,18 @@ import {Text} from '../../../components/Text';
 import {spacing} from '../../../theme';
 import {joinDetails} from '../../../utils/format';
 
+const MIN_WIDTH_FOR_EDIT_LABEL = 360;
+
 export const MeHeader = () => {
   const {t} = useTranslation(['profile', 'common']);
   const navigation = useNavigation();
   const me = useMe();
   const {data: counts} = useOwnCounts();
+  const {width, fontScale} = useWindowDimensions();
+  const editProps = {
+    label: t('common:actions.edit'),
+    onPress: () => navigation.navigate('EditProfile'),
+  };
 
   return (
     <Row gap="sm">
@@ -39,10 +48,11 @@ export const MeHeader = () => {
           </Text>
         </Column>
       </Touchable>
-      <Chip
-        label={t('common:actions.edit')}
-        onPress={() => navigation.navigate('EditProfile')}
-      />
+      {width / fontScale < MIN_WIDTH_FOR_EDIT_LABEL ? (
+        <IconButton icon={Pencil} size={20} {...editProps} />
+      ) : (
+        <Chip {...editProps} />
+      )}
     </Row>
   );
 };

@@ -14,6 +14,8 @@ import {createStyles, radii, sizes, spacing} from '../../../theme';
 
 const HEIGHT_PER_WIDTH = 1.12;
 const MAX_WINDOW_HEIGHT_FRACTION = 0.55;
+/** A flatter frame would crop the face out of a portrait. */
+const MIN_HEIGHT_PER_WIDTH = 0.85;
 
 const PhotoPlaceholder = ({isPrivate}: {isPrivate: boolean}) => {
   const {t} = useTranslation('profile');
@@ -42,7 +44,10 @@ export const PhotoPager = ({photos}: PhotoPagerProps) => {
   const width = Math.min(window.width, sizes.contentWidth);
   const height = Math.min(
     width * HEIGHT_PER_WIDTH,
-    window.height * MAX_WINDOW_HEIGHT_FRACTION,
+    Math.max(
+      width * MIN_HEIGHT_PER_WIDTH,
+      window.height * MAX_WINDOW_HEIGHT_FRACTION,
+    ),
   );
 
   if (!photos?.length) {

@@ -3,6 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconTile} from '../../../components/layout/IconTile';
 import {ListRow} from '../../../components/layout/ListRow';
@@ -11,6 +12,9 @@ import {Column} from '../../../components/layout/Stack';
 import {LogoMark} from '../../../components/Logo';
 import {Text} from '../../../components/Text';
 import {createStyles, spacing} from '../../../theme';
+
+/** In a lower window the offer comes first, so that its price needs no scrolling. */
+const MIN_HEIGHT_FOR_BENEFITS_FIRST = 760;
 
 const BENEFITS = [
   {key: 'guestLists', icon: UsersRound},
@@ -32,8 +36,15 @@ export const PaywallLayout = ({
   const {t} = useTranslation('membership');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isOfferFirst =
+    useWindowDimensions().height < MIN_HEIGHT_FOR_BENEFITS_FIRST;
   return (
-    <Screen variant="overlay" layout="scroll" footer={footer}>
+    <Screen
+      variant="overlay"
+      layout="scroll"
+      hasCloseButton
+      title={t('name')}
+      footer={footer}>
       <Column gap="md" style={[styles.header, {paddingTop: insets.top + 56}]}>
         <LogoMark width={84} color="onMedia" />
         <Text
@@ -49,6 +60,7 @@ export const PaywallLayout = ({
         </Text>
       </Column>
       <Column gap="lg" style={styles.content}>
+        {isOfferFirst && children}
         <Column>
           {BENEFITS.map(({key, icon}) => (
             <ListRow
@@ -59,7 +71,7 @@ export const PaywallLayout = ({
             />
           ))}
         </Column>
-        {children}
+        {!isOfferFirst && children}
       </Column>
     </Screen>
   );

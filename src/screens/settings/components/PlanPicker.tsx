@@ -58,6 +58,7 @@ export const PlanPicker = ({
             style={styles.plan}>
             <Text
               variant="overline"
+              style={styles.name}
               color={isSelected ? 'accent' : 'textMuted'}>
               {name}
             </Text>
@@ -75,4 +76,6 @@ export const PlanPicker = ({
 const styles = StyleSheet.create({
   plans: {flexDirection: 'row', gap: spacing.md},
   plan: {flex: 1},
+  // Keeps the prices level when only one name wraps.
+  name: {flexGrow: 1},
 });
