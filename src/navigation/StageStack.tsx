@@ -19,7 +19,7 @@ const PRESENTATION_OPTIONS: Record<string, NativeStackNavigationOptions> = {
   modal: {animation: 'slide_from_bottom'},
   transparent: {
     presentation: 'containedTransparentModal',
-    animation: 'fade',
+    animation: 'none',
     contentStyle: {backgroundColor: 'transparent'},
   },
 };

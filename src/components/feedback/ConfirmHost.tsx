@@ -1,11 +1,12 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {createStyles, radii, spacing} from '../../theme';
 import {Button} from '../buttons/Button';
 import {Column} from '../layout/Stack';
 import {Text} from '../Text';
 import {confirmHosts, type PendingConfirmation} from './confirm';
+import {OverlayModal} from './OverlayModal';
 
 export const ConfirmHost = () => {
   const {t} = useTranslation();
@@ -13,6 +14,7 @@ export const ConfirmHost = () => {
   const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(
     null,
   );
+  const [answer, setAnswer] = useState<boolean | null>(null);
 
   useEffect(() => {
     confirmHosts.push(setConfirmation);
@@ -31,19 +33,19 @@ export const ConfirmHost = () => {
     isDestructive = true,
     resolve,
   } = confirmation;
-  const closeDialog = (isConfirmed: boolean) => {
+  const reportAnswer = () => {
     setConfirmation(null);
-    resolve(isConfirmed);
+    setAnswer(null);
+    resolve(answer === true);
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <OverlayModal
+      visible={answer === null}
+      onDismiss={reportAnswer}
       animationType="fade"
       aria-label={title}
-      onRequestClose={() => closeDialog(false)}>
+      onRequestClose={() => setAnswer(false)}>
       <View style={styles.backdrop}>
         <ScrollView
           style={styles.dialog}
@@ -58,17 +60,17 @@ export const ConfirmHost = () => {
             <Button
               variant={isDestructive ? 'danger' : 'primary'}
               label={confirmLabel}
-              onPress={() => closeDialog(true)}
+              onPress={() => setAnswer(true)}
             />
             <Button
               variant="secondary"
               label={t('actions.cancel')}
-              onPress={() => closeDialog(false)}
+              onPress={() => setAnswer(false)}
             />
           </Column>
         </ScrollView>
       </View>
-    </Modal>
+    </OverlayModal>
   );
 };
 

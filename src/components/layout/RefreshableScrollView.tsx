@@ -34,6 +34,8 @@ export const RefreshableScrollView = ({
   return (
     <ScrollView
       {...scrollProps}
+      // Also governs taps in the sheets that its content opens.
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshControl={
         <RefreshControl

@@ -1,7 +1,7 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
 import {useContext, type ReactNode} from 'react';
-import {ScrollView, StatusBar, View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
@@ -13,6 +13,7 @@ import {
   PastCoverContext,
   useCoverScroll,
 } from './coverScroll';
+import {FormScrollView} from './FormScrollView';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 
 interface ScreenProps extends Omit<ScreenHeaderProps, 'variant'> {
@@ -80,13 +81,12 @@ export const Screen = ({
             </CoverScrollContext>
           </View>
         ) : (
-          <ScrollView
+          <FormScrollView
             {...scrollProps}
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles[layout]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {variant === 'overlay' && <OfflineBanner />}
         {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -1,13 +1,16 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {createStyles, radii, sizes, spacing} from '../../theme';
 import {Button} from '../buttons/Button';
+import {OverlayModal} from '../feedback/OverlayModal';
 import {Overlays} from '../feedback/Overlays';
+import {FormScrollView} from '../layout/FormScrollView';
 import {Column, Row} from '../layout/Stack';
 import {Text} from '../Text';
 import {useSheetMotion} from './useSheetMotion';
@@ -46,10 +49,8 @@ export const BottomSheet = ({
   const motion = useSheetMotion({isOpen, onClose, onClosed});
 
   return motion.isMounted ? (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <OverlayModal
+      {...motion.modalProps}
       aria-label={title ?? t('actions.more')}
       onRequestClose={onClose}>
       <Animated.View style={[styles.backdrop, motion.backdropStyle]}>
@@ -86,16 +87,17 @@ export const BottomSheet = ({
             ) : null}
           </View>
           {header ? <View style={styles.header}>{header}</View> : null}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView>
+            {/* On Android a Modal is outside the app's gesture root. */}
+            <GestureHandlerRootView style={styles.content}>
+              {children}
+            </GestureHandlerRootView>
+          </FormScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
       <Overlays />
-    </Modal>
+    </OverlayModal>
   ) : null;
 };
 

@@ -11,6 +11,9 @@ const DURATION_MS = 220;
 const TIMING = {duration: DURATION_MS, easing: Easing.out(Easing.cubic)};
 const DISMISS_DISTANCE = 80;
 
+/** `dismissing` lasts until the system has removed the sheet's Modal. */
+type Phase = 'idle' | 'shown' | 'dismissing' | 'closed';
+
 interface SheetMotionOptions {
   isOpen: boolean;
   onClose: () => void;
@@ -25,7 +28,7 @@ export const useSheetMotion = ({
 }: SheetMotionOptions) => {
   const {height} = useWindowDimensions();
   const offset = useSharedValue(height);
-  const [phase, setPhase] = useState<'idle' | 'shown' | 'closed'>('idle');
+  const [phase, setPhase] = useState<Phase>('idle');
   const notifyClosed = useEffectEvent(() => onClosed?.());
 
   if (isOpen && phase !== 'shown') {
@@ -37,7 +40,7 @@ export const useSheetMotion = ({
       offset.set(withTiming(isOpen ? 0 : height, TIMING));
     }
     if (phase === 'shown' && !isOpen) {
-      const timer = setTimeout(() => setPhase('closed'), DURATION_MS);
+      const timer = setTimeout(() => setPhase('dismissing'), DURATION_MS);
       return () => clearTimeout(timer);
     }
   }, [isOpen, phase, height, offset]);
@@ -64,7 +67,11 @@ export const useSheetMotion = ({
   );
 
   return {
-    isMounted: phase === 'shown',
+    isMounted: phase === 'shown' || phase === 'dismissing',
+    modalProps: {
+      visible: phase === 'shown',
+      onDismiss: () => setPhase('closed'),
+    },
     dragHandlers: panResponder.panHandlers,
     sheetStyle: useAnimatedStyle(() => ({
       transform: [{translateY: offset.get()}],

@@ -8,6 +8,7 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {Notice} from '../../components/feedback/Notice';
 import {Screen} from '../../components/layout/Screen';
 import {Logo} from '../../components/Logo';
+import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {usePlatform} from '../../services/context';
 import {AccountMenu} from './components/AccountMenu';
 import {
@@ -33,6 +34,7 @@ const AgeCheckScreen = () => {
     handOff.reset();
     setHasLeftProvider(true);
   };
+  useAndroidBack(handOff.data && closeProvider);
 
   if (hasFailed) {
     return (
