@@ -11,14 +11,16 @@ const CodeScreen = () => {
   const {t} = useTranslation('auth');
   const goBack = useGoBack();
   const email = useAppSelector(state => state.auth.pendingEmail);
+  const isSignedIn = useAppSelector(state => state.auth.isSignedIn);
   const delivery = useCodeDelivery(useRequestCode());
   const signIn = useSignIn();
 
   useEffect(() => {
-    if (!email) {
+    // Signing in also clears `email`; the next stage then replaces this screen.
+    if (!email && !isSignedIn) {
       goBack();
     }
-  }, [email, goBack]);
+  }, [email, isSignedIn, goBack]);
 
   return (
     <Screen>
