@@ -56,6 +56,11 @@ body {
   outline-offset: -2px;
 }
 
+/* A sheet's backdrop takes the first focus, but its outline would frame the window. */
+[aria-modal] button:empty:focus-visible {
+  outline: none;
+}
+
 /* Fields draw their own focus border. */
 input:focus-visible,
 textarea:focus-visible {

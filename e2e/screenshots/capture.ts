@@ -23,7 +23,10 @@ const saveScreenshot = async (page: Page, fileName: string) => {
 };
 
 const checkAccessibility = async (page: Page, name: string) => {
-  const {violations} = await new AxeBuilder({page}).analyze();
+  // react-native-web keeps aria-modal on a covered Modal but removes its role.
+  const {violations} = await new AxeBuilder({page})
+    .exclude('[aria-modal]:not([role])')
+    .analyze();
   const severeViolations = violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .map(({id, nodes}) => `${id}: ${nodes[0].html.slice(0, 300)}`);

@@ -8,8 +8,10 @@ import {
   sendDisappearingFile,
   sendText,
 } from '../support/chats';
+import {pressShutter} from '../support/media';
 import {connectSeededMember, createMember} from '../support/members';
-import {captureScreen} from './capture';
+import {apiUrl} from '../support/stack';
+import {captureScreen, preloadLanguages} from './capture';
 
 test('chats with history', async ({page}) => {
   await openApp(page, await connectSeededMember('free@example.com'), '/chats');
@@ -39,6 +41,7 @@ test('chats with history', async ({page}) => {
   await captureScreen(page, 'chats-recording');
   await getButton(page, 'Discard recording').click();
 
+  await preloadLanguages(page);
   await page.context().setOffline(true);
   await sendText(page, 'Ten it is');
   await captureScreen(page, 'chats-offline');
@@ -77,4 +80,50 @@ test('chats between strangers', async ({page, browser}) => {
   await page.getByText('Unavailable member').waitFor();
   await captureScreen(page, 'chats-unavailable');
   await samPage.context().close();
+});
+
+test('chat with a member who deletes their account', async ({
+  page,
+  browser,
+}) => {
+  const [kim, sam] = [await createMember('Kim'), await createMember('Sam')];
+  const samPage = await openThreadOnBothDevices(page, browser, [kim, sam]);
+  await getButton(samPage, 'Camera').click();
+  await pressShutter(samPage);
+  await getButton(samPage, 'Use photo').click();
+  await samPage.getByRole('switch', {name: 'View once'}).waitFor();
+  await sendText(samPage, 'Fresh from the camera');
+  await getBubble(page, 'Fresh from the camera').waitFor();
+  await sendDisappearingFile(samPage);
+  await getBubble(page, 'Tap to view once').waitFor();
+  await getBubble(page, 'Fresh from the camera').click();
+  await captureScreen(page, 'chats-message-menu');
+  await page.keyboard.press('Escape');
+
+  await sam.request('DELETE', '/me');
+  await samPage.context().close();
+  await page.getByText('Deleted member').waitFor();
+  await captureScreen(page, 'chats-deleted-member');
+});
+
+test('chats without the server', async ({page}) => {
+  await openApp(page, await connectSeededMember('free@example.com'), '/chats');
+  await getBubble(page, 'See you at the door').click();
+  await page.getByText('Tap to view once').waitFor();
+  await page.waitForFunction(() =>
+    localStorage.getItem('clasp.queries')?.includes('hasOlderMessages'),
+  );
+
+  await page.route(`${apiUrl}/**`, route => route.abort());
+  await page.routeWebSocket(/socket\.io/, socket => socket.close());
+  await page.reload();
+  await page.getByText('Tap to view once').waitFor();
+  await sendText(page, 'Ten it is');
+  await page.getByText('Connecting').waitFor();
+  await captureScreen(page, 'chats-unreachable');
+
+  await page.goto('/chats');
+  await getBubble(page, 'Antwerp it is').click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'chats-thread-error');
 });

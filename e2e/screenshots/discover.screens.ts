@@ -1,7 +1,7 @@
 import {test, type Page} from '@playwright/test';
 import {getButton, openApp} from '../support/browser';
 import {connectSeededMember} from '../support/members';
-import {captureScreen} from './capture';
+import {captureScreen, preloadLanguages} from './capture';
 
 const openDiscover = async (
   page: Page,
@@ -65,6 +65,7 @@ test('name search, offline and error', async ({page, context}) => {
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'discover-people-error');
 
+  await preloadLanguages(page);
   await context.setOffline(true);
   await page.getByLabel('Search by name').fill('mara');
   await captureScreen(page, 'discover-people-offline');

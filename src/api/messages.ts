@@ -127,12 +127,13 @@ export const claimDisappearingMedia = async (
   messageId: string,
 ): Promise<Blob> => {
   try {
-    const response = await apiClient.post<Blob>(
+    const {data, headers} = await apiClient.post<Blob>(
       `/messages/${messageId}/view`,
       undefined,
       {responseType: 'blob', timeout: MEDIA_DOWNLOAD_TIMEOUT_MS},
     );
-    return response.data;
+    // On Android a response's Blob has no type.
+    return data.slice(0, data.size, String(headers['content-type']));
   } catch (error) {
     // The error's body is a Blob too, so only its status is known.
     const {status} = toApiError(error);

@@ -36,6 +36,8 @@ export interface MapViewProps {
   label: string;
   /** The map moves there whenever this is a new object. */
   region: MapRegion;
+  /** A map without street tiles draws rings around the centre of `region`. */
+  hasDistanceRings?: boolean;
   markers?: MapMarker[];
   isInteractive?: boolean;
   /** Called once the map is ready and after each movement. */

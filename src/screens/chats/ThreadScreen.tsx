@@ -7,6 +7,7 @@ import {QueryFallback} from '../../components/feedback/QueryBoundary';
 import {Screen} from '../../components/layout/Screen';
 import {useSheet} from '../../components/sheets/useSheet';
 import {useGoBack} from '../../hooks/useGoBack';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import type {ScreenProps} from '../../navigation/types';
 import {Composer} from './components/Composer';
 import {ConversationMenu} from './components/ConversationMenu';
@@ -21,6 +22,7 @@ const ThreadScreen = ({route}: ScreenProps<'Thread'>) => {
   const threadQuery = useThread(conversationId);
   const [menuProps, openMenu] = useSheet();
   const goBack = useGoBack();
+  const isOnline = useIsOnline();
   const conversation = conversationQuery.data;
 
   if (!conversation) {
@@ -37,7 +39,12 @@ const ThreadScreen = ({route}: ScreenProps<'Thread'>) => {
     <Screen
       key={conversationId}
       layout="fixed"
-      title={<ThreadTitle conversation={conversation} />}
+      title={
+        <ThreadTitle
+          conversation={conversation}
+          isReconnecting={!isOnline || conversationQuery.isError}
+        />
+      }
       actions={
         <IconButton
           icon={Ellipsis}

@@ -10,6 +10,10 @@ const CLUSTER_OFFSETS = [
   [-1.1, 0],
   [0, 1.1],
   [0, -1.1],
+  [-0.9, 0.9],
+  [-0.9, -0.9],
+  [0.9, -0.9],
+  [0.9, 0.9],
 ] as const;
 
 export type PinGroup<Pin> = [Pin, ...Pin[]];

@@ -15,9 +15,10 @@ export const isEventPin = (pin: Pin): pin is EventPin => 'startAt' in pin;
 
 const getPinName = (pin: Pin) => (isEventPin(pin) ? pin.title : pin.name);
 
-/** Loads the enabled layers inside `bounds`. */
+/** Loads the enabled layers inside `bounds`. Clusters keep clear of `originMarker`. */
 export const useMapMarkers = (
   bounds: Bounds | null,
+  originMarker: MapMarker,
   onSelectPins: (pins: Pin[]) => void,
 ) => {
   const {t} = useTranslation('discover');
@@ -67,7 +68,11 @@ export const useMapMarkers = (
     const pinMarkers = groupPins(pins, shownBounds).map(toPinMarker);
     const clusterMarkers = (clusters.data ?? []).map(toClusterMarker);
     return [
-      ...separateClusters(clusterMarkers, pinMarkers, shownBounds),
+      ...separateClusters(
+        clusterMarkers,
+        [originMarker, ...pinMarkers],
+        shownBounds,
+      ),
       ...pinMarkers,
     ];
   };

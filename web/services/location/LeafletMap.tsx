@@ -6,15 +6,16 @@ import {useTranslation} from 'react-i18next';
 import {MapButton} from '../../../src/components/map/MapButton';
 import type {MapViewport, MapViewProps} from '../../../src/services/location';
 import {useTheme} from '../../../src/theme';
-import {CityLabels} from './CityLabels';
 import {LeafletMarker} from './LeafletMarker';
 import './map.css';
+import {SchematicLayers} from './SchematicLayers';
 import {TILE_URL, useBaseLayers} from './useBaseLayers';
 import {useLeafletMap} from './useLeafletMap';
 
 const LeafletMap = ({
   label,
   region,
+  hasDistanceRings = false,
   markers = [],
   isInteractive = true,
   onViewportChange,
@@ -30,7 +31,8 @@ const LeafletMap = ({
 
   const themeVariables = {
     '--map-surface': colors.surface,
-    '--map-land': colors.fill,
+    '--map-green': colors.success,
+    '--map-accent': colors.accent,
     '--map-water': colors.social,
     '--map-text': colors.text,
     '--map-text-muted': colors.textMuted,
@@ -40,7 +42,12 @@ const LeafletMap = ({
     <div className={`map map-${scheme}`} style={themeVariables}>
       <div ref={containerRef} role="group" aria-label={label} />
       {map && viewport && !TILE_URL && (
-        <CityLabels map={map} bounds={viewport.bounds} />
+        <SchematicLayers
+          map={map}
+          bounds={viewport.bounds}
+          markers={markers}
+          origin={hasDistanceRings ? region : undefined}
+        />
       )}
       {map &&
         markers.map(marker => (

@@ -3,6 +3,8 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {createPortal} from 'react-dom';
 import type {MapMarker} from '../../../src/services/location';
 
+const BACKGROUND_Z_INDEX_OFFSET = -1000;
+
 interface LeafletMarkerProps {
   map: L.Map;
   marker: MapMarker;
@@ -13,21 +15,27 @@ export const LeafletMarker = ({map, marker}: LeafletMarkerProps) => {
   const {lat, lng, label, anchor, content, onPress} = marker;
   const [element] = useState(() => document.createElement('div'));
   const notifyPress = useEffectEvent(() => onPress?.());
+  const isPressable = onPress !== undefined;
 
   useEffect(() => {
     const icon = L.divIcon({html: element, className: '', iconSize: [0, 0]});
     // Leaflet's click event, unlike the button's, does not follow a drag.
-    const layer = L.marker([lat, lng], {icon, keyboard: false})
+    const layer = L.marker([lat, lng], {
+      icon,
+      keyboard: false,
+      interactive: isPressable,
+      zIndexOffset: isPressable ? 0 : BACKGROUND_Z_INDEX_OFFSET,
+    })
       .on('click', () => notifyPress())
       .addTo(map);
     return () => {
       layer.remove();
     };
-  }, [map, element, lat, lng]);
+  }, [map, element, lat, lng, isPressable]);
 
   const className = `map-marker map-marker-${anchor}`;
   return createPortal(
-    onPress ? (
+    isPressable ? (
       <button type="button" aria-label={label} className={className}>
         {content}
       </button>

@@ -1,8 +1,18 @@
 .map {
+  --map-land: color-mix(in srgb, var(--map-green) 11%, var(--map-surface));
+  --map-urban: #f7f3ee;
+  --map-grid: rgb(33 48 74 / 5%);
+
   position: absolute;
   inset: 0;
   /* Keeps Leaflet's z-indexes from covering the app's controls. */
   isolation: isolate;
+}
+
+.map-dark {
+  --map-land: color-mix(in srgb, var(--map-green) 7%, var(--map-surface));
+  --map-urban: #283146;
+  --map-grid: rgb(255 255 255 / 3.5%);
 }
 
 .map .leaflet-container {
@@ -20,6 +30,21 @@
   z-index: 100;
 }
 
+.map .leaflet-urban-pane {
+  z-index: 110;
+}
+
+.map .leaflet-grid-pane {
+  z-index: 120;
+}
+
+.map .leaflet-grid-pane .leaflet-tile {
+  background-image:
+    linear-gradient(var(--map-grid) 1px, transparent 0),
+    linear-gradient(90deg, var(--map-grid) 1px, transparent 0);
+  background-size: 32px 32px;
+}
+
 .map-dark .leaflet-tile-pane {
   filter: invert(1) hue-rotate(180deg) brightness(0.9);
 }
@@ -32,14 +57,29 @@
   stroke-width: 1;
 }
 
-.map .leaflet-overlay-pane svg {
-  filter: blur(12px);
+.map-filters {
+  position: absolute;
+  width: 0;
+  height: 0;
+}
+
+/* Merges the cities' areas into one shape with a soft contour. */
+.map .leaflet-urban-pane svg {
+  filter: url('#map-merge-shapes');
 }
 
 .map-urban-area {
-  fill: var(--map-text-muted);
-  fill-opacity: 0.08;
+  fill: var(--map-urban);
+  fill-opacity: 1;
   stroke: none;
+}
+
+.map-ring {
+  fill: none;
+  stroke: var(--map-accent);
+  stroke-opacity: 0.45;
+  stroke-width: 1;
+  stroke-dasharray: 3 5;
 }
 
 .map-label span {
@@ -54,6 +94,14 @@
   color: var(--map-text);
   font-family: PlusJakartaSans-Bold, sans-serif;
   font-size: 13px;
+}
+
+.map-label.distance span {
+  padding: 0 7px;
+  border-radius: 9px;
+  background: var(--map-surface);
+  color: var(--map-accent);
+  font-family: PlusJakartaSans-SemiBold, sans-serif;
 }
 
 .map-marker {
@@ -89,7 +137,7 @@
 
 .map .leaflet-container .leaflet-control-attribution,
 .map .leaflet-container .leaflet-control-scale-line {
-  background: var(--map-land);
+  background: var(--map-surface);
   color: var(--map-text-muted);
   font-size: 10px;
   text-shadow: none;
@@ -101,6 +149,7 @@
 }
 
 .map .leaflet-container .leaflet-control-scale-line {
-  border-width: 0 0 1px;
+  border-width: 0 0 2px;
+  border-radius: 4px 4px 0 0;
   border-color: var(--map-text-muted);
 }

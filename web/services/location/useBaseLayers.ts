@@ -3,11 +3,11 @@ import {useEffect} from 'react';
 import {feature} from 'topojson-client';
 import type {GeometryCollection, Topology} from 'topojson-specification';
 import outlineUrl from 'world-atlas/countries-50m.json?url';
+import {OUTLINE_PANE} from './useLeafletMap';
 
 export const TILE_URL: string | undefined = import.meta.env.VITE_TILE_URL;
 const TILE_ATTRIBUTION = import.meta.env.VITE_TILE_ATTRIBUTION;
 const OUTLINE_ATTRIBUTION = 'Natural Earth · GeoNames';
-const OUTLINE_PANE = 'outline';
 const ANTARCTICA_ID = '010';
 
 /** Keeps a ring that crosses the antimeridian from being drawn across the map. */
@@ -40,7 +40,6 @@ export const useBaseLayers = (map: L.Map | undefined): void => {
     if (!map) {
       return;
     }
-    map.createPane(OUTLINE_PANE);
     const layers = L.layerGroup([], {attribution: OUTLINE_ATTRIBUTION});
     layers.addTo(map);
     if (TILE_URL) {

@@ -3,6 +3,10 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {MapRegion, MapViewport} from '../../../src/services/location';
 import {createBounds, wrapLongitude} from '../../../src/utils/geo';
 
+export const OUTLINE_PANE = 'outline';
+export const URBAN_PANE = 'urban';
+export const GRID_PANE = 'grid';
+
 const WORLD_BOUNDS = L.latLngBounds([-70, -195], [84, 195]);
 const STATIC_OPTIONS: L.MapOptions = {
   dragging: false,
@@ -36,6 +40,7 @@ const createMap = (container: HTMLElement, isInteractive: boolean): L.Map => {
     trackResize: false,
     ...(isInteractive ? {} : STATIC_OPTIONS),
   });
+  [OUTLINE_PANE, URBAN_PANE, GRID_PANE].forEach(name => map.createPane(name));
   map.attributionControl.setPrefix(false);
   L.control.scale({imperial: false}).addTo(map);
   return map;

@@ -63,7 +63,7 @@ export const AttachmentSheet = ({
             }}
             style={styles.source}>
             <IconTile icon={icon} size={54} />
-            <Text variant="caption" weight="semibold" align="center">
+            <Text variant="small" align="center">
               {t(`sources.${source}`)}
             </Text>
           </Touchable>
@@ -77,6 +77,12 @@ export const AttachmentSheet = ({
 };
 
 const styles = StyleSheet.create({
-  sources: {flexDirection: 'row', gap: spacing.xs, paddingTop: spacing.sm},
-  source: {flex: 1, alignItems: 'center', gap: spacing.sm},
+  sources: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.lg,
+    marginHorizontal: -spacing.sm,
+    paddingTop: spacing.sm,
+  },
+  source: {width: '25%', alignItems: 'center', gap: spacing.sm},
 });

@@ -6,8 +6,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ChatConversation} from '../../../api/schema';
 import {IconButton} from '../../../components/buttons/IconButton';
+import {Row} from '../../../components/layout/Stack';
 import {useMediaPicker} from '../../../components/media/useMediaPicker';
 import {useSheet} from '../../../components/sheets/useSheet';
+import {usePlatform} from '../../../services/context';
 import {useAppDispatch} from '../../../store/hooks';
 import {enqueueMessage} from '../../../store/sendQueueSlice';
 import {createStyles, spacing} from '../../../theme';
@@ -26,6 +28,7 @@ export const Composer = ({conversation}: {conversation: ChatConversation}) => {
   const {t} = useTranslation('chats');
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const {device} = usePlatform();
   const {draft, isEmpty, isTooLong, updateDraft, removeAttachment, sendDraft} =
     useMessageDraft(conversation.id);
   const signalTyping = useTypingSignal(conversation.id);
@@ -53,6 +56,11 @@ export const Composer = ({conversation}: {conversation: ChatConversation}) => {
     } else {
       picker.openLibrary(source === 'gif' ? ['animation'] : undefined);
     }
+  };
+
+  const pressPrimaryButton = () => {
+    device.triggerHaptic?.(isEmpty ? 'impact' : 'selection');
+    return isEmpty ? recorder.startRecording() : sendDraft();
   };
 
   if (recorder.status === 'recording' || recorder.status === 'stopped') {
@@ -84,29 +92,33 @@ export const Composer = ({conversation}: {conversation: ChatConversation}) => {
           isDisabled={isDisabled}
           onPress={openSheet}
         />
-        <MessageInput
-          text={draft.text}
-          isDisabled={isDisabled}
-          onChangeText={text => {
-            updateDraft({text});
-            signalTyping();
-          }}
-          onSubmit={() => canSend && sendDraft()}>
-          <IconButton
-            icon={Camera}
-            size={21}
-            color="textMuted"
-            label={t('sources.camera')}
+        <Row isFlexible style={styles.input}>
+          <MessageInput
+            text={draft.text}
             isDisabled={isDisabled}
-            onPress={() => pickAttachment('camera')}
-          />
-        </MessageInput>
+            onChangeText={text => {
+              updateDraft({text});
+              signalTyping();
+            }}
+            onSubmit={() => canSend && sendDraft()}>
+            {draft.text === '' && (
+              <IconButton
+                icon={Camera}
+                size={21}
+                color="textMuted"
+                label={t('sources.camera')}
+                isDisabled={isDisabled}
+                onPress={() => pickAttachment('camera')}
+              />
+            )}
+          </MessageInput>
+        </Row>
         <IconButton
           variant="primary"
           icon={isEmpty ? Mic : SendHorizontal}
           label={t(isEmpty ? 'voice.record' : 'composer.send')}
           isDisabled={isDisabled || isTooLong || recorder.status === 'starting'}
-          onPress={isEmpty ? recorder.startRecording : sendDraft}
+          onPress={pressPrimaryButton}
         />
       </View>
       <AttachmentSheet
@@ -127,6 +139,7 @@ const useStyles = createStyles(({colors}) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  input: {marginRight: spacing.sm},
   controls: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -34,6 +34,16 @@ const SendFailure = ({clientId, errorCode}: SendFailureProps) => {
   );
 };
 
+const DayLabel = ({timestamp}: {timestamp: string}) => {
+  // Subscribes to language changes, which do not re-render the memoised row.
+  useTranslation();
+  return (
+    <Text variant="caption" color="textMuted" style={styles.day}>
+      {formatDayLabel(timestamp)}
+    </Text>
+  );
+};
+
 interface MessageRowProps extends ThreadRow {
   onOpenMenu: (message: ThreadMessage) => void;
 }
@@ -55,11 +65,7 @@ export const MessageRow = memo(
           continuesGroup ? styles.groupedRow : styles.row,
           deliveryStatus ? styles.own : styles.received,
         ]}>
-        {startsDay && (
-          <Text variant="caption" color="textMuted" style={styles.day}>
-            {formatDayLabel(message.createdAt)}
-          </Text>
-        )}
+        {startsDay && <DayLabel timestamp={message.createdAt} />}
         <MessageBubble
           {...bubbleProps}
           onOpenMenu={hasActions ? openMenu : undefined}

@@ -13,11 +13,16 @@ import {getPeerName} from '../labels';
 
 const AVATAR_SIZE = 38;
 
+interface ThreadTitleProps {
+  conversation: ChatConversation;
+  /** The conversation could not be reloaded, so the peer's activity is unknown. */
+  isReconnecting: boolean;
+}
+
 export const ThreadTitle = ({
   conversation,
-}: {
-  conversation: ChatConversation;
-}) => {
+  isReconnecting,
+}: ThreadTitleProps) => {
   const {t} = useTranslation('chats');
   const navigation = useNavigation();
   const isTyping = useIsPeerTyping(conversation.id);
@@ -27,14 +32,17 @@ export const ThreadTitle = ({
     return (
       <Row style={styles.title}>
         <Avatar user={null} size={AVATAR_SIZE} />
-        <Text weight="bold" color="textMuted" numberOfLines={1}>
-          {getPeerName(conversation)}
-        </Text>
+        <Column isFlexible>
+          <Text weight="bold" color="textMuted" numberOfLines={2}>
+            {getPeerName(conversation)}
+          </Text>
+        </Column>
       </Row>
     );
   }
   const activityLabel = peerActivity && t(`activity.${peerActivity}`);
-  const subtitle = isTyping ? t('typing') : activityLabel;
+  const liveLabel = isTyping ? t('typing') : activityLabel;
+  const subtitle = isReconnecting ? t('connecting') : liveLabel;
   return (
     <Touchable
       onPress={() => navigation.navigate('Profile', {userId: peer.id})}

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {EventType, VenueKind} from '../../../api/schema';
 import {CountBadge} from '../../../components/feedback/CountBadge';
 import {Icon} from '../../../components/Icon';
+import {MAP_SHADOW} from '../../../components/map/MapButton';
 import {MapPin} from '../../../components/map/MapPin';
 import {Text} from '../../../components/Text';
 import {createStyles, radii, sizes} from '../../../theme';
@@ -12,7 +13,7 @@ const MAX_SHOWN_COUNT = 999;
 
 export const ClusterMarker = ({count}: {count: number}) => {
   const styles = useStyles();
-  const size = 32 + 10 * Math.log10(Math.min(count, MAX_SHOWN_COUNT));
+  const size = 34 + 10 * Math.log10(Math.min(count, MAX_SHOWN_COUNT));
   return (
     <View style={styles.cluster}>
       <View style={styles.halo} />
@@ -28,6 +29,11 @@ export const ClusterMarker = ({count}: {count: number}) => {
       </View>
     </View>
   );
+};
+
+export const OriginMarker = () => {
+  const styles = useStyles();
+  return <View style={styles.origin} />;
 };
 
 export const EventMarker = ({
@@ -58,7 +64,7 @@ export const VenueMarker = ({kind}: {kind: VenueKind}) => {
 };
 
 const useStyles = createStyles(({colors}) => ({
-  cluster: {padding: 7},
+  cluster: {padding: 5},
   halo: {
     position: 'absolute',
     top: 0,
@@ -74,7 +80,20 @@ const useStyles = createStyles(({colors}) => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  countDisc: {backgroundColor: colors.accent},
+  countDisc: {
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.accent,
+  },
+  origin: {
+    width: 18,
+    height: 18,
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: colors.onMedia,
+    backgroundColor: colors.social,
+    boxShadow: MAP_SHADOW,
+  },
   badge: {position: 'absolute', top: 0, right: 0},
   venue: {
     width: sizes.touchTarget,

@@ -10,11 +10,12 @@ import {MapButton} from '../../../components/map/MapButton';
 import {useSheet} from '../../../components/sheets/useSheet';
 import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import {usePlatform} from '../../../services/context';
-import type {Bounds, Coordinates} from '../../../services/location';
+import type {Bounds, MapMarker} from '../../../services/location';
 import {toggleMapLayer, type MapLayer} from '../../../store/discoverSlice';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {createStyles, spacing} from '../../../theme';
 import {useMapMarkers, type Pin} from '../useMapMarkers';
+import {OriginMarker} from './MapMarkers';
 import {OriginBar, type OriginProps} from './OriginBar';
 import {PinSheet} from './PinSheet';
 
@@ -22,7 +23,8 @@ const LAYERS: MapLayer[] = ['people', 'events', 'venues'];
 const INITIAL_SPAN_KM = 16;
 const BOUNDS_DELAY_MS = 150;
 
-const DiscoverMap = ({lat, lng}: Coordinates) => {
+const DiscoverMap = ({origin}: Pick<OriginProps, 'origin'>) => {
+  const {lat, lng, city} = origin;
   const {t} = useTranslation(['discover', 'common']);
   const styles = useStyles();
   const {MapView} = usePlatform().location;
@@ -30,8 +32,17 @@ const DiscoverMap = ({lat, lng}: Coordinates) => {
   const [bounds, setBounds] = useState<Bounds | null>(null);
   const [selectedPins, setSelectedPins] = useState<Pin[]>([]);
   const [pinSheet, openPinSheet] = useSheet();
+  const originMarker: MapMarker = {
+    id: 'origin',
+    lat,
+    lng,
+    label: city,
+    anchor: 'center',
+    content: <OriginMarker />,
+  };
   const {markers, isSettled, error, retry} = useMapMarkers(
     useDebouncedValue(bounds, BOUNDS_DELAY_MS),
+    originMarker,
     pins => {
       setSelectedPins(pins);
       openPinSheet();
@@ -58,7 +69,8 @@ const DiscoverMap = ({lat, lng}: Coordinates) => {
         <MapView
           label={t('panes.map')}
           region={region}
-          markers={markers}
+          hasDistanceRings
+          markers={[originMarker, ...markers]}
           onViewportChange={viewport => setBounds(viewport.bounds)}
         />
         <View style={styles.recenter}>
@@ -93,7 +105,7 @@ export const MapPane = ({origin, onOpenOrigin}: OriginProps) => {
           />
         ))}
       </OriginBar>
-      <DiscoverMap key={`${lat},${lng}`} lat={lat} lng={lng} />
+      <DiscoverMap key={`${lat},${lng}`} origin={origin} />
     </>
   );
 };

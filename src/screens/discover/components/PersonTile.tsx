@@ -52,6 +52,7 @@ export const PersonTile = memo(
     const distance =
       typeof distanceKm === 'number' && formatDistance(distanceKm);
     const isOnline = lastActive === 'online';
+    const caption = distance || (isOnline && t('online'));
 
     return (
       <Touchable
@@ -84,9 +85,9 @@ export const PersonTile = memo(
         <Row gap="xs">
           {isOnline && <View style={styles.onlineDot} />}
           {isTraveller && <Icon icon={Plane} size={12} color="onMedia" />}
-          {distance && (
+          {caption && (
             <Text {...NAME_PROPS} variant="small" weight="medium">
-              {distance}
+              {caption}
             </Text>
           )}
         </Row>

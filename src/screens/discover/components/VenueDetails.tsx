@@ -4,7 +4,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {useTranslation} from 'react-i18next';
-import {Linking, View} from 'react-native';
+import {Linking, StyleSheet, View} from 'react-native';
 import {useEvents} from '../../../api/events';
 import type {VenueDetail} from '../../../api/schema';
 import {IconButton} from '../../../components/buttons/IconButton';
@@ -19,9 +19,12 @@ import {Column} from '../../../components/layout/Stack';
 import {MapPreview} from '../../../components/map/MapPreview';
 import {Text} from '../../../components/Text';
 import {usePlatform} from '../../../services/context';
+import {sizes} from '../../../theme';
 import {joinDetails} from '../../../utils/format';
 import {EventRow} from '../../events/components/EventRow';
 import {VENUE_ICONS} from '../venueKinds';
+
+const TRAILING_ICON_SIZE = 18;
 
 const VenueFacts = ({venue}: {venue: VenueDetail}) => {
   const {t} = useTranslation('venues');
@@ -41,13 +44,15 @@ const VenueFacts = ({venue}: {venue: VenueDetail}) => {
           title={address}
           subtitle={city}
           trailing={
-            <IconButton
-              icon={Copy}
-              size={18}
-              color="textMuted"
-              label={t('detail.copyAddress')}
-              onPress={copyAddress}
-            />
+            <View style={styles.copyButton}>
+              <IconButton
+                icon={Copy}
+                size={TRAILING_ICON_SIZE}
+                color="textMuted"
+                label={t('detail.copyAddress')}
+                onPress={copyAddress}
+              />
+            </View>
           }
         />
       ) : null}
@@ -59,7 +64,13 @@ const VenueFacts = ({venue}: {venue: VenueDetail}) => {
           leading={<IconTile icon={Globe} />}
           title={t('detail.website')}
           subtitle={websiteUrl.split('/')[2]}
-          trailing={<Icon icon={ExternalLink} size={18} color="textMuted" />}
+          trailing={
+            <Icon
+              icon={ExternalLink}
+              size={TRAILING_ICON_SIZE}
+              color="textMuted"
+            />
+          }
           onPress={() => Linking.openURL(websiteUrl).catch(showErrorToast)}
         />
       ) : null}
@@ -106,3 +117,8 @@ export const VenueDetails = ({venue}: {venue: VenueDetail}) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  // Aligns the button's icon with the plain icon of the row below.
+  copyButton: {marginRight: (TRAILING_ICON_SIZE - sizes.touchTarget) / 2},
+});
