@@ -74,11 +74,18 @@ export const FilterSheet = ({isForMap, ...sheetProps}: FilterSheetProps) => {
   const renderFooter = (label: string, onPress: () => void) => (
     <>
       {isOverKinkLimit && (
-        <Notice
-          icon={Lock}
-          body={t('filters.kinkLimit', {max: maxKinkCount})}
-          action={{label: t('filters.seeMembership'), onPress: openPaywall}}
-        />
+        <>
+          <Notice
+            icon={Lock}
+            body={t('filters.kinkLimit', {max: maxKinkCount})}
+          />
+          <Button
+            variant="link"
+            isCompact
+            label={t('filters.seeMembership')}
+            onPress={openPaywall}
+          />
+        </>
       )}
       <Button label={label} onPress={onPress} />
     </>
