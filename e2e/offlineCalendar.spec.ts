@@ -26,7 +26,7 @@ test.beforeEach(async ({page}) => {
     toDate: today,
   });
 
-  await openApp(page, member, '/events');
+  await openApp(page, member);
   const storedTexts = [
     `"detail","${event.id}"`,
     trip.id,

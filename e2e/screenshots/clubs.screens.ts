@@ -31,6 +31,9 @@ test('club as a member', async ({page}) => {
   await captureScreen(page, 'clubs-events');
   await openTab(page, 'Members');
   await captureScreen(page, 'clubs-members');
+  await page.getByRole('tab', {name: 'Members'}).hover();
+  await page.mouse.wheel(0, 400);
+  await captureScreen(page, 'clubs-scrolled');
 });
 
 test('club as a visitor', async ({page}) => {

@@ -1,7 +1,7 @@
 import {test, type Page} from '@playwright/test';
 import {getButton, openApp} from '../support/browser';
 import {connectSeededMember} from '../support/members';
-import {captureScreen} from './capture';
+import {captureScreen, preloadLanguages} from './capture';
 
 const openEvent = async (
   page: Page,
@@ -86,6 +86,7 @@ test('guest list of a paying member', async ({page}) => {
 test('event page offline', async ({page, context}) => {
   await openEvent(page, 'free@example.com', 'query=Rope basics');
   await waitForText(page, 'Getting there');
+  await preloadLanguages(page);
   await context.setOffline(true);
   await waitForText(page, "You're offline");
   await captureScreen(page, 'events-offline');

@@ -24,7 +24,7 @@ export type EventFilters = Omit<
 >;
 
 const ATTENDEE_PAGE_SIZE = 50;
-const OFFLINE_COPY_STALE_MS = 60 * 60 * 1000;
+export const OFFLINE_COPY_STALE_MS = 60 * 60 * 1000;
 
 export const eventKeys = {
   all: ['events'],

@@ -9,7 +9,7 @@ import {usePersonalCalendar} from './calendar';
 import {useEvent} from './events';
 import {useOfflineCopies} from './offlineCopies';
 import {queryClient} from './queryClient';
-import {useTrip} from './trips';
+import {useTrip, useTripList} from './trips';
 
 const CALENDAR = {events: [], trips: [buildTrip()], birthdays: []};
 
@@ -20,6 +20,7 @@ beforeEach(async () => {
   mockRoute('get', '/calendar', CALENDAR);
   mockRoute('get', '/trips', buildPage([buildTrip()]));
   mockRoute('get', '/events', buildPage([buildEvent()]));
+  mockRoute('get', '/trips/antwerp/events', buildPage([buildEvent()]));
   const detailRequests = mockRoute('get', '/events/party', buildEvent());
   renderHook(useOfflineCopies, {wrapper: createWrapper()});
   await waitFor(() => expect(detailRequests).toHaveLength(1));
@@ -35,6 +36,12 @@ test('a calendar that was never opened is readable offline', () => {
 
 test('a trip that was never opened is readable offline', () => {
   expect(readData(() => useTrip('antwerp'))).toEqual(buildTrip());
+});
+
+test("a trip's events are readable offline", () => {
+  const events = readData(() => useTripList('antwerp', 'events'));
+
+  expect(events).toEqual([buildEvent()]);
 });
 
 test('an own event that was never opened is readable offline', () => {

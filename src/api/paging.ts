@@ -1,4 +1,5 @@
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -27,14 +28,14 @@ interface PagedQueryOptions {
 const flattenPages = <Item>(data: PagedData<Item>): Item[] =>
   data.pages.flatMap(page => page.items);
 
-export const usePagedQuery = <Item>({
+export const buildPagedOptions = <Item>({
   queryKey,
   path,
   params,
   isEnabled,
   isPersisted,
-}: PagedQueryOptions): PagedQuery<Item> =>
-  useInfiniteQuery({
+}: PagedQueryOptions) =>
+  infiniteQueryOptions({
     queryKey,
     queryFn: ({pageParam}) =>
       fetchJson<Page<Item>>(path, {...params, cursor: pageParam}),
@@ -44,6 +45,10 @@ export const usePagedQuery = <Item>({
     enabled: isEnabled,
     meta: {isPersisted},
   });
+
+export const usePagedQuery = <Item>(
+  options: PagedQueryOptions,
+): PagedQuery<Item> => useInfiniteQuery(buildPagedOptions<Item>(options));
 
 /** Builds a `setQueriesData` updater that maps or filters each page's items. */
 export const updatePagedItems =

@@ -4,9 +4,11 @@ import {
   useQueryClient,
   type QueryClient,
 } from '@tanstack/react-query';
+import {useEffect} from 'react';
 import {apiClient, fetchJson} from './client';
 import {useCreationRequest} from './creation';
-import {usePagedQuery, type PagedData} from './paging';
+import {OFFLINE_COPY_STALE_MS} from './events';
+import {buildPagedOptions, usePagedQuery, type PagedData} from './paging';
 import type {
   EventSummary,
   OwnTrip,
@@ -70,15 +72,30 @@ export const useTrip = (tripId: string | undefined) => {
   });
 };
 
+const buildTripListRequest = (tripId: string, list: keyof TripLists) => ({
+  queryKey: tripKeys.list(tripId, list),
+  path: `/trips/${tripId}/${list}`,
+  isPersisted: list === 'events',
+});
+
 export const useTripList = <List extends keyof TripLists>(
   tripId: string,
   list: List,
-) =>
-  usePagedQuery<TripLists[List]>({
-    queryKey: tripKeys.list(tripId, list),
-    path: `/trips/${tripId}/${list}`,
-    isPersisted: list === 'events',
-  });
+) => usePagedQuery<TripLists[List]>(buildTripListRequest(tripId, list));
+
+/** Caches the member's planned trips and the first page of each one's events. */
+export const useOfflineTripCopies = (): void => {
+  const queryClient = useQueryClient();
+  const {data: trips} = useOwnTrips(false);
+  useEffect(() => {
+    for (const {id} of trips ?? []) {
+      queryClient.prefetchInfiniteQuery({
+        ...buildPagedOptions(buildTripListRequest(id, 'events')),
+        staleTime: OFFLINE_COPY_STALE_MS,
+      });
+    }
+  }, [trips, queryClient]);
+};
 
 export const useTripLocals = ({id, lat, lng, radiusKm}: OwnTrip) =>
   usePagedQuery<PersonCard>({

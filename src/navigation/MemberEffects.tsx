@@ -1,4 +1,5 @@
 import {useReceiptDelivery} from '../api/billing';
+import {useOfflineCopies} from '../api/offlineCopies';
 import {ChatSync} from '../screens/chats/ChatSync';
 import {useNotificationDelivery} from '../screens/settings/useNotificationDelivery';
 
@@ -6,5 +7,6 @@ import {useNotificationDelivery} from '../screens/settings/useNotificationDelive
 export const MemberEffects = () => {
   useNotificationDelivery();
   useReceiptDelivery();
+  useOfflineCopies();
   return <ChatSync />;
 };

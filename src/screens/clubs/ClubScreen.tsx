@@ -52,6 +52,7 @@ const ClubScreen = ({route}: ScreenProps<'Club'>) => {
     <Screen
       variant="overlay"
       layout="fixed"
+      title={club.name}
       actions={<ClubMenu club={club} />}
       footer={isJoinable && <JoinControls club={club} />}>
       <ClubContent key={club.id} club={club} />

@@ -97,6 +97,7 @@ const EventScreen = ({route}: ScreenProps<'Event'>) => {
     <Screen
       variant="overlay"
       layout="fixed"
+      title={event.title}
       footer={renderFooter()}
       actions={
         <>

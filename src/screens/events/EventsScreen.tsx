@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useOfflineCopies} from '../../api/offlineCopies';
 import {IconButton} from '../../components/buttons/IconButton';
 import {Screen} from '../../components/layout/Screen';
 import {TopTabs} from '../../components/layout/TopTabs';
@@ -28,7 +27,6 @@ const EventsScreen = ({route, navigation}: TabScreenProps<'Events'>) => {
     onChange: (changes: Partial<FilterSelection>) =>
       setSelection(current => ({...current, ...changes})),
   };
-  useOfflineCopies();
 
   return (
     <Screen

@@ -89,6 +89,7 @@ const TripScreen = ({route, navigation}: ScreenProps<'Trip'>) => {
     <Screen
       variant="overlay"
       layout="fixed"
+      title={query.data.city}
       actions={
         <IconButton
           variant="overlay"

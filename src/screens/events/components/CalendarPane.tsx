@@ -2,14 +2,15 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useEventDays, useEvents} from '../../../api/events';
+import {Button} from '../../../components/buttons/Button';
 import {
   getMonth,
   getMonthRange,
   getToday,
 } from '../../../components/calendar/days';
 import {MonthCalendar} from '../../../components/calendar/MonthCalendar';
-import {Notice} from '../../../components/feedback/Notice';
 import {RowsSkeleton} from '../../../components/feedback/Skeleton';
+import {Card} from '../../../components/layout/Card';
 import {PagedList} from '../../../components/layout/PagedList';
 import {Text} from '../../../components/Text';
 import {createStyles, spacing} from '../../../theme';
@@ -70,10 +71,6 @@ export const CalendarPane = ({selection, onChange}: FilterProps) => {
       </Text>
     </>
   );
-  const showAllAction = {
-    label: t('upcoming.showAll'),
-    onPress: () => onChange(UNFILTERED_SELECTION),
-  };
 
   return (
     <>
@@ -85,18 +82,18 @@ export const CalendarPane = ({selection, onChange}: FilterProps) => {
           ListHeaderComponent={header}
           skeleton={<RowsSkeleton rowCount={2} />}
           emptyState={
-            <View style={styles.item}>
-              <Notice
-                body={t(
-                  selectedDay ? 'calendar.emptyDay' : 'calendar.emptyMonth',
-                )}
-                action={
-                  isFiltered({...selection, dates: null})
-                    ? showAllAction
-                    : undefined
-                }
-              />
-            </View>
+            <Card style={styles.emptyCard}>
+              <Text color="textMuted" align="center">
+                {t(selectedDay ? 'calendar.emptyDay' : 'calendar.emptyMonth')}
+              </Text>
+              {isFiltered({...selection, dates: null}) && (
+                <Button
+                  variant="tinted"
+                  label={t('upcoming.showAll')}
+                  onPress={() => onChange(UNFILTERED_SELECTION)}
+                />
+              )}
+            </Card>
           }
           renderItem={({item}) => (
             <View style={styles.item}>
@@ -116,5 +113,6 @@ const useStyles = createStyles(({colors}) => ({
   calendar: {backgroundColor: colors.surface},
   agenda: {flex: 1, backgroundColor: colors.canvas},
   heading: {padding: spacing.lg, paddingBottom: spacing.sm},
+  emptyCard: {marginHorizontal: spacing.lg, padding: spacing.lg},
   item: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
 }));
