@@ -55,8 +55,9 @@ const buildDetailOptions = (eventId: string) =>
     meta: {isPersisted: true},
   });
 
+/** Always reloads on mount, because others' RSVPs change the cached counts. */
 export const useEvent = (eventId: string) =>
-  useQuery(buildDetailOptions(eventId));
+  useQuery({...buildDetailOptions(eventId), staleTime: 0});
 
 export const useEvents = (
   filters: EventFilters,
