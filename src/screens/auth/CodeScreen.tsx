@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRequestCode, useSignIn} from '../../api/auth';
 import {Screen} from '../../components/layout/Screen';
@@ -10,17 +10,17 @@ import {useCodeDelivery} from './useCodeDelivery';
 const CodeScreen = () => {
   const {t} = useTranslation('auth');
   const goBack = useGoBack();
-  const email = useAppSelector(state => state.auth.pendingEmail);
-  const isSignedIn = useAppSelector(state => state.auth.isSignedIn);
+  const pendingEmail = useAppSelector(state => state.auth.pendingEmail);
+  // Signing in clears `pendingEmail` before the next stage replaces this screen.
+  const [email] = useState(pendingEmail);
   const delivery = useCodeDelivery(useRequestCode());
   const signIn = useSignIn();
 
   useEffect(() => {
-    // Signing in also clears `email`; the next stage then replaces this screen.
-    if (!email && !isSignedIn) {
+    if (!email) {
       goBack();
     }
-  }, [email, isSignedIn, goBack]);
+  }, [email, goBack]);
 
   return (
     <Screen>
