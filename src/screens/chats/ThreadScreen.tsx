@@ -1,5 +1,4 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConversation} from '../../api/chats';
 import {useThread} from '../../api/messages';
@@ -25,15 +24,6 @@ const ThreadScreen = ({route}: ScreenProps<'Thread'>) => {
   const goBack = useGoBack();
   const isOnline = useIsOnline();
   const conversation = conversationQuery.data;
-  const isPeerDeleted = conversation?.isPeerDeleted;
-  const {refetch: refetchThread} = threadQuery;
-
-  // Only the conversation is polled, and a deletion also removes the peer's media.
-  useEffect(() => {
-    if (isPeerDeleted) {
-      refetchThread({cancelRefetch: false});
-    }
-  }, [isPeerDeleted, refetchThread]);
 
   if (!conversation) {
     return (

@@ -1,6 +1,6 @@
 import type {Bounds, Coordinates, MapMarker} from '../../services/location';
 
-const MARKERS_PER_MAP_HEIGHT = 14;
+const MARKER_HEIGHT = 40;
 /** In marker sizes northwards and eastwards, in order of preference. */
 const CLUSTER_OFFSETS = [
   [0, 0],
@@ -19,8 +19,11 @@ const CLUSTER_OFFSETS = [
 export type PinGroup<Pin> = [Pin, ...Pin[]];
 
 /** The degrees of latitude and longitude that one marker covers. */
-const getMarkerSize = ({south, north}: Bounds): Coordinates => {
-  const lat = (north - south) / MARKERS_PER_MAP_HEIGHT;
+const getMarkerSize = (
+  {south, north}: Bounds,
+  mapHeight: number,
+): Coordinates => {
+  const lat = ((north - south) * MARKER_HEIGHT) / mapHeight;
   return {lat, lng: lat / Math.cos(((south + north) * Math.PI) / 360)};
 };
 
@@ -31,8 +34,9 @@ const areOverlapping = (a: Coordinates, b: Coordinates, size: Coordinates) =>
 export const groupPins = <Pin extends Coordinates>(
   pins: Pin[],
   bounds: Bounds,
+  mapHeight: number,
 ): PinGroup<Pin>[] => {
-  const size = getMarkerSize(bounds);
+  const size = getMarkerSize(bounds, mapHeight);
   const groups: PinGroup<Pin>[] = [];
   for (const pin of pins) {
     const group = groups.find(([first]) => areOverlapping(first, pin, size));
@@ -50,8 +54,9 @@ export const separateClusters = (
   clusters: MapMarker[],
   pins: MapMarker[],
   bounds: Bounds,
+  mapHeight: number,
 ): MapMarker[] => {
-  const size = getMarkerSize(bounds);
+  const size = getMarkerSize(bounds, mapHeight);
   const pinCenters = pins.map(({lat, lng, anchor}) => ({
     lat: anchor === 'bottom' ? lat + size.lat * 0.6 : lat,
     lng,

@@ -18,6 +18,7 @@ const getPinName = (pin: Pin) => (isEventPin(pin) ? pin.title : pin.name);
 /** Loads the enabled layers inside `bounds`. Clusters keep clear of `originMarker`. */
 export const useMapMarkers = (
   bounds: Bounds | null,
+  mapHeight: number,
   originMarker: MapMarker,
   onSelectPins: (pins: Pin[]) => void,
 ) => {
@@ -65,13 +66,14 @@ export const useMapMarkers = (
 
   const buildMarkers = (shownBounds: Bounds): MapMarker[] => {
     const pins = [...(events.data ?? []), ...(venues.data ?? [])];
-    const pinMarkers = groupPins(pins, shownBounds).map(toPinMarker);
+    const pinMarkers = groupPins(pins, shownBounds, mapHeight).map(toPinMarker);
     const clusterMarkers = (clusters.data ?? []).map(toClusterMarker);
     return [
       ...separateClusters(
         clusterMarkers,
         [originMarker, ...pinMarkers],
         shownBounds,
+        mapHeight,
       ),
       ...pinMarkers,
     ];

@@ -5,9 +5,15 @@ import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {dequeueMessage} from '../../../store/sendQueueSlice';
 import {buildThreadRows, type ThreadRow} from '../threadRows';
 
+const removeMedia = (message: ChatMessage): ChatMessage => ({
+  ...message,
+  media: null,
+  disappearing: false,
+});
+
 /** Combines the stored messages with those that are still queued. */
 export const useThreadRows = (
-  {id, peerId, peerReadSequenceNumber}: ChatConversation,
+  {id, peerId, peerReadSequenceNumber, isPeerDeleted}: ChatConversation,
   messages: ChatMessage[] | undefined,
 ): ThreadRow[] => {
   const dispatch = useAppDispatch();
@@ -35,9 +41,22 @@ export const useThreadRows = (
 
   return useMemo(() => {
     const unsent = queue.filter(({clientId}) => !storedClientIds.has(clientId));
-    return buildThreadRows([...(messages ?? []), ...unsent], {
+    // The server stops serving a deleted member's media before it purges the rows.
+    const stored = (messages ?? []).map(message =>
+      isPeerDeleted && message.senderId === peerId
+        ? removeMedia(message)
+        : message,
+    );
+    return buildThreadRows([...stored, ...unsent], {
       peerId,
       peerReadSequenceNumber,
     });
-  }, [messages, queue, storedClientIds, peerId, peerReadSequenceNumber]);
+  }, [
+    messages,
+    queue,
+    storedClientIds,
+    peerId,
+    peerReadSequenceNumber,
+    isPeerDeleted,
+  ]);
 };

@@ -21,6 +21,7 @@ import {PinSheet} from './PinSheet';
 
 const LAYERS: MapLayer[] = ['people', 'events', 'venues'];
 const INITIAL_SPAN_KM = 16;
+const DEFAULT_MAP_HEIGHT = 560;
 const BOUNDS_DELAY_MS = 150;
 
 const DiscoverMap = ({origin}: Pick<OriginProps, 'origin'>) => {
@@ -30,6 +31,7 @@ const DiscoverMap = ({origin}: Pick<OriginProps, 'origin'>) => {
   const {MapView} = usePlatform().location;
   const [region, setRegion] = useState({lat, lng, spanKm: INITIAL_SPAN_KM});
   const [bounds, setBounds] = useState<Bounds | null>(null);
+  const [mapHeight, setMapHeight] = useState(DEFAULT_MAP_HEIGHT);
   const [selectedPins, setSelectedPins] = useState<Pin[]>([]);
   const [pinSheet, openPinSheet] = useSheet();
   const originMarker: MapMarker = {
@@ -42,6 +44,7 @@ const DiscoverMap = ({origin}: Pick<OriginProps, 'origin'>) => {
   };
   const {markers, isSettled, error, retry} = useMapMarkers(
     useDebouncedValue(bounds, BOUNDS_DELAY_MS),
+    mapHeight,
     originMarker,
     pins => {
       setSelectedPins(pins);
@@ -65,7 +68,11 @@ const DiscoverMap = ({origin}: Pick<OriginProps, 'origin'>) => {
 
   return (
     <>
-      <View style={styles.map}>
+      <View
+        style={styles.map}
+        onLayout={({nativeEvent}) =>
+          setMapHeight(nativeEvent.layout.height || DEFAULT_MAP_HEIGHT)
+        }>
         <MapView
           label={t('panes.map')}
           region={region}
