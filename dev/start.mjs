@@ -66,7 +66,13 @@ const {result} = concurrently(
     {name: 'web', command: getWebCommand(), env: {CLASP_API_URL: apiUrl}},
     ...(flags['no-metro']
       ? []
-      : [{name: 'metro', command: 'react-native start --no-interactive'}]),
+      : [
+          {
+            name: 'metro',
+            command: 'react-native start --no-interactive',
+            env: {CLASP_API_URL: apiUrl, CLASP_WEB_URL: webUrl, ...process.env},
+          },
+        ]),
   ],
   {killOthersOn: ['failure', 'success'], prefixColors: 'auto', padPrefix: true},
 );
