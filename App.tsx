@@ -6,7 +6,11 @@ import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
-import {persistOptions, queryClient} from './src/api/queryClient';
+import {
+  persistOptions,
+  queryClient,
+  refreshRestoredQueries,
+} from './src/api/queryClient';
 import {Overlays} from './src/components/feedback/Overlays';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import {AppLockGate} from './src/screens/settings/AppLockGate';
@@ -26,7 +30,8 @@ export const App = ({services}: {services: Services}) => {
         <PersistGate persistor={persistor} onBeforeLift={loadPreferredLanguage}>
           <PersistQueryClientProvider
             client={queryClient}
-            persistOptions={persistOptions}>
+            persistOptions={persistOptions}
+            onSuccess={refreshRestoredQueries}>
             <GestureHandlerRootView style={styles.root}>
               <SafeAreaProvider>
                 <KeyboardProvider>

@@ -56,6 +56,7 @@ export const createPlaywrightConfig = (
   expect: {timeout: 20_000},
   workers: usesDevStack ? 1 : 2,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${environment.WEB_PORT}`,

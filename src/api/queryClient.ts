@@ -78,3 +78,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     serializeData: keepFirstPage,
   },
 };
+
+/** Restored data shows at once, but may have been removed or blocked since. */
+export const refreshRestoredQueries = (): Promise<void> =>
+  queryClient.invalidateQueries({refetchType: 'none'});
