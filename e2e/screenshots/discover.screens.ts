@@ -90,7 +90,10 @@ test('map', async ({page}) => {
   await captureScreen(page, 'discover-map-europe');
 
   await getButton(page, /\d\d people/).press('Enter');
-  await waitForGrid(page);
+  // Members that other screenshot files create change who is in the first rows.
+  await getButton(page, /, \d\d$/)
+    .first()
+    .waitFor();
   await captureScreen(page, 'discover-cluster');
 });
 

@@ -17,21 +17,27 @@ export const LeafletMarker = ({map, marker}: LeafletMarkerProps) => {
   const notifyPress = useEffectEvent(() => onPress?.());
   const isPressable = onPress !== undefined;
 
-  useEffect(() => {
-    const icon = L.divIcon({html: element, className: '', iconSize: [0, 0]});
-    // Leaflet's click event, unlike the button's, does not follow a drag.
-    const layer = L.marker([lat, lng], {
-      icon,
+  const [layer] = useState(() =>
+    L.marker([lat, lng], {
+      icon: L.divIcon({html: element, className: '', iconSize: [0, 0]}),
       keyboard: false,
       interactive: isPressable,
       zIndexOffset: isPressable ? 0 : BACKGROUND_Z_INDEX_OFFSET,
-    })
-      .on('click', () => notifyPress())
-      .addTo(map);
+    }),
+  );
+
+  useEffect(() => {
+    // Leaflet's click event, unlike the button's, does not follow a drag.
+    layer.on('click', () => notifyPress()).addTo(map);
     return () => {
-      layer.remove();
+      layer.off('click').remove();
     };
-  }, [map, element, lat, lng, isPressable]);
+  }, [map, layer]);
+
+  // Moving the layer, unlike replacing it, keeps the keyboard focus on its button.
+  useEffect(() => {
+    layer.setLatLng([lat, lng]);
+  }, [layer, lat, lng]);
 
   const className = `map-marker map-marker-${anchor}`;
   return createPortal(
