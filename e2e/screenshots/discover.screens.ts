@@ -86,7 +86,7 @@ test('map', async ({page}) => {
   for (let step = 0; step < 7; step++) {
     await getButton(page, 'Zoom out').click({delay: 400});
   }
-  await page.getByText('Paris').waitFor();
+  await page.getByText('Rome', {exact: true}).waitFor();
   await captureScreen(page, 'discover-map-europe');
 
   await getButton(page, /\d\d people/).press('Enter');
