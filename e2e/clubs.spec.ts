@@ -1,6 +1,7 @@
 import {expect, test} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import {getButton, openApp, openSecondDevice} from './support/browser';
+import {chooseFiles} from './support/media';
 import {createMember, getDemoImagePath, type Member} from './support/members';
 
 const createClub = (owner: Member, fields = {}) =>
@@ -83,9 +84,7 @@ test('the owner uploads a cover', async ({page}) => {
   await getButton(page, 'More options').click();
   await getButton(page, 'Edit club').click();
   await getButton(page, 'Add a photo').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose from library').click();
-  await (await fileChooser).setFiles(getDemoImagePath('bar-1'));
+  await chooseFiles(page, 'Choose from library', getDemoImagePath('bar-1'));
   await getButton(page, 'Done').click();
   await getButton(page, 'Change photo').waitFor();
   await getButton(page, 'Save').click();

@@ -2,6 +2,7 @@ import {expect, test, type Page} from '@playwright/test';
 import {format} from 'date-fns';
 import {readFileSync} from 'node:fs';
 import {getButton, openApp} from './support/browser';
+import {chooseFiles} from './support/media';
 import {createEvent, NEXT_WEEK, sendRsvp} from './support/events';
 import {
   createFriendship,
@@ -87,11 +88,11 @@ test('a guest adds two photos to the gallery', async ({page}) => {
   await openApp(page, guest, `/events/${event.id}/gallery`);
 
   await getButton(page, 'Add photos').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose from library').click();
-  await (
-    await fileChooser
-  ).setFiles(['party-1', 'bar-1'].map(getDemoImagePath));
+  await chooseFiles(
+    page,
+    'Choose from library',
+    ['party-1', 'bar-1'].map(getDemoImagePath),
+  );
 
   await expect(getButton(page, /^Photo \d/)).toHaveCount(2);
 });

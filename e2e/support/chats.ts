@@ -1,5 +1,6 @@
 import {expect, type Browser, type Page} from '@playwright/test';
 import {getButton, openApp, openSecondDevice} from './browser';
+import {chooseFiles} from './media';
 import {getDemoImagePath, type Member} from './members';
 
 export const getComposer = (page: Page) =>
@@ -35,9 +36,7 @@ export const attachFile = async (
   filePath = getDemoImagePath('party-1'),
 ) => {
   await getButton(page, 'Attach').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Library').click();
-  await (await fileChooser).setFiles(filePath);
+  await chooseFiles(page, 'Library', filePath);
   await expect(page.getByRole('switch', {name: 'View once'})).toBeVisible();
 };
 

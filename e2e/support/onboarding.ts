@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {getButton} from './browser';
+import {chooseFiles} from './media';
 import {getDemoImagePath} from './members';
 
 export const requestCode = async (page: Page, email: string) => {
@@ -27,9 +28,11 @@ export const fillBasics = async (
 
 export const addProfilePhoto = async (page: Page) => {
   await getButton(page, 'Add a photo').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose from library').click();
-  await (await fileChooser).setFiles(getDemoImagePath('portrait-26'));
+  await chooseFiles(
+    page,
+    'Choose from library',
+    getDemoImagePath('portrait-26'),
+  );
   await getButton(page, 'Done').click();
   await getButton(page, 'Remove photo 1').waitFor();
 };
