@@ -4,8 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Request
 from starlette.concurrency import run_in_threadpool
 
-from clasp.auth.dependencies import DetachedAccount, Viewer
-from clasp.auth.policy import check_community_access
+from clasp.auth.dependencies import DetachedViewer, Viewer
 from clasp.dependencies import AppRuntime, RequestSession
 from clasp.media.limits import MAX_VIDEO_BYTES
 from clasp.media.multipart import FILE_REQUEST_BODY, receive_file
@@ -34,11 +33,10 @@ def list_own_reports(session: RequestSession, viewer: Viewer, paging: Paging) ->
 async def upload_report_evidence(
     request: Request,
     runtime: AppRuntime,
-    user: DetachedAccount,
+    user: DetachedViewer,
     report_id: Annotated[UUID, Path(alias="reportId")],
 ) -> None:
     """Add the bytes of viewed disappearing media to the report on its message."""
-    check_community_access(user)
     message = await runtime.run_transaction(
         lambda session: uploads.get_reported_message(session, user.id, report_id)
     )
