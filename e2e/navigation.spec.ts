@@ -1,5 +1,5 @@
 import {expect, test, type Page} from '@playwright/test';
-import {getButton, openApp} from './support/browser';
+import {getButton, openApp, setBrowserFontSize} from './support/browser';
 import {
   createAccount,
   createMember,
@@ -84,4 +84,14 @@ test('the rail of a wide window leads from a detail screen to a tab', async ({
     page.getByRole('heading', {name: 'Chats'}).first(),
   ).toBeVisible();
   await expect(page.getByRole('tab', {selected: true})).toHaveText('Chats');
+});
+
+test("text follows the browser's font size setting", async ({page}) => {
+  await page.goto('/');
+  const emailField = page.getByLabel('Your e-mail');
+  await emailField.waitFor();
+
+  await setBrowserFontSize(page, 24);
+
+  await expect(emailField).toHaveCSS('font-size', '24px');
 });

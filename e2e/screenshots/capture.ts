@@ -1,12 +1,15 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
 import path from 'node:path';
+import {setBrowserFontSize} from '../support/browser';
 import {projectDirectory} from '../support/stack';
 
 const ANIMATION_DURATION_MS = 400;
+const DEFAULT_FONT_SIZE = 16;
 const EXTRA_LAYOUTS = [
-  {suffix: 'narrow', language: 'de', viewport: {width: 320, height: 640}},
-  {suffix: 'wide', language: 'en', viewport: {width: 1280, height: 800}},
+  {suffix: 'narrow', language: 'de', fontScale: 1, width: 320, height: 640},
+  {suffix: 'large', language: 'en', fontScale: 2, width: 390, height: 844},
+  {suffix: 'wide', language: 'en', fontScale: 1, width: 1280, height: 800},
 ];
 
 const saveScreenshot = async (page: Page, fileName: string) => {
@@ -42,7 +45,7 @@ export const preloadLanguages = async (page: Page) => {
 
 /**
  * Saves the screen in light and dark. Unless QUICK is set, it also runs axe on
- * both and saves a narrow window in German and a wide one.
+ * both and saves a narrow window in German, 200% text and a wide window.
  */
 export const captureScreen = async (page: Page, name: string) => {
   for (const colorScheme of ['dark', 'light'] as const) {
@@ -54,8 +57,9 @@ export const captureScreen = async (page: Page, name: string) => {
   }
   if (!process.env.QUICK) {
     const originalViewport = page.viewportSize()!;
-    for (const {suffix, language, viewport} of EXTRA_LAYOUTS) {
+    for (const {suffix, language, fontScale, ...viewport} of EXTRA_LAYOUTS) {
       await page.evaluate(code => window.changeLanguage(code), language);
+      await setBrowserFontSize(page, DEFAULT_FONT_SIZE * fontScale);
       await page.setViewportSize(viewport);
       await saveScreenshot(page, `${name}.${suffix}`);
     }

@@ -26,5 +26,11 @@ export const openSecondDevice = async (
   return page;
 };
 
+/** Changes the browser's own font size setting, whose default is 16. */
+export const setBrowserFontSize = async (page: Page, fontSize: number) => {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', {fontSizes: {standard: fontSize}});
+};
+
 export const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true});

@@ -3,6 +3,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import {fonts, typography, useTheme, type ColorName} from '../theme';
+import {MAX_FONT_SCALE, useScaledTextStyle} from '../theme/fontScale';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -20,16 +21,20 @@ export const Text = ({
   ...props
 }: TextProps) => {
   const {colors} = useTheme();
+  const scaledStyle = useScaledTextStyle(
+    [
+      typography[variant],
+      {color: colors[color], textAlign: align},
+      weight && {fontFamily: fonts[weight]},
+      style,
+    ],
+    props,
+  );
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[
-        typography[variant],
-        {color: colors[color], textAlign: align},
-        weight && {fontFamily: fonts[weight]},
-        style,
-      ]}
+      style={scaledStyle}
     />
   );
 };

@@ -26,6 +26,13 @@ export interface RemoteFile {
   mimeType: string;
 }
 
+/** The browser's font size setting, as a multiple of its default. */
+export interface BrowserFontScale {
+  getScale(): number;
+  /** Returns a function that removes `listener`. */
+  onChange(listener: (scale: number) => void): () => void;
+}
+
 /** Optional members exist only where the system supports them. */
 export interface DeviceServices {
   appVersion: string;
@@ -35,6 +42,7 @@ export interface DeviceServices {
   shareLink(url: string): Promise<'shared' | 'copied'>;
   /** Downloads a file, offers it to the member and returns the HTTP status. */
   saveRemoteFile(file: RemoteFile): Promise<number>;
+  browserFontScale?: BrowserFontScale;
   triggerHaptic?(kind: HapticKind): void;
   openSystemSettings?(): Promise<void>;
   hideSplash?(): Promise<void>;

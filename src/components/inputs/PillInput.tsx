@@ -1,6 +1,12 @@
 import type {ReactNode, Ref} from 'react';
-import {Platform, TextInput, View, type TextInputProps} from 'react-native';
-import {createStyles, fonts, sizes, spacing, useTheme} from '../../theme';
+import {
+  Platform,
+  View,
+  type TextInput,
+  type TextInputProps,
+} from 'react-native';
+import {createStyles, sizes, spacing} from '../../theme';
+import {ThemedTextInput} from './ThemedTextInput';
 
 interface PillInputProps extends TextInputProps {
   /** Also the placeholder. */
@@ -13,19 +19,14 @@ interface PillInputProps extends TextInputProps {
 /** The rounded input beside a send button. It grows with its text. */
 export const PillInput = ({label, trailing, ...inputProps}: PillInputProps) => {
   const styles = useStyles();
-  const {colors, scheme} = useTheme();
   return (
     <View style={styles.pill}>
-      <TextInput
+      <ThemedTextInput
         multiline
         // A browser starts with two lines; on a phone the value would cap the height.
         numberOfLines={Platform.OS === 'web' ? 1 : undefined}
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.brand}
-        keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
         {...inputProps}
         style={styles.input}
       />
@@ -50,9 +51,6 @@ const useStyles = createStyles(({colors}) => ({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
-    fontFamily: fonts.regular,
-    fontSize: 16,
     lineHeight: 20,
-    color: colors.text,
   },
 }));

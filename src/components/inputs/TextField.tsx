@@ -1,10 +1,11 @@
 import {useField} from 'formik';
 import {useState, type ReactNode, type Ref} from 'react';
-import {TextInput, type TextInputProps} from 'react-native';
-import {createStyles, fonts, spacing, useTheme} from '../../theme';
+import {StyleSheet, type TextInput, type TextInputProps} from 'react-native';
+import {spacing} from '../../theme';
 import {countCharacters} from '../../utils/validation';
 import type {IconComponent} from '../Icon';
 import {Field, FieldBox, type FieldProps} from './Field';
+import {ThemedTextInput} from './ThemedTextInput';
 
 interface TextFieldProps extends FieldProps, TextInputProps {
   icon?: IconComponent;
@@ -26,8 +27,6 @@ export const TextField = ({
   onBlur,
   ...inputProps
 }: TextFieldProps) => {
-  const styles = useStyles();
-  const {colors, scheme} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const counter = maxCharacters
     ? `${countCharacters(inputProps.value ?? '')}/${maxCharacters}`
@@ -36,13 +35,9 @@ export const TextField = ({
   return (
     <Field {...{label, isLabelHidden, hint, error, counter}}>
       <FieldBox icon={icon} isFocused={isFocused} hasError={Boolean(error)}>
-        <TextInput
+        <ThemedTextInput
           aria-label={label}
           placeholder={isLabelHidden ? label : undefined}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.brand}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
@@ -79,15 +74,12 @@ export const FormTextField = ({
   );
 };
 
-const useStyles = createStyles(({colors}) => ({
+const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
-    fontSize: 16,
-    fontFamily: fonts.regular,
-    color: colors.text,
   },
   multiline: {minHeight: 112, textAlignVertical: 'top'},
-}));
+});

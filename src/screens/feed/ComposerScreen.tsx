@@ -1,19 +1,19 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
-import {TextInput} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useMe} from '../../api/me';
 import {IconButton} from '../../components/buttons/IconButton';
 import {confirmAction} from '../../components/feedback/confirm';
 import {Notice} from '../../components/feedback/Notice';
 import {showToast} from '../../components/feedback/toast';
+import {ThemedTextInput} from '../../components/inputs/ThemedTextInput';
 import {Screen} from '../../components/layout/Screen';
 import {Column, Row} from '../../components/layout/Stack';
 import {Avatar} from '../../components/people/Avatar';
 import {useGoBack} from '../../hooks/useGoBack';
 import type {ScreenProps} from '../../navigation/types';
 import type {DraftAudience} from '../../store/draftsSlice';
-import {createStyles, fonts, useTheme} from '../../theme';
 import {AttachmentStrip} from './components/AttachmentStrip';
 import {AudiencePicker} from './components/AudiencePicker';
 import {ComposerToolbar} from './components/ComposerToolbar';
@@ -32,8 +32,6 @@ const getDefaultTarget = (params: FeedRoutes['Composer']): DraftAudience => {
 
 const ComposerScreen = ({route}: ScreenProps<'Composer'>) => {
   const {t} = useTranslation(['feed', 'common']);
-  const styles = useStyles();
-  const {colors, scheme} = useTheme();
   const me = useMe();
   const goBack = useGoBack();
   const composer = useComposer('post', getDefaultTarget(route.params));
@@ -94,16 +92,12 @@ const ComposerScreen = ({route}: ScreenProps<'Composer'>) => {
         </Column>
       </Row>
       <Column gap="xs">
-        <TextInput
+        <ThemedTextInput
           autoFocus
           multiline
           readOnly={composer.isPublishing}
           aria-label={t('composer.placeholder')}
           placeholder={t('composer.placeholder')}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.brand}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
           value={draft.text}
           onChangeText={text => updateDraft({text})}
           style={styles.input}
@@ -116,7 +110,7 @@ const ComposerScreen = ({route}: ScreenProps<'Composer'>) => {
   );
 };
 
-const useStyles = createStyles(({colors}) => ({
+const styles = StyleSheet.create({
   audience: {alignItems: 'flex-start'},
   input: {
     minHeight: 120,
@@ -124,9 +118,7 @@ const useStyles = createStyles(({colors}) => ({
     textAlignVertical: 'top',
     fontSize: 17,
     lineHeight: 24,
-    fontFamily: fonts.regular,
-    color: colors.text,
   },
-}));
+});
 
 export default ComposerScreen;

@@ -1,21 +1,19 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {IconTile} from '../../components/layout/IconTile';
 import {Screen} from '../../components/layout/Screen';
 import {Column, Row} from '../../components/layout/Stack';
 import {Text} from '../../components/Text';
+import {useIsCompactLayout} from '../../hooks/useIsCompactLayout';
 import type {ScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
 import {OperatorCard} from './components/OperatorCard';
 import {LEGAL_PAGES} from './legalPages';
 
-// Below this width, a one-word German or Dutch title would break mid-word.
-const MIN_DISPLAY_TITLE_WIDTH = 360;
-
 const LegalScreen = ({route}: ScreenProps<'Legal'>) => {
   const {t} = useTranslation('legal');
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_DISPLAY_TITLE_WIDTH;
+  // In a compact layout, a one-word German or Dutch title would break mid-word.
+  const isCompact = useIsCompactLayout();
   // A link can name any page.
   const isKnownPage = Object.keys(LEGAL_PAGES).includes(route.params.page);
   const page = isKnownPage ? route.params.page : 'rules';
@@ -23,7 +21,7 @@ const LegalScreen = ({route}: ScreenProps<'Legal'>) => {
   return (
     <Screen>
       <Column gap="sm">
-        <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
+        <Text role="heading" variant={isCompact ? 'title' : 'display'}>
           {t(`${page}.title`)}
         </Text>
         <Text color="textMuted">{t(`${page}.intro`)}</Text>

@@ -1,12 +1,14 @@
 import {version} from '../../../package.json';
 import type {DeviceServices} from '../../../src/services/device';
 import {DateTimePicker} from './DateTimePicker';
+import {browserFontScale} from './fontScale';
 import {WebPage} from './WebPage';
 
 export const browserDevice: DeviceServices = {
   appVersion: version,
   DateTimePicker,
   WebPage,
+  browserFontScale,
   copyText: text => navigator.clipboard.writeText(text),
   shareLink: async url => {
     await navigator.clipboard.writeText(url);

@@ -4,6 +4,7 @@ import type {EventSummary} from '../../../api/schema';
 import {Card} from '../../../components/layout/Card';
 import {Column, Row} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
+import {useIsCompactLayout} from '../../../hooks/useIsCompactLayout';
 import {createStyles, radii} from '../../../theme';
 import {joinDetails} from '../../../utils/format';
 import {
@@ -12,7 +13,6 @@ import {
   getDistantCity,
   getLocationName,
 } from '../eventText';
-import {useIsCompactLayout} from '../useIsCompactLayout';
 import {EventCover} from './EventCover';
 import {EventStatus} from './EventStatus';
 

@@ -12,9 +12,9 @@ import {IconTile} from '../../../components/layout/IconTile';
 import {Column, Row} from '../../../components/layout/Stack';
 import {AvatarStack} from '../../../components/people/Avatar';
 import {Text} from '../../../components/Text';
+import {useIsCompactLayout} from '../../../hooks/useIsCompactLayout';
 import {joinDetails} from '../../../utils/format';
 import {formatGuestCount, formatGuests, isEventOpen} from '../eventText';
-import {useIsCompactLayout} from '../useIsCompactLayout';
 
 export const GuestsCard = ({event}: {event: EventDetail}) => {
   const {t} = useTranslation(['events', 'common']);

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useMe} from '../../../api/me';
 import {useOwnCounts} from '../../../api/users';
 import {Chip} from '../../../components/buttons/Chip';
@@ -11,17 +11,16 @@ import {Column, Row} from '../../../components/layout/Stack';
 import {Avatar} from '../../../components/people/Avatar';
 import {UserName} from '../../../components/people/UserName';
 import {Text} from '../../../components/Text';
+import {useIsCompactLayout} from '../../../hooks/useIsCompactLayout';
 import {spacing} from '../../../theme';
 import {joinDetails} from '../../../utils/format';
-
-const MIN_WIDTH_FOR_EDIT_LABEL = 360;
 
 export const MeHeader = () => {
   const {t} = useTranslation(['profile', 'common']);
   const navigation = useNavigation();
   const me = useMe();
   const {data: counts} = useOwnCounts();
-  const {width, fontScale} = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const editProps = {
     label: t('common:actions.edit'),
     onPress: () => navigation.navigate('EditProfile'),
@@ -48,7 +47,7 @@ export const MeHeader = () => {
           </Text>
         </Column>
       </Touchable>
-      {width / fontScale < MIN_WIDTH_FOR_EDIT_LABEL ? (
+      {isCompact ? (
         <IconButton icon={Pencil} size={20} {...editProps} />
       ) : (
         <Chip {...editProps} />
