@@ -102,8 +102,7 @@ test('chat with a member who deletes their account', async ({
 
   await sam.request('DELETE', '/me');
   await samPage.context().close();
-  // A deletion has no socket event; the thread polls once a minute.
-  await page.getByText('Deleted member').waitFor({timeout: 90_000});
+  await page.getByText('Deleted member').waitFor();
   await page.getByText('No longer available').first().waitFor();
   await captureScreen(page, 'chats-deleted-member');
 });

@@ -12,6 +12,7 @@ from clasp.auth.bans import ban_address, check_address_not_banned
 from clasp.auth.codes import consume_code
 from clasp.auth.service import revoke_all_auth_sessions
 from clasp.billing.models import Subscription
+from clasp.chat.service import refresh_focused_conversations
 from clasp.clock import get_current_time
 from clasp.clubs.service import release_user_clubs
 from clasp.errors import ConflictError
@@ -64,6 +65,7 @@ def delete_account(session: Session, user: User) -> None:
     user.deleted_at = get_current_time()
     recompute_vouched_ranks(session, user.id)
     revoke_all_auth_sessions(session, user.id)
+    refresh_focused_conversations(session, user.id)
     set_media_served(
         session, session.scalars(select_own_media_keys(user.id)).all(), is_served=False
     )

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from clasp.chat.models import Conversation, Message, MessageState, Participant
 from clasp.chat.schemas import ConversationReference, ServerEvent
+from clasp.clock import get_current_time
 from clasp.media.service import delete_media, set_media_served
 from clasp.notifications.service import delete_notifications
 from clasp.realtime.publisher import publish_event
@@ -29,6 +30,17 @@ def refresh_conversation_between(session: Session, first_id: UUID, second_id: UU
     )
     if conversation is not None and conversation.last_message_at is not None:
         publish_conversation_change(session, conversation.id, conversation.member_ids)
+
+
+def refresh_focused_conversations(session: Session, peer_id: UUID) -> None:
+    """Call after the status of `peer_id` changes, so that threads on screen change at once."""
+    participants = session.scalars(
+        select(Participant).where(
+            Participant.peer_id == peer_id, Participant.focused_until > get_current_time()
+        )
+    ).all()
+    for participant in participants:
+        publish_conversation_change(session, participant.conversation_id, [participant.user_id])
 
 
 def set_message_removed(session: Session, message_id: UUID, *, is_removed: bool) -> None:

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
+from clasp.chat.service import refresh_focused_conversations
 from clasp.clock import get_current_time
 from clasp.errors import ForbiddenError
 from clasp.moderation.models import ActionKind, Appeal, AppealStatus, ModerationAction
@@ -29,6 +30,7 @@ def set_suspended(session: Session, user_id: UUID, *, is_suspended: bool) -> Non
     )
     recompute_vouched_ranks(session, user_id)
     publish_access_change(session, user_id)
+    refresh_focused_conversations(session, user_id)
 
 
 def list_active_suspensions(session: Session, user_id: UUID) -> list[ModerationAction]:

@@ -3,6 +3,7 @@ import pytest
 from clasp.chat.activity import FOCUS_LEASE
 from clasp.notifications.models import NotificationKind
 from tests.support.chat import get_unread_count, list_conversations, mark_read, store_message
+from tests.support.reports import create_post, decide_first_case, send_report
 
 
 @pytest.fixture
@@ -109,3 +110,34 @@ def test_conversation_notifies_after_the_focus_lease_ends(
     store_message(alice, conversation_id, body="Hello")
 
     assert bob.list_notification_kinds() == [NotificationKind.MESSAGE]
+
+
+def test_account_deletion_reaches_the_focused_thread(alice, bob, conversation_id, connect_socket):
+    bob_socket = connect_socket(bob)
+    focus_conversation(bob_socket, conversation_id)
+
+    alice.delete("/me").raise_for_status()
+
+    assert bob_socket.wait_for_event("conversation:changed") == {"conversationId": conversation_id}
+
+
+def test_account_deletion_does_not_reveal_an_unsent_chat(
+    alice, bob, conversation_id, connect_socket
+):
+    bob_socket = connect_socket(bob)
+
+    alice.delete("/me").raise_for_status()
+
+    assert bob_socket.list_events("conversation:changed") == []
+
+
+def test_suspension_reaches_the_focused_thread(
+    alice, bob, moderator, conversation_id, connect_socket
+):
+    bob_socket = connect_socket(bob)
+    focus_conversation(bob_socket, conversation_id)
+    send_report(bob, create_post(alice))
+
+    decide_first_case(moderator, "suspend")
+
+    assert bob_socket.wait_for_event("conversation:changed") == {"conversationId": conversation_id}
