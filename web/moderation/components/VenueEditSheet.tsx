@@ -1,15 +1,13 @@
-import {FormikProvider, useFormik} from 'formik';
+import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 import type {ModeratedVenue} from '../../../src/api/schema';
-import {Button} from '../../../src/components/buttons/Button';
-import {BottomSheet} from '../../../src/components/sheets/BottomSheet';
+import {FormSheet} from '../../../src/components/sheets/FormSheet';
 import {VenueFields} from '../../../src/screens/discover/components/VenueFields';
 import {
   toVenueInput,
   venueSchema,
   type VenueFormValues,
 } from '../../../src/screens/discover/venueForm';
-import {confirmDiscard} from '../../../src/components/feedback/confirmDiscard';
 import {useEditVenue} from '../api';
 
 interface VenueEditSheetProps {
@@ -46,28 +44,15 @@ export const VenueEditSheet = ({
     },
   });
 
-  const requestClose = async () => {
-    if (await confirmDiscard(form.dirty)) {
-      onClose();
-    }
-  };
-
   return (
-    <FormikProvider value={form}>
-      <BottomSheet
-        isOpen={isOpen}
-        onClose={requestClose}
-        onClosed={() => form.resetForm()}
-        title={t('venues.edit')}
-        footer={
-          <Button
-            label={t('common:actions.save')}
-            isLoading={edit.isPending}
-            onPress={form.submitForm}
-          />
-        }>
-        <VenueFields />
-      </BottomSheet>
-    </FormikProvider>
+    <FormSheet
+      form={form}
+      title={t('venues.edit')}
+      submitLabel={t('common:actions.save')}
+      isSubmitting={edit.isPending}
+      isOpen={isOpen}
+      onClose={onClose}>
+      <VenueFields />
+    </FormSheet>
   );
 };
