@@ -37,6 +37,16 @@ const composePhotoPost = async (page: Page, text: string) => {
   await getButton(page, 'Remove').waitFor();
 };
 
+const publishWithLostResponse = async (page: Page) => {
+  await page.route(`${apiUrl}/posts`, async route => {
+    await route.fetch();
+    await route.abort();
+  });
+  await getButton(page, 'Post').click();
+  await page.getByText('Your draft is saved').waitFor();
+  await page.unrouteAll();
+};
+
 const getPosts = (page: Page) => page.getByRole('article');
 
 let viewer: Member;
@@ -93,19 +103,26 @@ test('a draft whose response was lost is posted once after a restart', async ({
 }) => {
   await openApp(page, viewer);
   await composePhotoPost(page, 'Only once');
-  await page.route(`${apiUrl}/posts`, async route => {
-    await route.fetch();
-    await route.abort();
-  });
-  await getButton(page, 'Post').click();
-  await page.getByText('Your draft is saved').waitFor();
-  await page.unrouteAll();
+  await publishWithLostResponse(page);
 
   await page.reload();
   await getButton(page, 'Remove').waitFor();
   await getButton(page, 'Post').click();
 
   await expect(getPosts(page)).toHaveText([/Only once/]);
+});
+
+test('a draft edited after its response was lost is posted once, with the edit', async ({
+  page,
+}) => {
+  await openApp(page, viewer);
+  await composePhotoPost(page, 'First wording');
+  await publishWithLostResponse(page);
+
+  await page.getByRole('textbox').fill('Second wording');
+  await getButton(page, 'Post').click();
+
+  await expect(getPosts(page)).toHaveText([/Second wording/]);
 });
 
 test('the saved feed is shown after a restart without a connection', async ({

@@ -8,7 +8,7 @@ export type DraftAudience = Pick<
 >;
 
 export interface Draft {
-  /** Stays the same across retries and restarts, so the post is created once. */
+  /** Changes with every edit, and stays the same across retries and restarts. */
   clientId: string;
   text: string;
   attachments: LocalMedia[];

@@ -88,6 +88,11 @@ def attach_media(
     return [claimed_media[key] for key in keys]
 
 
+def detach_media(session: Session, keys: Collection[UUID]) -> None:
+    """Let `attach_media` claim `keys` again, to move them to another row."""
+    session.execute(update(Media).where(Media.key.in_(keys)).values(attached_at=None))
+
+
 def replace_images(
     session: Session,
     *,

@@ -15,6 +15,11 @@ MediaKeys = Annotated[list[UUID], Field(max_length=10), AfterValidator(remove_du
 
 class PostCreation(ApiModel):
     client_id: ClientId
+    replaced_client_ids: list[ClientId] = Field(
+        default_factory=list,
+        max_length=20,
+        description="Earlier attempts to send this draft. Posts that they created are deleted.",
+    )
     kind: PostKind = PostKind.POST
     text: Annotated[str, limit_text_length(2000)] = ""
     media_keys: MediaKeys = Field(default_factory=list)

@@ -12,7 +12,7 @@ from clasp.events.policy import can_manage_event
 from clasp.jobs import enqueue_job
 from clasp.media.limits import DURATION_TOLERANCE_SECONDS
 from clasp.media.models import MediaKind
-from clasp.media.service import attach_media, delete_media
+from clasp.media.service import attach_media, delete_media, detach_media
 from clasp.notifications.models import NotificationKind
 from clasp.notifications.service import create_notifications, delete_notifications
 from clasp.posts.audiences import check_audience
@@ -63,18 +63,31 @@ def schedule_announcement(session: Session, post: Post) -> None:
         enqueue_job(session, ANNOUNCE_JOB)
 
 
+def delete_replaced_posts(session: Session, post: Post, client_ids: list[str]) -> None:
+    """Delete the author's posts with `client_ids`, except for the media that `post` lists."""
+    is_replaced = (
+        (Post.author_id == post.author_id) & Post.client_id.in_(client_ids) & (Post.id != post.id)
+    )
+    for replaced_post in session.scalars(select(Post).where(is_replaced).with_for_update()).all():
+        reused_keys = set(replaced_post.media_keys) & set(post.media_keys)
+        detach_media(session, reused_keys)
+        replaced_post.media_keys = list(set(replaced_post.media_keys) - reused_keys)
+    session.flush()
+    delete_posts(session, is_replaced)
+
+
 def create_post(session: Session, author_id: UUID, creation: PostCreation) -> UUID:
     """Return the post's id. A repeated `client_id` returns the earlier post's id."""
     check_audience(session, author_id, creation)
+    columns = creation.model_dump(by_alias=False, exclude={"replaced_client_ids"})
     post = session.scalar(
-        insert(Post)
-        .values(author_id=author_id, **creation.model_dump(by_alias=False))
-        .on_conflict_do_nothing()
-        .returning(Post)
+        insert(Post).values(author_id=author_id, **columns).on_conflict_do_nothing().returning(Post)
     )
     if post is None:
         statement = select(Post.id).filter_by(author_id=author_id, client_id=creation.client_id)
         return session.scalars(statement).one()
+    if creation.replaced_client_ids:
+        delete_replaced_posts(session, post, creation.replaced_client_ids)
     attach_post_media(session, post)
     if post.event_id:
         schedule_announcement(session, post)

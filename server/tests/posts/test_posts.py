@@ -29,6 +29,45 @@ def test_concurrent_retries_create_one_post(alice):
     assert len({post["id"] for post in posts}) == 1
 
 
+def test_edited_retry_replaces_the_earlier_post(alice):
+    create_post(alice, clientId="draft-1", text="Helo")
+
+    create_post(alice, replacedClientIds=["draft-1"], text="Hello")
+
+    assert list_texts(alice, "/feed") == ["Hello"]
+
+
+def test_replacement_keeps_only_the_photos_that_it_lists(alice, client):
+    kept_key, dropped_key = alice.upload_image(), alice.upload_image()
+    first_post = create_post(alice, clientId="draft-1", mediaKeys=[kept_key, dropped_key])
+
+    create_post(alice, replacedClientIds=["draft-1"], mediaKeys=[kept_key])
+
+    assert [client.get(media["url"]).status_code for media in first_post["media"]] == [200, 404]
+
+
+def test_refused_replacement_keeps_the_earlier_post(alice):
+    create_post(alice, clientId="draft-1", text="First")
+
+    submit_post(alice, replacedClientIds=["draft-1"], mediaKeys=[str(uuid4())])
+
+    assert list_texts(alice, "/feed") == ["First"]
+
+
+def test_post_of_another_author_is_not_replaced(alice, bob):
+    create_post(alice, clientId="draft-1")
+
+    create_post(bob, replacedClientIds=["draft-1"])
+
+    assert list_texts(alice, "/feed") == ["Hello"]
+
+
+def test_post_does_not_replace_itself(alice):
+    create_post(alice, clientId="draft-1", replacedClientIds=["draft-1"])
+
+    assert list_texts(alice, "/feed") == ["Hello"]
+
+
 def test_text_limit_counts_graphemes(alice):
     assert submit_post(alice, text="🇩🇪" * 2000).status_code == 201
 

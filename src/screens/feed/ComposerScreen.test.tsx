@@ -34,6 +34,15 @@ const submitPost = async () => {
   return requests[0].body;
 };
 
+/** Returns the body of the request, which times out. */
+const submitFailingPost = async (text: string) => {
+  const requests = mockRoute('post', '/posts', {}, {status: 408});
+  await enterText(text);
+  await pressButton('Post');
+  await screen.findByText(/Your draft is saved/);
+  return requests[0].body;
+};
+
 beforeEach(() => {
   jest
     .mocked(uploadMedia)
@@ -105,14 +114,34 @@ test('text over 2,000 characters cannot be posted', async () => {
 });
 
 test('a failed post is repeated unchanged from the reopened draft', async () => {
-  const failedRequests = mockRoute('post', '/posts', {}, {status: 408});
   renderComposer();
-  await enterText('Hello');
-  await pressButton('Post');
-  await screen.findByText(/Your draft is saved/);
+  const failedBody = await submitFailingPost('Hello');
   screen.unmount();
 
   renderComposer();
 
-  expect(await submitPost()).toEqual(failedRequests[0].body);
+  expect(await submitPost()).toEqual(failedBody);
+});
+
+test('a post edited after a failure replaces the failed attempt', async () => {
+  renderComposer();
+  const failedBody = await submitFailingPost('Helo');
+
+  await enterText('Hello');
+
+  expect(await submitPost()).toMatchObject({
+    text: 'Hello',
+    replacedClientIds: [failedBody.clientId],
+  });
+});
+
+test('a reopened draft that is rewritten is a separate post', async () => {
+  renderComposer();
+  const failedBody = await submitFailingPost('Hello');
+  screen.unmount();
+  renderComposer();
+
+  await enterText('Something else');
+
+  expect(JSON.stringify(await submitPost())).not.toContain(failedBody.clientId);
 });

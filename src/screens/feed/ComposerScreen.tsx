@@ -87,6 +87,7 @@ const ComposerScreen = ({route}: ScreenProps<'Composer'>) => {
           <AudiencePicker
             kind="post"
             target={draft.target}
+            isReadOnly={composer.isPublishing}
             onChange={target => updateDraft({target})}
           />
         </Column>

@@ -111,6 +111,7 @@ const MomentComposerScreen = () => {
         <AudiencePicker
           kind="moment"
           target={draft.target}
+          isReadOnly={composer.isPublishing}
           onChange={target => updateDraft({target})}
         />
         <Column isFlexible>

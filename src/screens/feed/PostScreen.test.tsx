@@ -44,6 +44,20 @@ test('a failed comment is retried with the same clientId', async () => {
   expect(requests[1].body).toEqual(requests[0].body);
 });
 
+test('a comment edited after a failure has a new clientId', async () => {
+  const requests = mockRoute('post', '/posts/post/comments', ...NOT_FOUND);
+  renderPost();
+  await sendComment('Lovly');
+  await waitFor(() =>
+    expect(screen.getByLabelText('Send comment')).toBeEnabled(),
+  );
+
+  await sendComment('Lovely');
+
+  await waitFor(() => expect(requests).toHaveLength(2));
+  expect(requests[1].body.clientId).not.toBe(requests[0].body.clientId);
+});
+
 test("a reader can report another member's comment but not delete it", async () => {
   renderPost([buildComment('a')]);
 

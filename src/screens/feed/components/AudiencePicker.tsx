@@ -46,12 +46,14 @@ const useAudienceOptions = (kind: PostKind) => {
 interface AudiencePickerProps {
   kind: PostKind;
   target: DraftAudience;
+  isReadOnly: boolean;
   onChange: (target: DraftAudience) => void;
 }
 
 export const AudiencePicker = ({
   kind,
   target,
+  isReadOnly,
   onChange,
 }: AudiencePickerProps) => {
   const {t} = useTranslation('feed');
@@ -67,7 +69,7 @@ export const AudiencePicker = ({
         isSelected
         icon={AUDIENCE_ICONS[target.audience]}
         label={findOption(selectedKey)?.label ?? t('composer.audienceTitle')}
-        onPress={openSheet}
+        onPress={isReadOnly ? undefined : openSheet}
       />
       <OptionSheet
         {...sheetProps}

@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ApiError, getErrorCode, getErrorMessage} from '../../../api/errors';
 import {useCreatePost} from '../../../api/posts';
@@ -12,6 +12,7 @@ import {countCharacters} from '../../../utils/validation';
 import {useDraft} from './useDraft';
 
 export const MAX_POST_LENGTH = 2000;
+const MAX_REPLACED_ID_COUNT = 20;
 
 /** Uploads a draft's attachments as they are added, and publishes the draft. */
 export const useComposer = (kind: PostKind, defaultTarget: DraftAudience) => {
@@ -22,6 +23,10 @@ export const useComposer = (kind: PostKind, defaultTarget: DraftAudience) => {
   const {draft} = editor;
   const {uploads, startUpload, cancelUpload} = useUploads();
   const creation = useCreatePost();
+  // An attempt whose response was lost may have created a post, which an edited
+  // retry replaces. The ids are not stored: a draft reopened later may be
+  // rewritten as an unrelated post.
+  const [sentClientIds] = useState(() => new Set<string>());
 
   useEffect(() => {
     // `uploads` reports the outcome of each.
@@ -36,11 +41,24 @@ export const useComposer = (kind: PostKind, defaultTarget: DraftAudience) => {
         // An attachment was removed while the others were still uploading.
         throw new ApiError('cancelled');
       }
-      const mediaKeys = media.map(item => item.mediaKey);
-      await creation.mutateAsync({clientId, kind, text, mediaKeys, ...target});
+      sentClientIds.add(clientId);
+      await creation.mutateAsync({
+        clientId,
+        replacedClientIds: [...sentClientIds]
+          .filter(id => id !== clientId)
+          .slice(-MAX_REPLACED_ID_COUNT),
+        kind,
+        text,
+        mediaKeys: media.map(item => item.mediaKey),
+        ...target,
+      });
+      return clientId;
     },
-    onSuccess: () => {
-      editor.discardDraft();
+    onSuccess: publishedClientId => {
+      // The composer can be closed, reopened and edited during a slow request.
+      if (editor.getLatestDraft().clientId === publishedClientId) {
+        editor.discardDraft();
+      }
       showToast(t(kind === 'moment' ? 'moments.posted' : 'composer.posted'));
     },
     meta: {isErrorShownInline: true},

@@ -31,7 +31,8 @@ export const useDraft = (key: string, defaultTarget: DraftAudience) => {
   const getLatestDraft = () => store.getState().drafts[key] ?? emptyDraft;
 
   const updateDraft = (changes: Partial<Draft>) => {
-    store.dispatch(saveDraft({key, draft: {...getLatestDraft(), ...changes}}));
+    const edited = {...getLatestDraft(), ...changes, clientId: createUuid()};
+    store.dispatch(saveDraft({key, draft: edited}));
   };
 
   const removeAttachment = (id: string) => {
