@@ -18,3 +18,7 @@ case "$CLASP_API_URL" in
     exit 1
     ;;
 esac
+if [ -z "$CLASP_WEB_URL" ]; then
+  echo "error: A release build requires CLASP_WEB_URL." >&2
+  exit 1
+fi

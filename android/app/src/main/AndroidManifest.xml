@@ -13,8 +13,16 @@
     tools:node="replace" />
 
   <!-- Declared by libraries for features that Clasp does not use. -->
+  <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
+  <uses-permission android:name="android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS" tools:node="remove" />
+  <uses-permission android:name="android.permission.DETECT_SCREEN_CAPTURE" tools:node="remove" />
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove" />
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
+  <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" tools:node="remove" />
   <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+  <uses-permission
+    android:name="com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE"
+    tools:node="remove" />
 
   <!-- Without these, each permission above hides the app from devices that lack the hardware. -->
   <uses-feature android:name="android.hardware.camera" android:required="false" />
