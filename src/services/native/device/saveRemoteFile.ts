@@ -1,6 +1,7 @@
-import {CachesDirectoryPath, downloadFile} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import type {RemoteFile} from '../../device';
+import {downloadToFile} from '../downloadToFile';
 
 /**
  * The file stays in the cache directory, which sign-out empties, because the
@@ -13,8 +14,7 @@ export const saveRemoteFile = async ({
   mimeType,
 }: RemoteFile): Promise<number> => {
   const path = `${CachesDirectoryPath}/${fileName}`;
-  const {statusCode} = await downloadFile({fromUrl: url, toFile: path, headers})
-    .promise;
+  const statusCode = await downloadToFile(url, path, headers);
   if (statusCode === 200) {
     await Share.open({
       url: `file://${path}`,

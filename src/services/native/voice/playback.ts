@@ -1,18 +1,15 @@
-import {
-  CachesDirectoryPath,
-  downloadFile,
-  unlink,
-} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath, unlink} from '@dr.pogodin/react-native-fs';
 import {createSound} from 'react-native-nitro-sound';
 import {v4 as createUuid} from 'uuid';
 import type {VoiceServices} from '../../voice';
+import {downloadToFile} from '../downloadToFile';
 
 const PROGRESS_INTERVAL_SECONDS = 0.1;
 
 /** A signed path has no extension, by which iOS chooses a decoder. */
 const downloadAudio = async (url: string): Promise<string> => {
   const path = `${CachesDirectoryPath}/${createUuid()}.m4a`;
-  const {statusCode} = await downloadFile({fromUrl: url, toFile: path}).promise;
+  const statusCode = await downloadToFile(url, path);
   if (statusCode !== 200) {
     throw new Error(`The audio download answered status ${statusCode}`);
   }
