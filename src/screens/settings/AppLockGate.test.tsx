@@ -13,9 +13,10 @@ const launchApp = async requestUnlock => {
   await act(async () => {});
 };
 
+const notifyState = state => AppState.addEventListener.mock.lastCall[1](state);
+
 const leaveAppFor = async durationMs => {
-  const [, notifyState] = AppState.addEventListener.mock.calls.at(-1);
-  notifyState('background');
+  act(() => notifyState('background'));
   jest.spyOn(Date, 'now').mockReturnValueOnce(Date.now() + durationMs);
   await act(async () => notifyState('active'));
 };
@@ -48,3 +49,19 @@ test.each([
     expect(requestUnlock).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+test('the content is covered while the app is in the background', async () => {
+  await launchApp(async () => true);
+
+  act(() => notifyState('background'));
+
+  expect(screen.getByTestId('app-lock-cover')).toBeOnTheScreen();
+});
+
+test('a short absence leaves no cover', async () => {
+  await launchApp(async () => true);
+
+  await leaveAppFor(5_000);
+
+  expect(screen.queryByTestId('app-lock-cover')).toBeNull();
+});

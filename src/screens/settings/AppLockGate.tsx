@@ -1,6 +1,13 @@
 import {useCallback, useEffect, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppState, Keyboard, Modal, Platform, View} from 'react-native';
+import {
+  AppState,
+  Keyboard,
+  Modal,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {FullWindowOverlay} from 'react-native-screens';
 import {useSignOut} from '../../api/auth';
 import {Button} from '../../components/buttons/Button';
@@ -13,17 +20,20 @@ import {createStyles, spacing} from '../../theme';
 // Long enough to pick a photo or copy a code in another app.
 const GRACE_PERIOD_MS = 30_000;
 
-/** Covers open sheets too, which a Modal cannot do on iOS. */
-const TopLayer = ({children}: PropsWithChildren) =>
-  Platform.OS === 'ios' ? (
-    <FullWindowOverlay>{children}</FullWindowOverlay>
-  ) : (
-    <Modal statusBarTranslucent navigationBarTranslucent>
+const Cover = ({children}: PropsWithChildren) => {
+  const styles = useStyles();
+  return (
+    <View
+      testID="app-lock-cover"
+      aria-modal
+      style={[StyleSheet.absoluteFill, styles.cover]}>
+      <LogoMark width={96} />
       {children}
-    </Modal>
+    </View>
   );
+};
 
-const LockScreen = ({onUnlock}: {onUnlock: () => void}) => {
+const UnlockActions = ({onUnlock}: {onUnlock: () => void}) => {
   const {t} = useTranslation('settings');
   const styles = useStyles();
   const {appLock} = usePlatform();
@@ -41,26 +51,25 @@ const LockScreen = ({onUnlock}: {onUnlock: () => void}) => {
   }, [requestUnlock]);
 
   return (
-    <TopLayer>
-      <View aria-modal style={styles.cover}>
-        <LogoMark width={96} />
-        <Column gap="sm" style={styles.actions}>
-          <Button label={t('appLock.unlock')} onPress={requestUnlock} />
-          <Button
-            variant="link"
-            label={t('signOut.action')}
-            onPress={() => signOut.mutate()}
-          />
-        </Column>
-      </View>
-    </TopLayer>
+    <Column gap="sm" style={styles.actions}>
+      <Button label={t('appLock.unlock')} onPress={requestUnlock} />
+      <Button
+        variant="link"
+        label={t('signOut.action')}
+        onPress={() => signOut.mutate()}
+      />
+    </Column>
   );
 };
 
-/** Locks the app at launch and after it has been in the background. */
+/**
+ * Locks the app at launch and after it has been in the background. It is
+ * covered meanwhile, because a return is drawn before JavaScript can lock.
+ */
 export const AppLockGate = () => {
   const isEnabled = useAppSelector(state => state.auth.isAppLockEnabled);
   const [isLocked, setIsLocked] = useState(isEnabled);
+  const [isInBackground, setIsInBackground] = useState(false);
   const unlockApp = useCallback(() => setIsLocked(false), []);
 
   useEffect(() => {
@@ -72,22 +81,42 @@ export const AppLockGate = () => {
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'background') {
         backgroundTime = Date.now();
+        setIsInBackground(true);
       } else if (state === 'active' && backgroundTime !== undefined) {
         if (Date.now() - backgroundTime > GRACE_PERIOD_MS) {
           setIsLocked(true);
         }
         backgroundTime = undefined;
+        setIsInBackground(false);
       }
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      setIsInBackground(false);
+    };
   }, [isEnabled, unlockApp]);
 
-  return isLocked ? <LockScreen onUnlock={unlockApp} /> : null;
+  if (!isLocked && !isInBackground) {
+    return null;
+  }
+  const lockScreen = (
+    <Cover>{isLocked && <UnlockActions onUnlock={unlockApp} />}</Cover>
+  );
+  // Both cover open sheets too. An Android Modal takes several frames to open.
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay>{lockScreen}</FullWindowOverlay>
+  ) : (
+    <>
+      <Cover />
+      <Modal visible={isLocked} statusBarTranslucent navigationBarTranslucent>
+        {lockScreen}
+      </Modal>
+    </>
+  );
 };
 
 const useStyles = createStyles(({colors}) => ({
   cover: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxl,
