@@ -81,7 +81,8 @@ export const Slider = ({min, max, thumbs}: SliderProps) => {
       <View
         key={thumb.label}
         accessible
-        role="slider"
+        // VoiceOver cannot adjust a view with role="slider".
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={thumb.label}
         aria-valuemin={min}

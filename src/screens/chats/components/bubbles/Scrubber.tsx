@@ -53,7 +53,8 @@ export const Scrubber = ({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // VoiceOver cannot adjust a view with role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('kinds.voice')}
         aria-valuemin={0}
         aria-valuemax={Math.round(durationMs)}
