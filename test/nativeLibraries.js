@@ -15,7 +15,10 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-bootsplash', () => ({hide: jest.fn(async () => {})}));
 jest.mock('react-native-camera-kit', () => ({}));
 jest.mock('react-native-capture-protection', () => ({}));
-jest.mock('react-native-device-info', () => ({getVersion: () => '1.2.3'}));
+jest.mock('react-native-device-info', () => ({
+  getBundleId: () => 'app.clasp',
+  getVersion: () => '1.2.3',
+}));
 jest.mock('react-native-geolocation-service', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
 jest.mock('react-native-image-crop-picker', () => ({}));

@@ -84,6 +84,8 @@ export interface MediaServices {
   pickFiles(kinds: PickableKind[], maxCount: number): Promise<MediaSource[]>;
   /** Phone only. Resolves with null when the member cancels. */
   recordVideo?(maxSeconds: number): Promise<MediaSource | CameraProblem | null>;
+  /** Phone only: invalidates every picked, captured or cropped MediaSource. */
+  deleteTemporaryFiles?(): Promise<void>;
   CameraPreview: ComponentType<CameraPreviewProps>;
   Cropper: ComponentType<CropperProps>;
   CachedImage: ComponentType<CachedImageProps>;

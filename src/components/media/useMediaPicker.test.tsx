@@ -90,3 +90,25 @@ test('a denied camera explains how to allow it', async () => {
 
   await screen.findByText('Camera access is off');
 });
+
+test('temporary files are deleted only after the import', async () => {
+  const {onPick, deleteTemporaryFiles} = renderPicker(
+    {},
+    {deleteTemporaryFiles: jest.fn(() => onPick.mock.calls.length)},
+  );
+
+  await pickFromLibrary();
+
+  await waitFor(() => expect(deleteTemporaryFiles).toHaveReturnedWith(1));
+});
+
+test('closing the camera deletes the photos that were not used', async () => {
+  const deleteTemporaryFiles = jest.fn();
+  renderPicker({}, {deleteTemporaryFiles});
+  await pressButtons('Add', 'Take a photo');
+  await screen.findByRole('button', {name: 'Switch camera'});
+
+  await pressButtons('Take a photo', 'Close');
+
+  await waitFor(() => expect(deleteTemporaryFiles).toHaveBeenCalled());
+});

@@ -44,26 +44,30 @@ export const useMediaPicker = ({
   onPick,
 }: MediaPickerOptions) => {
   const {t} = useTranslation('media');
-  const {files, pickFiles, recordVideo, Cropper} = usePlatform().media;
+  const {files, pickFiles, recordVideo, deleteTemporaryFiles, Cropper} =
+    usePlatform().media;
   const [sheetProps, openSourceSheet] = useSheet();
   const [step, setStep] = useState<Step>();
 
   const notifyPicked = useLatestCallback(onPick);
 
-  const closeStep = () => setStep(undefined);
   const reportFailure = () => showToast(t('picker.failed'), 'error');
 
   const finishSelection = (sources: MediaSource[], allowedKinds = kinds) => {
-    closeStep();
+    setStep(undefined);
     importSelection(files, sources, {
       kinds: allowedKinds,
       maxCount,
       maxVideoSeconds,
-    }).then(
-      ([first, ...others]) => first && notifyPicked([first, ...others]),
-      reportFailure,
-    );
+    })
+      .then(
+        ([first, ...others]) => first && notifyPicked([first, ...others]),
+        reportFailure,
+      )
+      .finally(deleteTemporaryFiles);
   };
+
+  const cancelSelection = () => finishSelection([]);
 
   const receiveSources = (sources: MediaSource[], allowedKinds = kinds) =>
     cropAspectRatio && sources[0]
@@ -119,7 +123,7 @@ export const useMediaPicker = ({
           initialFacing={cameraFacing}
           initialProblem={step.problem}
           onCapture={source => receiveSources([source])}
-          onClose={closeStep}
+          onClose={cancelSelection}
         />
       )}
       {step?.name === 'crop' && cropAspectRatio ? (
@@ -127,7 +131,7 @@ export const useMediaPicker = ({
           uri={step.source.uri}
           aspectRatio={cropAspectRatio}
           onCrop={source => finishSelection([source])}
-          onCancel={closeStep}
+          onCancel={cancelSelection}
           // The server may still decode what this device cannot.
           onError={() => finishSelection([step.source])}
         />

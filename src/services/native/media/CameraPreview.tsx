@@ -5,7 +5,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import {StyleSheet} from 'react-native';
+import {Image, StyleSheet} from 'react-native';
 import {Camera, CameraType, type CameraApi} from 'react-native-camera-kit';
 import type {CameraPreviewProps, CameraProblem} from '../../media';
 import {requestCameraPermission} from './cameraPermission';
@@ -39,7 +39,9 @@ export const CameraPreview = ({
       if (!camera.current) {
         throw new Error('takePhoto was called before the camera was ready');
       }
-      const {uri, width, height} = await camera.current.capture();
+      const {uri} = await camera.current.capture();
+      // `capture` reports the preview's size on Android and the unrotated size on iOS.
+      const {width, height} = await Image.getSize(uri);
       return {uri, width, height, mimeType: 'image/jpeg'};
     },
   }));

@@ -1,5 +1,6 @@
 import {render, screen, waitFor} from '@testing-library/react-native';
 import {createRef} from 'react';
+import {Image} from 'react-native';
 import {Camera} from 'react-native-camera-kit';
 import FastImage from 'react-native-fast-image';
 import ImageCropPicker from 'react-native-image-crop-picker';
@@ -28,6 +29,8 @@ jest.mock('react-native-permissions', () =>
 );
 jest.mock('react-native-video', () => 'NativeVideo');
 
+jest.spyOn(Image, 'getSize').mockResolvedValue({width: 3024, height: 4032});
+
 const renderCamera = () => {
   const props = {
     ref: createRef<CameraHandle>(),
@@ -51,6 +54,16 @@ test('the camera takes a photo once permission is granted', async () => {
   expect(await ref.current?.takePhoto()).toMatchObject({
     uri: 'file:///photo.jpg',
     mimeType: 'image/jpeg',
+  });
+});
+
+test("a photo has its file's size, not the size that the camera reports", async () => {
+  const {ref} = renderCamera();
+  await waitFor(() => screen.UNSAFE_getByType(Camera));
+
+  expect(await ref.current?.takePhoto()).toMatchObject({
+    width: 3024,
+    height: 4032,
   });
 });
 

@@ -5,12 +5,14 @@ import {CameraPreview} from './CameraPreview';
 import {Cropper} from './Cropper';
 import {deleteAllFiles, nativeFiles} from './files';
 import {pickFiles, recordVideo} from './picker';
+import {deleteTemporaryFiles} from './temporaryFiles';
 import {Video} from './Video';
 
 export const nativeMedia: MediaServices = {
   files: nativeFiles,
   pickFiles,
   recordVideo,
+  deleteTemporaryFiles,
   CameraPreview,
   Cropper,
   CachedImage,
