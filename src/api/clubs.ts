@@ -144,3 +144,11 @@ export const useClubMemberAction = (clubId: string, userId: string) => {
     },
   });
 };
+
+export const useBanHiddenMembers = (clubId: string) => {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => apiClient.post(`/clubs/${clubId}/hidden-members/ban`),
+    onSuccess: () => queryClient.invalidateQueries({queryKey: clubKeys.all}),
+  });
+};

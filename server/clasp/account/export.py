@@ -15,6 +15,7 @@ from sqlalchemy.orm import QueryableAttribute, Session
 
 from clasp.account.service import select_own_media_keys
 from clasp.billing.models import Subscription
+from clasp.calendar.models import ArchivedRsvp
 from clasp.chat.models import Message
 from clasp.clubs.models import Club, ClubJoinRequest, ClubMember
 from clasp.events.models import Event, Rsvp
@@ -46,6 +47,7 @@ OWNER_COLUMNS: dict[str, QueryableAttribute[Any]] = {
     "sentMessages": Message.sender_id,
     "events": Event.organiser_id,
     "rsvps": Rsvp.user_id,
+    "archivedRsvps": ArchivedRsvp.user_id,
     "galleryItems": GalleryItem.uploader_id,
     "ownedClubs": Club.owner_id,
     "clubMemberships": ClubMember.user_id,

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from clasp.account.models import PendingPurge
 from clasp.account.service import select_own_media_keys
+from clasp.calendar.history import archive_cancelled_rsvps
 from clasp.chat.models import Participant
 from clasp.chat.service import delete_abandoned_conversations
 from clasp.clock import CURRENT_TIME
@@ -74,6 +75,7 @@ def purge_due_accounts(session: Session) -> None:
         .with_for_update(skip_locked=True)
     )
     while user_id := session.scalar(next_due_id):
+        archive_cancelled_rsvps(session, user_id)
         delete_content(session, user_id)
         apply_delete_rules(session, user_id)
         empty_user_row(session, user_id)

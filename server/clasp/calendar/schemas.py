@@ -1,10 +1,11 @@
 import datetime
-from typing import Self
+from typing import Literal, Self
 
 from pydantic import model_validator
 
+from clasp.events.models import EventType, RsvpStatus
 from clasp.events.schemas import EventSummary
-from clasp.schemas import ApiModel
+from clasp.schemas import ApiModel, Omittable
 from clasp.trips.schemas import CalendarDate, OwnTrip
 from clasp.users.schemas import UserSummary
 
@@ -31,7 +32,16 @@ class CalendarBirthday(ApiModel):
     date: datetime.date
 
 
+class CancelledRsvp(ApiModel):
+    """What remains of an RSVP to a cancelled event that the viewer can no longer see."""
+
+    event_date: datetime.date
+    event_type: EventType
+    status: Literal[RsvpStatus.GOING, RsvpStatus.INTERESTED, RsvpStatus.WAITLISTED]
+
+
 class PersonalCalendar(ApiModel):
     events: list[EventSummary]
+    cancelled_rsvps: Omittable[list[CancelledRsvp]] = None
     trips: list[OwnTrip]
     birthdays: list[CalendarBirthday]

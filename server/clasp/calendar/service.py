@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
+from clasp.calendar.history import list_cancelled_rsvps
 from clasp.calendar.schemas import CalendarBirthday, CalendarPeriod, PersonalCalendar
 from clasp.events.models import Event, Rsvp
 from clasp.events.policy import ATTENDING_STATUSES
@@ -71,6 +72,7 @@ def list_rsvp_events(
 def load_calendar(session: Session, viewer_id: UUID, period: CalendarPeriod) -> PersonalCalendar:
     return PersonalCalendar(
         events=list_rsvp_events(session, viewer_id, period),
+        cancelled_rsvps=list_cancelled_rsvps(session, viewer_id, period) or None,
         trips=list_trips_in_period(session, viewer_id, period.from_date, period.to_date),
         birthdays=list_birthdays(session, viewer_id, period),
     )

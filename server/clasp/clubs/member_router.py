@@ -73,6 +73,12 @@ def ban_club_user(user_id: UserId, access: LockedClub, session: RequestSession) 
     membership.ban_user(session, access, user_id)
 
 
+@member_router.post("/hidden-members/ban", status_code=204)
+def ban_hidden_club_members(access: LockedClub, session: RequestSession) -> None:
+    """Ban the members that `hiddenMemberCount` counts."""
+    membership.ban_hidden_members(session, access)
+
+
 @member_router.delete("/bans/{userId}", status_code=204)
 def lift_club_ban(user_id: UserId, access: LockedClub, session: RequestSession) -> None:
     membership.lift_ban(session, access, user_id)

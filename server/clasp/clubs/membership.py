@@ -17,6 +17,7 @@ from clasp.notifications.models import NotificationKind
 from clasp.notifications.service import create_notifications, delete_notifications
 from clasp.users.models import User
 from clasp.users.summaries import get_visible_user
+from clasp.visibility.users import can_see_user_id
 
 
 def get_visible_member(session: Session, access: ClubAccess, user_id: UUID) -> ClubMember:
@@ -145,6 +146,16 @@ def ban_user(session: Session, access: ClubAccess, user_id: UUID) -> None:
     if session.get(User, user_id):
         ban = insert(ClubBan).values(club_id=access.club.id, user_id=user_id)
         session.execute(ban.on_conflict_do_nothing())
+
+
+def ban_hidden_members(session: Session, access: ClubAccess) -> None:
+    """Ban all members who are hidden from the owner, because choosing one would identify them."""
+    access.require_owner()
+    hidden_ids = select(ClubMember.user_id).where(
+        ClubMember.club_id == access.club.id, ~can_see_user_id(access.viewer_id, ClubMember.user_id)
+    )
+    for user_id in session.scalars(hidden_ids.order_by(ClubMember.user_id)).all():
+        ban_user(session, access, user_id)
 
 
 def lift_ban(session: Session, access: ClubAccess, user_id: UUID) -> None:

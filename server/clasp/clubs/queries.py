@@ -93,6 +93,14 @@ SELECT_CLUB_DETAIL = SELECT_CLUBS.add_columns(
             .scalar_subquery(),
         )
     ).label("join_request_count"),
+    case(
+        (
+            Club.owner_id == VIEWER_ID,
+            select(func.count())
+            .where(ClubMember.club_id == Club.id, ~can_see_user_id(VIEWER_ID, ClubMember.user_id))
+            .scalar_subquery(),
+        )
+    ).label("hidden_member_count"),
 ).where(Club.id == bindparam("club_id"))
 
 # The cursor holds a club's id instead of its name, which would appear in access logs.
@@ -206,5 +214,6 @@ def load_club_detail(session: Session, viewer_id: UUID, club_id: UUID) -> ClubDe
         lng=row.Club.lng,
         owner=load_user_summaries(session, viewer_id, owner_ids).get(row.visible_owner_id),
         join_request_count=row.join_request_count,
+        hidden_member_count=row.hidden_member_count,
         removal_reason=load_removal_reasons(session, TargetType.CLUB, removed_ids).get(club_id),
     )

@@ -94,6 +94,8 @@ class ClubDetail(ClubSummary):
     owner: Omittable[UserSummary] = None
     # Present for admins only.
     join_request_count: Omittable[int] = None
+    # Present for the owner only: the members whom a block or a suspension hides from them.
+    hidden_member_count: Omittable[int] = None
     # Only the owner can load a removed club.
     removal_reason: Omittable[ReportReason] = None
 

@@ -27,6 +27,7 @@ class ActionKind(StrEnum):
     VERIFICATION_REJECTED = "verification_rejected"
     VENUE_LISTED = "venue_listed"
     VENUE_EDITED = "venue_edited"
+    # Read from existing entries only. A venue's removal is recorded as REMOVE.
     VENUE_REMOVED = "venue_removed"
 
 

@@ -57,7 +57,7 @@ class ModerationCase(Base):
     id: Mapped[UuidPrimaryKey]
     target_type: Mapped[TargetType]
     target_id: Mapped[UUID] = mapped_column(index=True)
-    # The member who is responsible for the target. NULL for a venue or an ownerless club.
+    # The member who is responsible for the target. NULL for a club or venue without one.
     subject_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     priority: Mapped[int] = mapped_column(SmallInteger, default=CasePriority.NORMAL)
     is_hidden: Mapped[bool] = mapped_column(default=False)

@@ -48,7 +48,8 @@ def get_reportable_target(
     )
     if target is None:
         raise NotFoundError("Target")
-    if extract_content(target).author_id == reporter_id:
+    # A suggester can neither edit nor delete a venue, so a report is their only way to correct it.
+    if target_type is not TargetType.VENUE and extract_content(target).author_id == reporter_id:
         raise InvalidInputError("own_content", "targetId refers to the reporter's own content.")
     return target
 

@@ -72,9 +72,8 @@ def extract_content(target: Target) -> TargetContent:
             text = join_paragraphs(target.pronouns, target.bio)
             return TargetContent(target.id, target.display_name, text, target.photo_keys)
         case Venue():
-            # Moderators list and edit venues, so no member answers for one.
             text = join_paragraphs(target.address, target.description)
-            return TargetContent(None, target.name, text)
+            return TargetContent(target.suggester_id, target.name, text)
         case GalleryItem():
             return TargetContent(target.uploader_id, media_keys=[target.media_key])
 

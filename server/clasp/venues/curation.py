@@ -6,17 +6,21 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from clasp.errors import NotFoundError
+from clasp.errors import ConflictError, NotFoundError
 from clasp.moderation.audit import record_action
-from clasp.moderation.models import ActionKind
+from clasp.moderation.decisions import apply_decision
+from clasp.moderation.models import ActionKind, AppealStatus, ModerationAction
+from clasp.moderation.sanctions import check_not_subject, end_sanction
+from clasp.moderation.schemas import CaseDecision, DecisionAction
 from clasp.notifications.models import NotificationKind
 from clasp.notifications.service import create_notifications
 from clasp.pagination import Page, PageRequest, load_time_page
 from clasp.reports.models import TargetType
+from clasp.reports.service import open_case
 from clasp.search import contains_text
 from clasp.users.summaries import load_user_summaries
 from clasp.venues.models import Venue, VenueState
-from clasp.venues.schemas import ModeratedVenue, VenueDetail, VenueInput
+from clasp.venues.schemas import ModeratedVenue, VenueDetail, VenueInput, VenueStateChange
 from clasp.venues.service import apply_venue_input
 
 
@@ -46,7 +50,9 @@ def list_venues_in_state(
 
 
 def lock_venue(session: Session, venue_id: UUID) -> Venue:
-    venue = session.get(Venue, venue_id, with_for_update={"key_share": True})
+    venue = session.get(
+        Venue, venue_id, with_for_update={"key_share": True}, populate_existing=True
+    )
     if venue is None:
         raise NotFoundError("Venue")
     return venue
@@ -74,22 +80,55 @@ def edit_venue(
     return venue
 
 
-def change_venue_state(
-    session: Session, moderator_id: UUID, venue_id: UUID, state: VenueState
-) -> Venue:
+def end_removal(session: Session, venue_id: UUID) -> None:
+    statement = select(ModerationAction).filter_by(
+        target_id=venue_id, kind=ActionKind.REMOVE, ended_at=None
+    )
+    for removal in session.scalars(statement).all():
+        end_sanction(session, removal, AppealStatus.GRANTED)
+
+
+def publish_venue(session: Session, moderator_id: UUID, venue_id: UUID) -> None:
     venue = lock_venue(session, venue_id)
-    if venue.state is state:
-        return venue
-    venue.state = state
-    is_listed = state is VenueState.LISTED
-    kind = ActionKind.VENUE_LISTED if is_listed else ActionKind.VENUE_REMOVED
-    record_venue_action(session, moderator_id, venue, kind)
-    if is_listed and venue.suggester_id:
-        create_notifications(
-            session,
-            recipient_ids=[venue.suggester_id],
-            kind=NotificationKind.VENUE_LISTED,
-            target_id=venue.id,
-            subject=venue.name,
-        )
+    if venue.state is VenueState.LISTED:
+        return
+    check_not_subject(moderator_id, venue.suggester_id)
+    end_removal(session, venue_id)
+    venue.state = VenueState.LISTED
+    record_venue_action(session, moderator_id, venue, ActionKind.VENUE_LISTED)
+    create_notifications(
+        session,
+        recipient_ids=[venue.suggester_id] if venue.suggester_id else [],
+        kind=NotificationKind.VENUE_LISTED,
+        target_id=venue.id,
+        subject=venue.name,
+    )
+
+
+def remove_venue(
+    session: Session, moderator_id: UUID, venue: Venue, change: VenueStateChange
+) -> None:
+    """Decide it as a case, so that the suggester is told the reason and can appeal."""
+    # Every decision locks the case before its target.
+    case = open_case(session, TargetType.VENUE, venue)
+    if lock_venue(session, venue.id).state is VenueState.REMOVED:
+        raise ConflictError("already_decided", "The venue has already been removed.")
+    decision = CaseDecision(action=DecisionAction.REMOVE, reason=change.reason, note=change.note)
+    apply_decision(session, moderator_id, case, decision)
+
+
+def change_venue_state(
+    session: Session, moderator_id: UUID, venue_id: UUID, change: VenueStateChange
+) -> Venue:
+    venue = session.get(Venue, venue_id)
+    if venue is None:
+        raise NotFoundError("Venue")
+    if venue.state is VenueState.SUGGESTED and venue.suggester_id == moderator_id:
+        # Moderators add venues by suggesting them, and must be able to decide about them later.
+        venue.suggester_id = None
+        session.flush()
+    if change.state is VenueState.LISTED:
+        publish_venue(session, moderator_id, venue_id)
+    else:
+        remove_venue(session, moderator_id, venue, change)
     return venue

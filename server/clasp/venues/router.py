@@ -38,7 +38,7 @@ def suggest_venue(session: RequestSession, viewer: Viewer, body: VenueInput) -> 
 
 @router.get("/{venueId}")
 def get_venue(session: RequestSession, viewer: Viewer, venue_id: VenueId) -> VenueDetail:
-    return VenueDetail.model_validate(service.get_visible_venue(session, viewer.id, venue_id))
+    return service.load_venue_detail(session, viewer.id, venue_id)
 
 
 @moderator_router.get("")
@@ -63,5 +63,5 @@ def edit_venue(
 def change_venue_state(
     session: RequestSession, moderator: Moderator, venue_id: VenueId, body: VenueStateChange
 ) -> VenueDetail:
-    venue = curation.change_venue_state(session, moderator.id, venue_id, body.state)
+    venue = curation.change_venue_state(session, moderator.id, venue_id, body)
     return VenueDetail.model_validate(venue)

@@ -1,11 +1,13 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AnyUrl, UrlConstraints
+from pydantic import AnyUrl, UrlConstraints, model_validator
 
 from clasp.discover.origin import OriginSearch
-from clasp.schemas import ApiModel, Latitude, Longitude, SearchQuery, limit_text_length
+from clasp.reports.models import ReportReason
+from clasp.reports.schemas import Note
+from clasp.schemas import ApiModel, Latitude, Longitude, Omittable, SearchQuery, limit_text_length
 from clasp.users.schemas import UserSummary
 from clasp.venues.models import VenueKind, VenueState
 
@@ -33,6 +35,8 @@ class VenueDetail(VenueSummary):
     website_url: str | None
     time_zone: str
     state: VenueState
+    # Only the suggester can load a removed venue.
+    removal_reason: Omittable[ReportReason] = None
 
 
 class ModeratedVenue(VenueDetail):
@@ -57,4 +61,14 @@ class VenueInput(ApiModel):
 
 
 class VenueStateChange(ApiModel):
+    """The suggester reads `reason` and `note` of a removal."""
+
     state: Literal[VenueState.LISTED, VenueState.REMOVED]
+    reason: ReportReason | None = None
+    note: Note = ""
+
+    @model_validator(mode="after")
+    def check_removal_reason(self) -> Self:
+        if self.state is VenueState.REMOVED and self.reason is None:
+            raise ValueError("reason is required for state removed")
+        return self

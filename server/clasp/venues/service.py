@@ -10,13 +10,15 @@ from clasp.cities.service import find_nearest_city
 from clasp.discover.origin import DISTANCE_CURSOR
 from clasp.errors import NotFoundError
 from clasp.geo import compute_distance_km
+from clasp.moderation.audit import load_removal_reasons
 from clasp.pagination import Page, PageRequest
 from clasp.rate_limits.service import RateLimit, consume_rate_limit
+from clasp.reports.models import TargetType
 from clasp.search import contains_text
 from clasp.users.models import User
 from clasp.venues.models import Venue, VenueState
 from clasp.venues.policy import can_see_venue, is_venue_listed
-from clasp.venues.schemas import NearbyVenue, VenueInput, VenueSearch, VenueSummary
+from clasp.venues.schemas import NearbyVenue, VenueDetail, VenueInput, VenueSearch, VenueSummary
 
 SUGGESTION_LIMIT = RateLimit("venue_suggestion", max_count=20, window=timedelta(days=1))
 
@@ -54,11 +56,13 @@ def list_venues(
     return Page(items=[build_nearby_venue(*row) for row in rows], next_cursor=next_cursor)
 
 
-def get_visible_venue(session: Session, viewer_id: UUID, venue_id: UUID) -> Venue:
+def load_venue_detail(session: Session, viewer_id: UUID, venue_id: UUID) -> VenueDetail:
     venue = session.scalar(select(Venue).where(Venue.id == venue_id, can_see_venue(viewer_id)))
     if venue is None:
         raise NotFoundError("Venue")
-    return venue
+    removed_ids = [venue_id] if venue.state is VenueState.REMOVED else []
+    removal_reason = load_removal_reasons(session, TargetType.VENUE, removed_ids).get(venue_id)
+    return VenueDetail.model_validate(venue).model_copy(update={"removal_reason": removal_reason})
 
 
 def apply_venue_input(session: Session, venue: Venue, venue_input: VenueInput) -> None:

@@ -17,7 +17,7 @@ def test_export_has_a_record_of_each_feature_used(alice, bob, carol, moderator):
     records = json.loads(download_archive(alice).read("data.json"))
 
     empty_sections = {name for name, rows in records.items() if not rows}
-    assert empty_sections == {"clubJoinRequests", "moderationNotices"}
+    assert empty_sections == {"archivedRsvps", "clubJoinRequests", "moderationNotices"}
 
 
 def test_export_has_own_media_but_no_disappearing_media(alice, bob):

@@ -139,7 +139,7 @@ def test_sanction_requires_a_reason(reported_post, moderator):
     assert response.status_code == 422
 
 
-def test_venue_case_has_no_member_to_warn(alice, bob, moderator):
+def test_venue_without_a_suggester_has_no_member_to_warn(alice, bob, moderator):
     send_report(bob, create_venue(alice))
 
     response = send_decision(moderator, list_cases(moderator)[0]["id"], "warn")

@@ -44,3 +44,11 @@ test('the next month needs no further request', async () => {
   expect(screen.getByText('Nothing planned this month')).toBeOnTheScreen();
   expect(requests).toHaveLength(1);
 });
+
+test('an RSVP stays when its cancelled event is no longer available', async () => {
+  const rsvp = {eventDate: getToday(), eventType: 'party', status: 'going'};
+  mockCalendar({cancelledRsvps: [rsvp]});
+  renderScreen(MyCalendarPane);
+
+  expect(await screen.findByText(/^Your RSVP: Going/)).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import {differenceInHours} from 'date-fns';
 import type {
   CalendarBirthday,
+  CancelledRsvp,
   EventSummary,
   OwnTrip,
   PersonalCalendar,
@@ -17,6 +18,7 @@ import {formatDate} from '../../utils/format';
 export type AgendaEntry = DayRange & {key: string} & (
     | {kind: 'trip'; trip: OwnTrip}
     | {kind: 'event'; event: EventSummary}
+    | {kind: 'cancelledRsvp'; rsvp: CancelledRsvp}
     | {kind: 'birthday'; birthday: CalendarBirthday}
   );
 
@@ -40,6 +42,13 @@ export const listAgendaEntries = (
       toDate: event.lastDate,
       event,
     })),
+    ...(calendar.cancelledRsvps ?? []).map((rsvp, index) => ({
+      kind: 'cancelledRsvp' as const,
+      key: `cancelled-${index}`,
+      fromDate: rsvp.eventDate,
+      toDate: rsvp.eventDate,
+      rsvp,
+    })),
     ...calendar.birthdays.map(birthday => ({
       kind: 'birthday' as const,
       key: birthday.user.id,
@@ -57,10 +66,16 @@ export const listAgendaEntries = (
 };
 
 const getDotColor = (entry: AgendaEntry): ColorName | null => {
-  if (entry.kind === 'event') {
-    return entry.event.state === 'published' ? entry.event.type : 'textMuted';
+  switch (entry.kind) {
+    case 'event':
+      return entry.event.state === 'published' ? entry.event.type : 'textMuted';
+    case 'cancelledRsvp':
+      return 'textMuted';
+    case 'birthday':
+      return 'brand';
+    case 'trip':
+      return null;
   }
-  return entry.kind === 'birthday' ? 'brand' : null;
 };
 
 /** Trips have no dot, because the calendar draws them as bands. */

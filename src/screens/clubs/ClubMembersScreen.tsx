@@ -16,6 +16,7 @@ import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/format';
 import {ClubAdminList} from './components/ClubAdminList';
 import {ClubMemberRow} from './components/ClubMemberRow';
+import {HiddenMembersNotice} from './components/HiddenMembersNotice';
 import {isClubAdmin} from './permissions';
 
 const MemberList = ({club}: {club: ClubDetail}) => {
@@ -30,6 +31,7 @@ const MemberList = ({club}: {club: ClubDetail}) => {
       <PagedList
         query={query}
         keyExtractor={member => member.user.id}
+        ListHeaderComponent={<HiddenMembersNotice club={club} />}
         renderItem={({item}) => <ClubMemberRow club={club} member={item} />}
         emptyState={
           <EmptyState

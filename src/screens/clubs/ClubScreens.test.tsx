@@ -106,3 +106,16 @@ test('an international club is created without a city', async () => {
     coverKey: null,
   });
 });
+
+test('the owner bans hidden members after confirming', async () => {
+  const club = buildClub({viewerRole: 'owner', hiddenMemberCount: 1});
+  mockRoute('get', '/clubs/spree', club);
+  mockRoute('get', '/clubs/spree/members', buildPage([]));
+  const requests = mockRoute('post', '/clubs/spree/hidden-members/ban', {});
+  renderScreen(ClubMembersScreen, {params: {clubId: 'spree'}});
+
+  await press('button', 'Ban');
+  await press('button', 'Ban from club');
+
+  await waitFor(() => expect(requests).toHaveLength(1));
+});

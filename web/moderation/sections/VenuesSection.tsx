@@ -1,10 +1,15 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ModeratedVenue, VenueState} from '../../../src/api/schema';
+import type {
+  ModeratedVenue,
+  ReportReason,
+  VenueState,
+} from '../../../src/api/schema';
 import {MapPreview} from '../../../src/components/map/MapPreview';
 import {useSheet} from '../../../src/components/sheets/useSheet';
 import {Text} from '../../../src/components/Text';
+import {REPORT_REASONS} from '../../../src/const/reports';
 import {useDebouncedValue} from '../../../src/hooks/useDebouncedValue';
 import {i18n} from '../../../src/i18n';
 import {LabelledText} from '../../../src/screens/moderation/components/LabelledText';
@@ -33,20 +38,26 @@ const getRowContent = (item: ModeratedVenue): QueueRowContent => ({
 });
 
 const VenuePane = ({item}: {item: ModeratedVenue}) => {
-  const {t} = useTranslation(['console', 'venues']);
+  const {t} = useTranslation(['console', 'venues', 'moderation']);
   const {mutate, isPending} = useChangeVenueState(item.id);
   const [editSheet, openEditSheet] = useSheet();
-  const listing: DecisionChoice = {
+  const listing: DecisionChoice<ReportReason> = {
     label: t('venues.list'),
     keyName: 'a',
     tone: 'tinted',
     onSubmit: () => mutate({state: 'listed'}),
   };
-  const removal: DecisionChoice = {
+  const removal: DecisionChoice<ReportReason> = {
     label: t('decision.remove'),
     keyName: 'r',
     tone: 'neutral',
-    onSubmit: () => mutate({state: 'removed'}),
+    reasons: REPORT_REASONS.map(value => ({
+      value,
+      label: t(`moderation:reasons.${value}`),
+    })),
+    defaultReason: 'other',
+    noteLabel: t('decision.memberNote'),
+    onSubmit: ({reason, note}) => mutate({state: 'removed', reason, note}),
   };
   const choices = {
     suggested: [listing, removal],

@@ -11,8 +11,8 @@ interface AgendaCardProps {
   title: string;
   subtitle: string;
   leading: ReactNode;
-  trailing: ReactNode;
-  onPress: () => void;
+  trailing?: ReactNode;
+  onPress?: () => void;
 }
 
 export const AgendaCard = ({onPress, ...rowProps}: AgendaCardProps) => (

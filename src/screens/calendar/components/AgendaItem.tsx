@@ -1,13 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import Cake from 'lucide-react-native/icons/cake';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet} from 'react-native';
-import type {OwnTrip, UserSummary} from '../../../api/schema';
+import type {CancelledRsvp, OwnTrip, UserSummary} from '../../../api/schema';
 import {Icon} from '../../../components/Icon';
+import {IconTile} from '../../../components/layout/IconTile';
 import {Avatar} from '../../../components/people/Avatar';
 import {useOpenChat} from '../../../hooks/useOpenChat';
 import {radii} from '../../../theme';
+import {joinDetails} from '../../../utils/format';
 import {EventRow} from '../../events/components/EventRow';
 import {describeTripCounts, getTripCover} from '../../trips/presentation';
 import type {AgendaEntry} from '../agenda';
@@ -41,10 +44,33 @@ const BirthdayItem = ({user}: {user: UserSummary}) => {
   );
 };
 
+const CancelledRsvpItem = ({rsvp}: {rsvp: CancelledRsvp}) => {
+  const {t} = useTranslation(['calendar', 'events']);
+  return (
+    <AgendaCard
+      title={joinDetails(
+        t(`events:types.${rsvp.eventType}`),
+        t('events:status.cancelled'),
+      )}
+      subtitle={t('cancelledRsvp', {status: t(`events:status.${rsvp.status}`)})}
+      leading={
+        <IconTile
+          icon={CalendarX}
+          color="textMuted"
+          background="fill"
+          size={THUMBNAIL_SIZE}
+        />
+      }
+    />
+  );
+};
+
 export const AgendaItem = ({entry}: {entry: AgendaEntry}) => {
   switch (entry.kind) {
     case 'event':
       return <EventRow event={entry.event} isDateHidden />;
+    case 'cancelledRsvp':
+      return <CancelledRsvpItem rsvp={entry.rsvp} />;
     case 'trip':
       return <TripItem trip={entry.trip} />;
     case 'birthday':

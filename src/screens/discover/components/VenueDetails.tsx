@@ -22,6 +22,7 @@ import {usePlatform} from '../../../services/context';
 import {sizes} from '../../../theme';
 import {joinDetails} from '../../../utils/format';
 import {EventRow} from '../../events/components/EventRow';
+import {RemovalNotice} from '../../moderation/components/RemovalNotice';
 import {VENUE_ICONS} from '../venueKinds';
 
 const TRAILING_ICON_SIZE = 18;
@@ -96,7 +97,10 @@ export const VenueDetails = ({venue}: {venue: VenueDetail}) => {
   const {t} = useTranslation('venues');
   return (
     <>
-      {venue.state !== 'listed' && <Notice body={t(`detail.${venue.state}`)} />}
+      {venue.state === 'suggested' && <Notice body={t('detail.suggested')} />}
+      {venue.state === 'removed' && (
+        <RemovalNotice reason={venue.removalReason} />
+      )}
       <MapPreview
         lat={venue.lat}
         lng={venue.lng}
