@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {useEffect, useEffectEvent} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {createStyles, radii, spacing} from '../../theme';
@@ -9,6 +10,15 @@ import {Text} from '../Text';
 
 const ToastBody = ({type, text1, isVisible}: ToastConfigParams<unknown>) => {
   const styles = useStyles();
+
+  // A Modal's host unmounts with the Modal, so the host below shows its toast.
+  const handleUnmount = useEffectEvent(() => {
+    if (isVisible) {
+      Toast.show({type, text1});
+    }
+  });
+  useEffect(() => () => handleUnmount(), []);
+
   return text1 ? (
     <Row role="status" aria-hidden={!isVisible} gap="md" style={styles.toast}>
       <Icon
