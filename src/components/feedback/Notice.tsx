@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {createStyles, radii, spacing} from '../../theme';
 import {Button} from '../buttons/Button';
 import {Icon, type IconComponent} from '../Icon';
@@ -18,6 +19,7 @@ export const Notice = ({body, tone = 'info', icon, action}: NoticeProps) => {
   const styles = useStyles();
   const isDanger = tone === 'danger';
   const color = isDanger ? 'danger' : 'textMuted';
+  useAnnouncement(isDanger ? body : undefined);
   return (
     <Row gap="md" role={isDanger ? 'alert' : undefined} style={styles.notice}>
       <Icon

@@ -46,6 +46,7 @@ export const Skeleton = ({children}: PropsWithChildren) => {
 
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={t('loading')}
       style={[styles.skeleton, pulseStyle]}>

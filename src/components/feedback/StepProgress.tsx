@@ -15,6 +15,7 @@ export const StepProgress = ({
   const styles = useStyles();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {createStyles, radii, sizes, spacing} from '../../theme';
 import {Icon, type IconComponent} from '../Icon';
 import {Column, Row} from '../layout/Stack';
@@ -22,6 +23,7 @@ export const Field = ({
   children,
 }: FieldProps & {counter?: string; children: ReactNode}) => {
   const styles = useStyles();
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column style={styles.field}>
       {!isLabelHidden && (

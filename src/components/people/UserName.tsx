@@ -15,7 +15,7 @@ export const MemberBadge = ({size = 16}: {size?: number}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   return (
-    <View role="img" aria-label={t('memberBadge')}>
+    <View accessible role="img" aria-label={t('memberBadge')}>
       <Svg width={size} height={size} viewBox="0 0 24 24">
         <Path d={ROSETTE_PATH} fill={colors.brand} />
         <Path

@@ -19,6 +19,7 @@ const RankMarker = ({rank, currentRank}: RankMarkerProps) => {
 
   return rank <= currentRank ? (
     <View
+      accessible
       role="img"
       aria-label={t('verification.reached')}
       style={[styles.marker, styles.reachedMarker]}>
