@@ -58,16 +58,22 @@ let dateLocale = english.dateLocale;
 
 export const getDateLocale = (): Locale => dateLocale;
 
-export const getCurrentLanguage = (): Language => i18n.language as Language;
+/** The locale whose plural and number rules apply. Plain `pt` is Brazilian. */
+export const getLocaleTag = (language: Language): string =>
+  language === 'pt' ? 'pt-PT' : language;
+
+export const getCurrentLanguage = (): Language =>
+  i18n.language.split('-')[0] as Language;
 
 export const getDeviceLanguage = (): Language =>
   findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en';
 
 export const changeLanguage = async (language: Language): Promise<void> => {
   const bundle = await BUNDLE_LOADERS[language]();
+  const localeTag = getLocaleTag(language);
   for (const [namespace, resources] of Object.entries(bundle.resources)) {
-    i18n.addResourceBundle(language, namespace, resources);
+    i18n.addResourceBundle(localeTag, namespace, resources);
   }
   dateLocale = bundle.dateLocale;
-  await i18n.changeLanguage(language);
+  await i18n.changeLanguage(localeTag);
 };

@@ -1,4 +1,10 @@
-import {LANGUAGES} from '.';
+import {
+  changeLanguage,
+  getCurrentLanguage,
+  getLocaleTag,
+  i18n,
+  LANGUAGES,
+} from '.';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
@@ -18,7 +24,9 @@ const englishTexts = loadTexts('en');
 
 /** Returns the English keys, with each plural in the forms that `language` has. */
 const listExpectedKeys = language => {
-  const {pluralCategories} = new Intl.PluralRules(language).resolvedOptions();
+  const {pluralCategories} = new Intl.PluralRules(
+    getLocaleTag(language),
+  ).resolvedOptions();
   const keys = Object.keys(englishTexts).flatMap(key =>
     PLURAL_SUFFIX.test(key)
       ? pluralCategories.map(category =>
@@ -49,5 +57,23 @@ describe.each(LANGUAGES)('%s', language => {
     });
 
     expect(mismatchedKeys).toEqual([]);
+  });
+});
+
+describe('European Portuguese', () => {
+  beforeAll(() => changeLanguage('pt'));
+
+  test('uses the plural for zero', () => {
+    expect(i18n.t('clubs:memberCount', {count: 0})).toBe('0 membros');
+  });
+
+  test('groups thousands with a space', () => {
+    expect(i18n.t('clubs:memberCount', {count: 12345})).toBe(
+      '12\u00a0345 membros',
+    );
+  });
+
+  test('is `pt` for the server', () => {
+    expect(getCurrentLanguage()).toBe('pt');
   });
 });

@@ -19,3 +19,7 @@ test('Polish has its plural categories', () => {
     'many',
   ]);
 });
+
+test('European Portuguese uses the plural for zero', () => {
+  expect(new Intl.PluralRules('pt-PT').select(0)).toBe('other');
+});
