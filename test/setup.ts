@@ -9,6 +9,10 @@ import {mockServer} from './api';
 setUpTests();
 configure({asyncUtilTimeout: 15_000});
 notifyManager.setNotifyFunction(notify => act(notify));
+// FlashList sets state in an animation frame, which must run inside act().
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = callback =>
+  requestFrame(time => act(() => callback(time)));
 // Garbage-collection timers would keep the test process alive.
 queryClient.setDefaultOptions({
   queries: {...queryClient.getDefaultOptions().queries, gcTime: Infinity},

@@ -3,11 +3,13 @@ import {buildPage, mockRoute} from '../../../test/api';
 import {buildUserSummary} from '../../../test/fixtures';
 import {buildMoment, buildPost} from '../../../test/posts';
 import {renderScreen} from '../../../test/render';
+import {installFakeTimers} from '../../../test/timers';
 import FeedScreen from './FeedScreen';
 
 jest.mock('../settings/components/NotificationBell', () => ({
   NotificationBell: () => null,
 }));
+installFakeTimers();
 
 const renderFeed = ({posts = [], moments = []} = {}) => {
   const requests = mockRoute('get', '/feed', buildPage(posts));
