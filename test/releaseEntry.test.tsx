@@ -1,4 +1,5 @@
 import './nativeLibraries';
+import notifee, {EventType} from '@notifee/react-native';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {AppRegistry} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
@@ -10,13 +11,14 @@ import {buildEvent} from './eventFixtures';
 import * as mockSocketModule from './fakes/socket';
 import {buildOwnProfile, buildUserSummary} from './fixtures';
 import {buildPost} from './posts';
+import {installFakeTimers} from './timers';
 
 jest.mock('socket.io-client', () => mockSocketModule);
-// Lists and tabs update on timers, which must fire inside act().
-jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
+installFakeTimers();
 
 const consoleError = jest.spyOn(console, 'error');
 let PhoneApp;
+let emitNotificationEvent;
 
 beforeAll(() => {
   // The library's mock answers en-US, whatever the supported languages are.
@@ -29,6 +31,7 @@ beforeAll(() => {
   require('../index');
   const [, getComponent] = registerComponent.mock.lastCall;
   PhoneApp = getComponent();
+  [emitNotificationEvent] = notifee.onForegroundEvent.mock.lastCall;
 });
 
 afterEach(() => expect(consoleError).not.toHaveBeenCalled());
@@ -79,4 +82,12 @@ test.each([
   fireEvent.press(await screen.findByRole('tab', {name}));
 
   expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+test('a notification pressed before start-up opens the inbox', async () => {
+  await emitNotificationEvent({type: EventType.PRESS});
+
+  await launchSignedIn();
+
+  expect(await screen.findByText('Nothing new yet')).toBeVisible();
 });

@@ -1,5 +1,7 @@
 import notifee, {AndroidVisibility, EventType} from '@notifee/react-native';
-import {nativeNotifications} from './notifications';
+import {waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+import {nativeNotifications, registerPressHandlers} from './notifications';
 
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
@@ -17,11 +19,44 @@ test('notifications use a channel that hides them on the lock screen', async () 
   );
 });
 
-test('pressing a notification calls the listener', async () => {
+describe('a press', () => {
   const listener = jest.fn();
-  nativeNotifications.onPress(listener);
+  let removeListener;
 
-  await notifee.onForegroundEvent.mock.calls[0][0]({type: EventType.PRESS});
+  const addListener = () => {
+    removeListener = nativeNotifications.onPress(listener);
+  };
+  const emitPress = () =>
+    notifee.onForegroundEvent.mock.lastCall[0]({type: EventType.PRESS});
 
-  expect(listener).toHaveBeenCalledTimes(1);
+  beforeEach(registerPressHandlers);
+  afterEach(() => {
+    removeListener();
+    jest.restoreAllMocks();
+  });
+
+  test('calls the listener', async () => {
+    addListener();
+
+    await emitPress();
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test('reaches a listener that is added later', async () => {
+    await emitPress();
+
+    addListener();
+
+    await waitFor(() => expect(listener).toHaveBeenCalledTimes(1));
+  });
+
+  test('that launched the Android app calls the listener', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    notifee.getInitialNotification.mockResolvedValueOnce({notification: {}});
+
+    addListener();
+
+    await waitFor(() => expect(listener).toHaveBeenCalledTimes(1));
+  });
 });

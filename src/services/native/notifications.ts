@@ -6,6 +6,7 @@ import notifee, {
   type Event,
   type NotificationSettings,
 } from '@notifee/react-native';
+import {Platform} from 'react-native';
 import {i18n} from '../../i18n';
 import type {
   LocalNotifications,
@@ -13,10 +14,31 @@ import type {
 } from '../notifications';
 
 const pressListeners = new Set<() => void>();
+// A press that launches the app arrives before the app can listen.
+let hasPendingPress = false;
+let hasReadInitialNotification = false;
+
+const deliverPendingPress = (): void => {
+  if (hasPendingPress && pressListeners.size > 0) {
+    hasPendingPress = false;
+    pressListeners.forEach(listener => listener());
+  }
+};
+
+/** iOS reports the launching press as an event instead. */
+const readInitialNotification = async (): Promise<void> => {
+  if (Platform.OS === 'android' && !hasReadInitialNotification) {
+    hasReadInitialNotification = true;
+    if (await notifee.getInitialNotification()) {
+      hasPendingPress = true;
+    }
+  }
+};
 
 const handleEvent = async ({type}: Event): Promise<void> => {
   if (type === EventType.PRESS) {
-    pressListeners.forEach(listener => listener());
+    hasPendingPress = true;
+    deliverPendingPress();
   }
 };
 
@@ -31,9 +53,11 @@ const toPermission = ({
     : 'granted';
 };
 
-/** Notifee requires this handler before the app's component is registered. */
-export const registerBackgroundPressHandler = (): void =>
+/** Notifee requires its handlers before the app's component is registered. */
+export const registerPressHandlers = (): void => {
   notifee.onBackgroundEvent(handleEvent);
+  notifee.onForegroundEvent(handleEvent);
+};
 
 export const nativeNotifications: LocalNotifications = {
   getPermission: async () =>
@@ -58,10 +82,9 @@ export const nativeNotifications: LocalNotifications = {
   },
   onPress: listener => {
     pressListeners.add(listener);
-    const removeForegroundHandler = notifee.onForegroundEvent(handleEvent);
+    readInitialNotification().then(deliverPendingPress, deliverPendingPress);
     return () => {
       pressListeners.delete(listener);
-      removeForegroundHandler();
     };
   },
   clearNotifications: () => notifee.cancelAllNotifications(),

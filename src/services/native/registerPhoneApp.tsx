@@ -4,13 +4,13 @@ import {name as appName} from '../../../app.json';
 import type {Services} from '../types';
 import {nativePlatform} from '.';
 import {deleteTemporaryFiles} from './media/temporaryFiles';
-import {registerBackgroundPressHandler} from './notifications';
+import {registerPressHandlers} from './notifications';
 
 export const registerPhoneApp = (entry: Omit<Services, 'platform'>): void => {
   const services = {...entry, platform: nativePlatform};
   const PhoneApp = () => <App services={services} />;
-  registerBackgroundPressHandler();
   // Left behind if the system killed the app during a selection.
   deleteTemporaryFiles();
+  registerPressHandlers();
   AppRegistry.registerComponent(appName, () => PhoneApp);
 };
