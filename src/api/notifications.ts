@@ -1,4 +1,5 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import type {PushService} from '../services/providers';
 import {apiClient, fetchJson} from './client';
 import {usePagedQuery} from './paging';
 import type {InboxItem, InboxStatus, NotificationSettings} from './schema';
@@ -22,8 +23,17 @@ const saveSettings = (body: NotificationSettings) =>
 const markInboxRead = (until: string) =>
   apiClient.put('/notifications/read', {until});
 
-export const registerPushToken = (token: string) =>
+const registerPushToken = (token: string) =>
   apiClient.put('/notifications/device', {token});
+
+/** Waits while offline. A failure is not shown, since the member did not ask for it. */
+export const useRegisterDevice = () =>
+  useMutation({
+    mutationFn: async (push: PushService) =>
+      registerPushToken(await push.registerDevice()),
+    networkMode: 'online',
+    meta: {isErrorShownInline: true},
+  });
 
 export const useInbox = () =>
   usePagedQuery<InboxItem>({

@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import {
   notificationKeys,
-  registerPushToken,
   useNotificationSettings,
+  useRegisterDevice,
 } from '../../api/notifications';
 import type {NotificationCategory} from '../../api/schema';
 import {useSocketEvent, useSocketResync} from '../../hooks/useSocketEvent';
@@ -44,6 +44,7 @@ export const useNotificationDelivery = (): void => {
   const {notifications} = platform;
   const {push} = providers;
   const mutedCategories = useNotificationSettings().data?.mutedCategories;
+  const registerDevice = useRegisterDevice();
 
   const refreshInbox = () =>
     queryClient.invalidateQueries({queryKey: notificationKeys.all});
@@ -51,7 +52,9 @@ export const useNotificationDelivery = (): void => {
   useSocketResync(() => {
     refreshInbox();
     // A failed registration is repeated on the next connection.
-    push?.registerDevice().then(registerPushToken).catch(console.warn);
+    if (push) {
+      registerDevice.mutate(push);
+    }
   });
 
   useSocketEvent('notification:new', ({category}) => {
