@@ -2,6 +2,7 @@ import {createRoot} from 'react-dom/client';
 import {App} from '../App';
 import {i18n} from '../src/i18n';
 import type {Providers} from '../src/services/providers';
+import {pressTogglesWithSpaceBar} from './keyboard';
 import {browserPlatform} from './services';
 import {reloadOnSignOutInAnotherTab} from './services/tokenStore';
 import './styles.css';
@@ -12,6 +13,7 @@ export const renderBrowserApp = (providers: Providers): void => {
     webUrl: window.location.origin,
   };
   reloadOnSignOutInAnotherTab();
+  pressTogglesWithSpaceBar();
   i18n.on('languageChanged', language => {
     document.documentElement.lang = language;
   });

@@ -56,9 +56,21 @@ body {
   outline-offset: -2px;
 }
 
-/* A sheet's backdrop takes the first focus, but its outline would frame the window. */
-[aria-modal] button:empty:focus-visible {
+/* A sheet's backdrop and a dialog's text take the first focus, without a frame. */
+[aria-modal] :is(button:empty, [tabindex='-1']):focus-visible {
   outline: none;
+}
+
+@keyframes fade-in {
+  from {
+    opacity: 0;
+  }
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  [aria-modal] {
+    animation: fade-in 150ms ease-out;
+  }
 }
 
 /* Fields draw their own focus border. */

@@ -1,3 +1,4 @@
+import type {Ref} from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -10,6 +11,7 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   weight?: keyof typeof fonts;
   align?: 'center' | 'right';
+  ref?: Ref<NativeText>;
 }
 
 export const Text = ({

@@ -1,6 +1,6 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, View, type Text as NativeText} from 'react-native';
 import {createStyles, radii, spacing} from '../../theme';
 import {Button} from '../buttons/Button';
 import {Column} from '../layout/Stack';
@@ -15,6 +15,7 @@ export const ConfirmHost = () => {
     null,
   );
   const [answer, setAnswer] = useState<boolean | null>(null);
+  const titleRef = useRef<NativeText>(null);
 
   useEffect(() => {
     confirmHosts.push(setConfirmation);
@@ -45,13 +46,15 @@ export const ConfirmHost = () => {
       onDismiss={reportAnswer}
       animationType="fade"
       aria-label={title}
+      titleRef={titleRef}
       onRequestClose={() => setAnswer(false)}>
       <View style={styles.backdrop}>
         <ScrollView
           style={styles.dialog}
           contentContainerStyle={styles.content}>
-          <Column gap="sm">
-            <Text role="heading" variant="title">
+          {/* Takes the first focus, so that a repeated Enter confirms nothing. */}
+          <Column gap="sm" tabIndex={-1}>
+            <Text ref={titleRef} role="heading" variant="title">
               {title}
             </Text>
             <Text color="textMuted">{body}</Text>

@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StatusBar, StyleSheet} from 'react-native';
+import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes, spacing, ThemeContext, themes} from '../../theme';
 import {IconButton} from '../buttons/IconButton';
+import {OverlayModal} from '../feedback/OverlayModal';
 import {Overlays} from '../feedback/Overlays';
 import {Row} from '../layout/Stack';
 import {Text} from '../Text';
@@ -28,11 +29,9 @@ export const MediaModal = ({
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
+    <OverlayModal
+      visible
       animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}>
       <StatusBar barStyle="light-content" />
@@ -57,7 +56,7 @@ export const MediaModal = ({
         </GestureHandlerRootView>
       </ThemeContext>
       <Overlays />
-    </Modal>
+    </OverlayModal>
   );
 };
 

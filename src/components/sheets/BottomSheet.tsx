@@ -1,6 +1,11 @@
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type Text as NativeText,
+} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -47,11 +52,13 @@ export const BottomSheet = ({
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const motion = useSheetMotion({isOpen, onClose, onClosed});
+  const titleRef = useRef<NativeText>(null);
 
   return motion.isMounted ? (
     <OverlayModal
       {...motion.modalProps}
       aria-label={title ?? t('actions.more')}
+      titleRef={titleRef}
       onRequestClose={onClose}>
       <Animated.View style={[styles.backdrop, motion.backdropStyle]}>
         <Pressable
@@ -78,7 +85,7 @@ export const BottomSheet = ({
             {title ? (
               <Row gap="md" style={styles.titleRow}>
                 <Column isFlexible>
-                  <Text role="heading" variant="title">
+                  <Text ref={titleRef} role="heading" variant="title">
                     {title}
                   </Text>
                 </Column>
