@@ -95,3 +95,58 @@ test("text follows the browser's font size setting", async ({page}) => {
 
   await expect(emailField).toHaveCSS('font-size', '24px');
 });
+
+test('a pending link survives a reload during sign-in', async ({page}) => {
+  const {email} = await createMember('Robin');
+  await page.goto('/settings/language');
+  await requestCode(page, email);
+  await page.reload();
+
+  await page.getByLabel('6-digit code').fill(await readLatestCode(email));
+
+  await expect(page.getByText('Polski')).toBeVisible();
+});
+
+test('signing out discards a pending link', async ({page}) => {
+  await openApp(page, await createAccount(), '/settings/language');
+  await getButton(page, /^More/).click();
+  await getButton(page, 'Sign out').click();
+
+  await signIn(page, await createMember('Amara'));
+
+  await expect(page.getByText('Follow people or join a club')).toBeVisible();
+});
+
+test.describe('in a wide window', () => {
+  test.use({viewport: {width: 1280, height: 400}});
+
+  const getSelectedTab = (page: Page) =>
+    page.getByRole('tablist').first().getByRole('tab', {selected: true});
+
+  test('the rail selects the home tab of a linked screen', async ({page}) => {
+    await openApp(page, await createMember('Robin'), '/hosting');
+
+    await expect(getSelectedTab(page)).toHaveText('Events');
+  });
+
+  test('the rail keeps the tab that opened a detail screen', async ({page}) => {
+    await openApp(page, await createMember('Robin'), '/me');
+
+    await getButton(page, 'Settings').click();
+
+    await page.getByText('Appearance').waitFor();
+    await expect(getSelectedTab(page)).toHaveText('Me');
+  });
+
+  test('pressing the selected rail tab scrolls to the top', async ({page}) => {
+    await openApp(page, await createMember('Robin'), '/me');
+    const displayName = page.getByText('Robin', {exact: true});
+    await displayName.hover();
+    await page.mouse.wheel(0, 1000);
+    await expect(displayName).not.toBeInViewport();
+
+    await getSelectedTab(page).click();
+
+    await expect(displayName).toBeInViewport();
+  });
+});

@@ -4,12 +4,14 @@ import {
   useNavigation,
   type NavigationState,
 } from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Logo} from '../components/Logo';
 import {useIsWideLayout} from '../hooks/useIsWideLayout';
 import {createStyles, spacing} from '../theme';
+import {getHomeTab} from './screens';
+import {TabBarRefContext, type TabBarHandle} from './TabBar';
 import {TabList} from './TabList';
 import type {RootParams, TabParams} from './types';
 
@@ -18,6 +20,23 @@ const FULL_WIDTH_SCREENS: (keyof RootParams)[] = [
   'Moments',
   'ViewOnce',
 ];
+
+/** Returns the tab below the open screens, or the home tab of a linked screen. */
+const useSelectedTab = ({
+  routes: [tabsRoute, detailRoute],
+}: NavigationState): string => {
+  const [linkedTab, setLinkedTab] = useState(
+    detailRoute && getHomeTab(detailRoute.name),
+  );
+  if (linkedTab && !detailRoute) {
+    setLinkedTab(undefined);
+  }
+  return (
+    linkedTab ??
+    (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ??
+    'Feed'
+  );
+};
 
 interface RailLayoutProps {
   /** The state of the member stack. */
@@ -33,14 +52,16 @@ export const RailLayout = ({state, children}: RailLayoutProps) => {
   const isWide = useIsWideLayout();
   const route = state.routes[state.index];
   const isFullWidth = FULL_WIDTH_SCREENS.some(name => name === route?.name);
+  const selectedName = useSelectedTab(state);
+  const tabBarRef = useRef<TabBarHandle>(null);
 
-  const selectedName =
-    route?.name === 'Tabs'
-      ? (getFocusedRouteNameFromRoute(route) ?? 'Feed')
-      : undefined;
-
-  const selectTab = (screen: keyof TabParams) =>
-    navigation.dispatch(StackActions.popTo('Tabs', {screen, merge: true}));
+  const selectTab = (screen: keyof TabParams) => {
+    if (route?.name === 'Tabs') {
+      tabBarRef.current?.selectTab(screen);
+    } else {
+      navigation.dispatch(StackActions.popTo('Tabs', {screen, merge: true}));
+    }
+  };
 
   return (
     <View style={styles.root}>
@@ -56,7 +77,9 @@ export const RailLayout = ({state, children}: RailLayoutProps) => {
           />
         </View>
       )}
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <TabBarRefContext value={tabBarRef}>{children}</TabBarRefContext>
+      </View>
     </View>
   );
 };

@@ -3,8 +3,10 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import {useEffect, type ComponentProps, type ReactNode} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
 import {CrashBoundary} from '../components/feedback/CrashBoundary';
 import type {AccessStage} from './accessStage';
+import {schedulePreload} from './lazyScreen';
 import {RailLayout} from './RailLayout';
 import {getStageScreens} from './screens';
 import {TabNavigator} from './TabNavigator';
@@ -33,17 +35,12 @@ const renderWithRail = (props: ComponentProps<typeof RailLayout>) => (
 );
 
 export const StageStack = ({stage}: {stage: AccessStage}) => {
-  // Loaded screens open at once, and also after the connection drops.
-  useEffect(() => {
-    const timer = setTimeout(
-      () =>
-        Promise.allSettled(
-          getStageScreens(stage).map(screen => screen.preloadScreen()),
-        ),
-      PRELOAD_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [stage]);
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(
+    () => schedulePreload(getStageScreens(stage), PRELOAD_DELAY_MS),
+    [stage],
+  );
 
   return (
     <Stack.Navigator
@@ -58,7 +55,10 @@ export const StageStack = ({stage}: {stage: AccessStage}) => {
           key={name}
           name={name}
           component={LazyScreen}
-          options={presentation && PRESENTATION_OPTIONS[presentation]}
+          options={{
+            ...(presentation && PRESENTATION_OPTIONS[presentation]),
+            ...(isMotionReduced && {animation: 'none'}),
+          }}
         />
       ))}
     </Stack.Navigator>

@@ -1,11 +1,21 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {createContext, useContext, useImperativeHandle, type Ref} from 'react';
 import {View} from 'react-native';
+import {useIsWideLayout} from '../hooks/useIsWideLayout';
 import {createStyles} from '../theme';
 import {TabList} from './TabList';
 import type {TabParams} from './types';
 
+export interface TabBarHandle {
+  selectTab(name: keyof TabParams): void;
+}
+
+/** Lets the rail, which is outside the tab navigator, press a tab. */
+export const TabBarRefContext = createContext<Ref<TabBarHandle>>(null);
+
 export const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
   const styles = useStyles();
+  const isWide = useIsWideLayout();
 
   const selectTab = (name: keyof TabParams) => {
     const route = state.routes[state.routeNames.indexOf(name)];
@@ -18,7 +28,10 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
     navigation.navigate(name, route?.params);
   };
 
-  return (
+  useImperativeHandle(useContext(TabBarRefContext), () => ({selectTab}));
+
+  // RailLayout shows the tabs of a wide window.
+  return isWide ? null : (
     <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
       <TabList
         variant="bar"

@@ -3,9 +3,8 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import {useEffect} from 'react';
-import {useIsWideLayout} from '../hooks/useIsWideLayout';
 import FeedScreen from '../screens/feed/FeedScreen';
-import {createLazyScreen} from './lazyScreen';
+import {createLazyScreen, schedulePreload} from './lazyScreen';
 import {TabBar} from './TabBar';
 import type {TabParams} from './types';
 
@@ -23,24 +22,13 @@ const PRELOAD_DELAY_MS = 1000;
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export const TabNavigator = () => {
-  const isWide = useIsWideLayout();
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () =>
-        Promise.allSettled(
-          [events, discover, chats, me].map(tab => tab.preloadScreen()),
-        ),
-      PRELOAD_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(
+    () => schedulePreload([events, discover, chats, me], PRELOAD_DELAY_MS),
+    [],
+  );
 
   return (
-    <Tab.Navigator
-      // RailLayout shows the tabs of a wide window.
-      tabBar={isWide ? () => null : renderTabBar}
-      screenOptions={{headerShown: false}}>
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Events" component={events.LazyScreen} />
       <Tab.Screen name="Discover" component={discover.LazyScreen} />

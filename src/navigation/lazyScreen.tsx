@@ -29,3 +29,18 @@ export const createLazyScreen = (loadScreen: ScreenLoader) => {
 
   return {LazyScreen, preloadScreen};
 };
+
+/**
+ * Loads `screens` after `delayMs`, so that they open at once and also after the
+ * connection drops. Returns a function that cancels the timer.
+ */
+export const schedulePreload = (
+  screens: {preloadScreen: () => Promise<void>}[],
+  delayMs: number,
+): (() => void) => {
+  const timer = setTimeout(
+    () => Promise.allSettled(screens.map(screen => screen.preloadScreen())),
+    delayMs,
+  );
+  return () => clearTimeout(timer);
+};

@@ -10,7 +10,7 @@ import {settingsScreens} from '../screens/settings/routes';
 import {tripScreens} from '../screens/trips/routes';
 import type {AccessStage} from './accessStage';
 import {createLazyScreen} from './lazyScreen';
-import type {RootParams, ScreenDefinition} from './types';
+import type {RootParams, ScreenDefinition, TabParams} from './types';
 
 const definitions: Record<string, ScreenDefinition> = {
   ...authScreens,
@@ -48,3 +48,22 @@ export const getStageScreens = (stage: AccessStage) => {
     ...screens.filter(({name}) => name !== FIRST_SCREENS[stage]),
   ];
 };
+
+const SCREEN_NAMES_BY_TAB: [keyof TabParams, string[]][] = [
+  ['Feed', [...Object.keys(feedScreens), 'Notifications']],
+  ['Events', Object.keys({...eventScreens, ...tripScreens})],
+  [
+    'Discover',
+    [
+      ...Object.keys({...discoverScreens, ...clubScreens}),
+      'Profile',
+      'MemberFriends',
+    ],
+  ],
+  ['Chats', Object.keys(chatScreens)],
+];
+
+/** Returns the tab that a stack screen belongs to. */
+export const getHomeTab = (screenName: string): keyof TabParams =>
+  SCREEN_NAMES_BY_TAB.find(([, names]) => names.includes(screenName))?.[0] ??
+  'Me';

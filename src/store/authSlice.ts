@@ -5,12 +5,15 @@ interface AuthState {
   isAppLockEnabled: boolean;
   /** The address that awaits its code. As a route parameter it would enter the browser's history. */
   pendingEmail: string | null;
+  /** A link whose screen the current access stage lacks. */
+  pendingUrl: string | null;
 }
 
 const initialState: AuthState = {
   isSignedIn: false,
   isAppLockEnabled: false,
   pendingEmail: null,
+  pendingUrl: null,
 };
 
 export const authSlice = createSlice({
@@ -19,6 +22,9 @@ export const authSlice = createSlice({
   reducers: {
     setPendingEmail: (state, action: PayloadAction<string | null>) => {
       state.pendingEmail = action.payload;
+    },
+    setPendingUrl: (state, action: PayloadAction<string | null>) => {
+      state.pendingUrl = action.payload;
     },
     startSession: state => {
       state.isSignedIn = true;
@@ -30,7 +36,7 @@ export const authSlice = createSlice({
   },
 });
 
-export const {setPendingEmail, startSession, setAppLockEnabled} =
+export const {setPendingEmail, setPendingUrl, startSession, setAppLockEnabled} =
   authSlice.actions;
 
 /** Resets every slice except the preferences; see the root reducer. */

@@ -1,4 +1,4 @@
-import {useRef, type RefObject} from 'react';
+import {useImperativeHandle, useRef, type Ref, type RefObject} from 'react';
 import {
   Platform,
   ScrollView,
@@ -15,10 +15,15 @@ const FIELD_CLEARANCE = 80;
  * Keeps the focused field in view while the keyboard shrinks the scroll view.
  * Android and browsers do that themselves; iOS does not.
  */
-export const FormScrollView = ({onScroll, ...props}: ScrollViewProps) => {
+export const FormScrollView = ({
+  ref,
+  onScroll,
+  ...props
+}: ScrollViewProps & {ref?: Ref<ScrollView>}) => {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffset = useRef(0);
+  useImperativeHandle(ref, () => scrollRef.current!);
 
   const revealFocusedField = ({nativeEvent: {layout}}: LayoutChangeEvent) => {
     const field = TextInput.State.currentlyFocusedInput();

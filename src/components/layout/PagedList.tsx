@@ -3,10 +3,18 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import {useContext, useState, type ReactElement, type Ref} from 'react';
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, RefreshControl, StyleSheet} from 'react-native';
 import type {PagedQuery} from '../../api/paging';
+import {useScrollToTopOnTabPress} from '../../hooks/useScrollToTopOnTabPress';
 import {spacing, useTheme} from '../../theme';
 import {Button} from '../buttons/Button';
 import {QueryFallback} from '../feedback/QueryBoundary';
@@ -28,12 +36,16 @@ export const PagedList = <Item,>({
   query,
   emptyState,
   skeleton,
+  ref,
   ...listProps
 }: PagedListProps<Item>) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const scrollProps = useContext(CoverScrollContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => listRef.current!);
+  useScrollToTopOnTabPress(listRef);
 
   const refreshItems = () => {
     setIsRefreshing(true);
@@ -68,6 +80,7 @@ export const PagedList = <Item,>({
 
   return (
     <FlashList
+      ref={listRef}
       data={query.data ?? []}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,7 +1,8 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {useContext, useState, type ReactNode} from 'react';
+import {useContext, useRef, useState, type ReactNode} from 'react';
 import {RefreshControl, ScrollView, StyleSheet} from 'react-native';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {useScrollToTopOnTabPress} from '../../hooks/useScrollToTopOnTabPress';
 import {useTheme} from '../../theme';
 import {CoverScrollContext} from './coverScroll';
 
@@ -20,6 +21,8 @@ export const RefreshableScrollView = ({
   const isOnline = useIsOnline();
   const scrollProps = useContext(CoverScrollContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTopOnTabPress(scrollRef);
 
   const refreshQueries = async () => {
     setIsRefreshing(true);
@@ -33,6 +36,7 @@ export const RefreshableScrollView = ({
 
   return (
     <ScrollView
+      ref={scrollRef}
       {...scrollProps}
       // Also governs taps in the sheets that its content opens.
       keyboardShouldPersistTaps="handled"

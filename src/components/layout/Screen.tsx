@@ -1,10 +1,11 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
-import {useContext, type ReactNode} from 'react';
-import {StatusBar, View} from 'react-native';
+import {useContext, useRef, type ReactNode} from 'react';
+import {StatusBar, View, type ScrollView} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {useScrollToTopOnTabPress} from '../../hooks/useScrollToTopOnTabPress';
 import {createStyles, sizes, spacing, useTheme} from '../../theme';
 import {OfflineBanner} from '../feedback/OfflineBanner';
 import {
@@ -46,6 +47,8 @@ export const Screen = ({
   const isEdgeToEdge = variant === 'overlay' || variant === 'none';
   const {isPastCover, scrollProps} = useCoverScroll(variant === 'overlay');
   const isOverPicture = isEdgeToEdge && !isPastCover;
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTopOnTabPress(scrollRef);
 
   return (
     <KeyboardAvoidingView
@@ -82,6 +85,7 @@ export const Screen = ({
           </View>
         ) : (
           <FormScrollView
+            ref={scrollRef}
             {...scrollProps}
             tabIndex={0}
             contentContainerStyle={styles[layout]}>

@@ -1,5 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {ScrollView} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {createStyles, sizes, spacing} from '../../theme';
 import {Touchable} from '../buttons/Touchable';
 import type {SelectionProps} from '../inputs/options';
@@ -7,6 +8,7 @@ import {Text} from '../Text';
 
 /** How much of the bar stays visible before the selected tab when it scrolls. */
 const LEADING_MARGIN = 64;
+const TAB_GAP = 22;
 
 export const TopTabs = <Value extends string>({
   options,
@@ -14,6 +16,7 @@ export const TopTabs = <Value extends string>({
   onChange,
 }: SelectionProps<Value>) => {
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
   const selectedOffset = value === null ? undefined : offsets[value];
@@ -22,9 +25,10 @@ export const TopTabs = <Value extends string>({
     if (selectedOffset !== undefined) {
       scrollRef.current?.scrollTo({
         x: Math.max(selectedOffset - LEADING_MARGIN, 0),
+        animated: !isMotionReduced,
       });
     }
-  }, [selectedOffset]);
+  }, [selectedOffset, isMotionReduced]);
 
   return (
     <ScrollView
@@ -42,6 +46,7 @@ export const TopTabs = <Value extends string>({
             role="tab"
             aria-selected={isSelected}
             haptic="selection"
+            hitSlop={{left: TAB_GAP / 2, right: TAB_GAP / 2}}
             onPress={() => onChange(option.value)}
             onLayout={({nativeEvent: {layout}}) =>
               setOffsets(current => ({...current, [option.value]: layout.x}))
@@ -66,7 +71,7 @@ const useStyles = createStyles(({colors}) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  tabs: {gap: 22, paddingHorizontal: spacing.lg},
+  tabs: {gap: TAB_GAP, paddingHorizontal: spacing.lg},
   tab: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',

@@ -1,8 +1,7 @@
-import {useNavigation, useScrollToTop} from '@react-navigation/native';
-import type {FlashListRef} from '@shopify/flash-list';
+import {useNavigation} from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConversations} from '../../api/chats';
 import type {ChatConversation} from '../../api/schema';
@@ -24,8 +23,6 @@ const ChatsScreen = () => {
   const conversations = useConversations(query);
   const [menuTarget, setMenuTarget] = useState<ChatConversation>();
   const [menuProps, openMenu] = useSheet();
-  const listRef = useRef<FlashListRef<ChatConversation>>(null);
-  useScrollToTop(listRef);
 
   const openNewChat = () => navigation.navigate('NewChat');
 
@@ -57,7 +54,6 @@ const ChatsScreen = () => {
       }>
       <SearchBar value={searchText} onChange={setSearchText} />
       <PagedList
-        ref={listRef}
         query={conversations}
         keyExtractor={conversation => conversation.id}
         renderItem={renderRow}

@@ -1,4 +1,4 @@
-import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {useRef, type ReactElement} from 'react';
@@ -46,7 +46,6 @@ export const FeedList = ({filter, header}: FeedListProps) => {
   const listRef = useRef<FlashListRef<PostDetail>>(null);
   const feed = useStableFeed(filter);
   const isOnline = useIsOnline();
-  useScrollToTop(listRef);
 
   const jumpToNewPosts = () => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
