@@ -26,14 +26,29 @@ const saveScreenshot = async (page: Page, fileName: string) => {
 };
 
 const checkAccessibility = async (page: Page, name: string) => {
-  // react-native-web keeps aria-modal on a covered Modal but removes its role.
-  const {violations} = await new AxeBuilder({page})
-    .exclude('[aria-modal]:not([role])')
-    .analyze();
+  const {violations} = await new AxeBuilder({page}).analyze();
   const severeViolations = violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .map(({id, nodes}) => `${id}: ${nodes[0].html.slice(0, 300)}`);
   expect.soft(severeViolations, `axe on ${name}`).toEqual([]);
+};
+
+/** Checks everything that the page has logged since the previous capture. */
+const checkConsole = async (
+  page: Page,
+  name: string,
+  expectedError?: RegExp,
+) => {
+  const messages = await page.consoleMessages({filter: 'all'});
+  const pageErrors = await page.pageErrors({filter: 'all'});
+  await page.clearConsoleMessages();
+  await page.clearPageErrors();
+  const unexpectedErrors = messages
+    .filter(message => ['warning', 'error'].includes(message.type()))
+    .map(message => `${message.text()} (${message.location().url})`)
+    .concat(pageErrors.map(String))
+    .filter(text => !expectedError?.test(text));
+  expect.soft(unexpectedErrors, `console on ${name}`).toEqual([]);
 };
 
 /** Call before going offline, when the languages can no longer be downloaded. */
@@ -45,9 +60,14 @@ export const preloadLanguages = async (page: Page) => {
 
 /**
  * Saves the screen in light and dark. Unless QUICK is set, it also runs axe on
- * both and saves a narrow window in German, 200% text and a wide window.
+ * both and saves a narrow window in German, 200% text and a wide window. It fails
+ * on a console warning, console error or page error, except `expectedError`.
  */
-export const captureScreen = async (page: Page, name: string) => {
+export const captureScreen = async (
+  page: Page,
+  name: string,
+  {expectedError}: {expectedError?: RegExp} = {},
+) => {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({colorScheme});
     await saveScreenshot(page, `${name}.${colorScheme}`);
@@ -65,4 +85,5 @@ export const captureScreen = async (page: Page, name: string) => {
     }
     await page.setViewportSize(originalViewport);
   }
+  await checkConsole(page, name, expectedError);
 };
