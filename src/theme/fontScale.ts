@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 export const MAX_FONT_SCALE = 2;
+const LARGE_FONT_SCALE = 1.3;
 
 /** The browser's font size setting. Always 1 on a phone, which scales text itself. */
 export const BrowserFontScaleContext = createContext(1);
@@ -18,6 +19,10 @@ export const useFontScale = (): number =>
     useWindowDimensions().fontScale * useContext(BrowserFontScaleContext),
     MAX_FONT_SCALE,
   );
+
+/** Whether text is enlarged enough for a grid to need fewer columns. */
+export const useHasLargeText = (): boolean =>
+  useFontScale() >= LARGE_FONT_SCALE;
 
 /** Applies the browser's font scale to `style` by the rules of a phone. */
 export const useScaledTextStyle = (

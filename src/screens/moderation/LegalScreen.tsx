@@ -7,6 +7,7 @@ import {Text} from '../../components/Text';
 import {useIsCompactLayout} from '../../hooks/useIsCompactLayout';
 import type {ScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
+import {useHasLargeText} from '../../theme/fontScale';
 import {OperatorCard} from './components/OperatorCard';
 import {LEGAL_PAGES} from './legalPages';
 
@@ -14,6 +15,7 @@ const LegalScreen = ({route}: ScreenProps<'Legal'>) => {
   const {t} = useTranslation('legal');
   // In a compact layout, a one-word German or Dutch title would break mid-word.
   const isCompact = useIsCompactLayout();
+  const hasLargeText = useHasLargeText();
   // A link can name any page.
   const isKnownPage = Object.keys(LEGAL_PAGES).includes(route.params.page);
   const page = isKnownPage ? route.params.page : 'rules';
@@ -28,7 +30,7 @@ const LegalScreen = ({route}: ScreenProps<'Legal'>) => {
       </Column>
       {LEGAL_PAGES[page].map(([key, icon]) => (
         <Row key={key} gap="md" style={styles.section}>
-          <IconTile icon={icon} />
+          {!hasLargeText && <IconTile icon={icon} />}
           <Column gap="xs" isFlexible>
             <Text role="heading" variant="heading">
               {t(`${key}.heading`)}

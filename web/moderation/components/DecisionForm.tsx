@@ -95,6 +95,17 @@ export const DecisionForm = <Reason extends string>({
           />
         ) : null}
         <Row gap="sm" style={styles.actions}>
+          {choice.removesContent !== undefined && (
+            <KeyButton
+              role="checkbox"
+              label={t('decision.removesContent')}
+              keyName="c"
+              isChecked={values.removesContent}
+              onPress={() =>
+                setFieldValue('removesContent', !values.removesContent)
+              }
+            />
+          )}
           <KeyButton
             label={choice.label}
             keyName="enter"
@@ -107,17 +118,6 @@ export const DecisionForm = <Reason extends string>({
             keyName="escape"
             onPress={onCancel}
           />
-          {choice.removesContent !== undefined && (
-            <KeyButton
-              role="checkbox"
-              label={t('decision.removesContent')}
-              keyName="c"
-              isChecked={values.removesContent}
-              onPress={() =>
-                setFieldValue('removesContent', !values.removesContent)
-              }
-            />
-          )}
         </Row>
       </View>
     </FormikProvider>

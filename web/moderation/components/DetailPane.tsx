@@ -1,5 +1,5 @@
 import {createContext, useState, type ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView} from 'react-native';
 import {Card} from '../../../src/components/layout/Card';
 import {Section} from '../../../src/components/layout/Section';
 import {Column} from '../../../src/components/layout/Stack';
@@ -35,7 +35,10 @@ export const DetailPane = ({
 
   return (
     <RevealContext value={{isRevealed, toggleReveal}}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={0}
+        style={styles.body}
+        contentContainerStyle={styles.content}>
         <Column gap="xs">
           <Text role="heading" variant="title">
             {title}
@@ -46,7 +49,13 @@ export const DetailPane = ({
         </Column>
         {children}
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <ScrollView
+          style={styles.footer}
+          contentContainerStyle={styles.footerContent}>
+          {footer}
+        </ScrollView>
+      ) : null}
     </RevealContext>
   );
 };
@@ -67,11 +76,13 @@ export const DetailCard = ({
 };
 
 const useStyles = createStyles(({colors}) => ({
+  body: {flex: 1},
   content: {maxWidth: MAX_CONTENT_WIDTH, gap: spacing.lg, padding: spacing.xl},
   card: {padding: spacing.lg},
+  footerContent: {paddingHorizontal: spacing.xl, paddingVertical: spacing.md},
   footer: {
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.md,
+    flexGrow: 0,
+    maxHeight: '70%',
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,

@@ -73,7 +73,8 @@ export const KeyButton = ({
       <Text
         variant={role === 'button' ? 'body' : 'caption'}
         weight="bold"
-        color={content}>
+        color={content}
+        style={styles.label}>
         {label}
       </Text>
       {isWide && <KeyHint keyName={keyName} />}
@@ -84,6 +85,7 @@ export const KeyButton = ({
 const useStyles = createStyles(({colors}) => ({
   button: {
     minHeight: sizes.touchTarget,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -92,5 +94,6 @@ const useStyles = createStyles(({colors}) => ({
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
+  label: {flexShrink: 1},
   checked: {borderColor: colors.accent},
 }));

@@ -38,7 +38,7 @@ export const QueueRow = ({
       <Column isFlexible style={styles.lines}>
         <Row gap="sm">
           <Column isFlexible>
-            <Text weight="bold" numberOfLines={1}>
+            <Text weight="bold" numberOfLines={2}>
               {title}
             </Text>
           </Column>
