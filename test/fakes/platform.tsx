@@ -32,6 +32,7 @@ export const createFakePlatform = () => ({
     copyText: jest.fn(async () => {}),
     shareLink: jest.fn(async () => 'shared'),
     saveRemoteFile: jest.fn(async () => 200),
+    triggerHaptic: jest.fn(),
     openSystemSettings: jest.fn(async () => {}),
   },
   notifications: {

@@ -9,6 +9,8 @@ import {
 import {receiveEvent} from '../../../test/fakes/socket';
 import {buildUserSummary} from '../../../test/fixtures';
 import {renderScreen} from '../../../test/render';
+import {store} from '../../store';
+import {updateMessageDraft} from '../../store/sendQueueSlice';
 import ChatsScreen from './ChatsScreen';
 import * as previewModule from './components/ConversationPreview';
 
@@ -94,4 +96,27 @@ test('a chat is deleted after confirmation', async () => {
   await userEvent.press(await screen.findByRole('button', {name: 'Delete'}));
 
   await waitFor(() => expect(requests).toHaveLength(1));
+});
+
+test('a row shows the unsent draft', async () => {
+  await renderChats();
+
+  act(() => {
+    store.dispatch(
+      updateMessageDraft({conversationId: 'Piet', text: 'On my way'}),
+    );
+  });
+
+  expect(screen.getByRole('button', {name: /Piet/})).toHaveTextContent(
+    /Draft:On my way/,
+  );
+});
+
+test('a member without chats gets no search field', async () => {
+  mockRoute('get', '/conversations', buildPage([]));
+  renderScreen(ChatsScreen);
+
+  await screen.findByText('No chats yet');
+
+  expect(screen.queryByLabelText('Search')).not.toBeOnTheScreen();
 });

@@ -21,6 +21,7 @@ const ChatsScreen = () => {
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
   const conversations = useConversations(query);
+  const hasNoChats = !searchText && !query && conversations.data?.length === 0;
   const [menuTarget, setMenuTarget] = useState<ChatConversation>();
   const [menuProps, openMenu] = useSheet();
 
@@ -52,7 +53,7 @@ const ChatsScreen = () => {
           onPress={openNewChat}
         />
       }>
-      <SearchBar value={searchText} onChange={setSearchText} />
+      {!hasNoChats && <SearchBar value={searchText} onChange={setSearchText} />}
       <PagedList
         query={conversations}
         keyExtractor={conversation => conversation.id}

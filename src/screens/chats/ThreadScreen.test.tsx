@@ -190,3 +190,33 @@ test('the view-once source queues disappearing media', async () => {
     {kind: 'image', disappearing: true},
   ]);
 });
+
+test('a refused message gives error feedback', async () => {
+  fakeSocket.emitWithAck.mockResolvedValue({
+    error: {code: 'messages_disabled'},
+  });
+  const {platform} = await renderThread();
+  await sendText('Hello');
+
+  act(() => setConnected(true));
+
+  await waitFor(() =>
+    expect(platform.device.triggerHaptic).toHaveBeenCalledWith('error'),
+  );
+});
+
+test('the scroll button counts the messages that arrive while scrolled up', async () => {
+  await renderThread({messages: buildMessages(1, 3)});
+  await screen.findByText('Text 3');
+  fireEvent(screen.UNSAFE_getByType(FlatList), 'scroll', {
+    nativeEvent: {contentOffset: {y: 500}},
+  });
+
+  await receiveMessage(buildMessage(4));
+  await receiveMessage(buildMessage(5));
+  await screen.findByText('Text 5');
+
+  expect(screen.getByLabelText('Go to the latest message')).toHaveTextContent(
+    '2',
+  );
+});

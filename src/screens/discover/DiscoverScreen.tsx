@@ -5,8 +5,9 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {IconButton} from '../../components/buttons/IconButton';
+import {Entrance} from '../../components/feedback/Entrance';
 import {SearchField} from '../../components/inputs/SearchField';
 import {Screen} from '../../components/layout/Screen';
 import {TopTabs} from '../../components/layout/TopTabs';
@@ -79,14 +80,14 @@ const DiscoverScreen = ({navigation, route}: TabScreenProps<'Discover'>) => {
         onChange={newPane => navigation.setParams({pane: newPane})}
       />
       {isSearching && (
-        <View style={styles.search}>
+        <Entrance effect="fade" style={styles.search}>
           <SearchField
             autoFocus
             label={t(pane === 'venues' ? 'venues:search' : 'searchByName')}
             value={searchText}
             onChange={setSearchText}
           />
-        </View>
+        </Entrance>
       )}
       {pane === 'people' &&
         (query ? (

@@ -6,6 +6,7 @@ import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/Text';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import type {ScreenProps} from '../../navigation/types';
+import {usePlatform} from '../../services/context';
 import {VenueFields} from './components/VenueFields';
 import {
   INITIAL_VALUES,
@@ -16,12 +17,14 @@ import {
 
 const VenueFormScreen = ({navigation}: ScreenProps<'VenueForm'>) => {
   const {t} = useTranslation('venues');
+  const {device} = usePlatform();
   const suggestion = useSuggestVenue();
 
   const submitSuggestion = (values: VenueFormValues) => {
     if (values.place) {
       suggestion.mutate(toVenueInput(values, values.place), {
         onSuccess: venue => {
+          device.triggerHaptic?.('success');
           allowLeaving();
           navigation.replace('Venue', {venueId: venue.id});
         },

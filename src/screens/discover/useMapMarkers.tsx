@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useClusters, useEventPins, useVenuePins} from '../../api/discover';
 import type {EventPin, PeopleCluster, VenueSummary} from '../../api/schema';
+import {usePlatform} from '../../services/context';
 import type {Bounds, MapMarker} from '../../services/location';
 import {useAppSelector} from '../../store/hooks';
 import {joinDetails} from '../../utils/format';
@@ -24,6 +25,7 @@ export const useMapMarkers = (
 ) => {
   const {t} = useTranslation('discover');
   const navigation = useNavigation();
+  const {device} = usePlatform();
   const layers = useAppSelector(state => state.discover.mapLayers);
   const filters = toClusterFilters(usePeopleFilters().filters);
   const clusters = useClusters(layers.people ? bounds : null, filters);
@@ -43,7 +45,10 @@ export const useMapMarkers = (
     label: t('map.cluster', {count}),
     anchor: 'center',
     content: <ClusterMarker count={count} />,
-    onPress: () => navigation.navigate('Cluster', {clusterId: id}),
+    onPress: () => {
+      device.triggerHaptic?.('selection');
+      navigation.navigate('Cluster', {clusterId: id});
+    },
   });
 
   const toPinMarker = (group: PinGroup<Pin>): MapMarker => {
@@ -60,7 +65,10 @@ export const useMapMarkers = (
       ) : (
         <VenueMarker kind={pin.kind} />
       ),
-      onPress: () => onSelectPins(group),
+      onPress: () => {
+        device.triggerHaptic?.('selection');
+        onSelectPins(group);
+      },
     };
   };
 

@@ -114,6 +114,19 @@
   cursor: inherit;
 }
 
+@keyframes map-marker-enter {
+  from {
+    opacity: 0;
+    transform: scale(0.6);
+  }
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .map-marker > * {
+    animation: map-marker-enter 220ms ease-out;
+  }
+}
+
 /* Leaflet raises every svg, which would cover a pin's icon. */
 .map .map-marker svg {
   z-index: auto;

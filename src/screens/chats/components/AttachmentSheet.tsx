@@ -11,6 +11,7 @@ import {IconTile} from '../../../components/layout/IconTile';
 import {BottomSheet} from '../../../components/sheets/BottomSheet';
 import {Text} from '../../../components/Text';
 import {spacing} from '../../../theme';
+import {useHasLargeText} from '../../../theme/fontScale';
 
 const SOURCES = [
   {source: 'library', icon: ImageIcon},
@@ -36,6 +37,7 @@ export const AttachmentSheet = ({
   ...sheetProps
 }: AttachmentSheetProps) => {
   const {t} = useTranslation('chats');
+  const width = useHasLargeText() ? '50%' : '25%';
   const chosenSource = useRef<AttachmentSource | null>(null);
   const sources = SOURCES.filter(
     ({source}) => source !== 'video' || canRecordVideo,
@@ -61,7 +63,7 @@ export const AttachmentSheet = ({
               chosenSource.current = source;
               sheetProps.onClose();
             }}
-            style={styles.source}>
+            style={[styles.source, {width}]}>
             <IconTile icon={icon} size={54} />
             <Text variant="small" align="center">
               {t(`sources.${source}`)}
@@ -84,5 +86,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.sm,
     paddingTop: spacing.sm,
   },
-  source: {width: '25%', alignItems: 'center', gap: spacing.sm},
+  source: {alignItems: 'center', gap: spacing.sm},
 });

@@ -1,9 +1,11 @@
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {Entrance} from '../../../components/feedback/Entrance';
 import {SwitchRow} from '../../../components/inputs/SwitchRow';
 import {LocalMediaPreview} from '../../../components/media/LocalMediaPreview';
 import {RemoveButton} from '../../../components/media/RemoveButton';
+import {useIsCompactLayout} from '../../../hooks/useIsCompactLayout';
 import type {LocalMedia} from '../../../services/media';
 import type {MessageDraft} from '../../../store/sendQueueSlice';
 import {radii, spacing} from '../../../theme';
@@ -20,6 +22,7 @@ export const AttachmentTray = ({
   onDisappearingChange,
 }: AttachmentTrayProps) => {
   const {t} = useTranslation(['chats', 'common']);
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.tray}>
       <ScrollView
@@ -28,19 +31,19 @@ export const AttachmentTray = ({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.attachments}>
         {draft.attachments.map(attachment => (
-          <View key={attachment.id}>
+          <Entrance key={attachment.id} effect="zoom">
             <LocalMediaPreview media={attachment} style={styles.preview} />
             <RemoveButton
               label={t('common:actions.remove')}
               onPress={() => onRemove(attachment)}
             />
-          </View>
+          </Entrance>
         ))}
       </ScrollView>
       <SwitchRow
         icon={Timer}
         title={t('sources.viewOnce')}
-        subtitle={t('disappearing.toggleHint')}
+        subtitle={isCompact ? undefined : t('disappearing.toggleHint')}
         isOn={draft.disappearing}
         onChange={onDisappearingChange}
       />

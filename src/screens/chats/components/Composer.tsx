@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ChatConversation} from '../../../api/schema';
 import {IconButton} from '../../../components/buttons/IconButton';
+import {Entrance} from '../../../components/feedback/Entrance';
 import {Row} from '../../../components/layout/Stack';
 import {useMediaPicker} from '../../../components/media/useMediaPicker';
 import {useSheet} from '../../../components/sheets/useSheet';
@@ -44,6 +45,7 @@ export const Composer = ({conversation}: {conversation: ChatConversation}) => {
   });
   const isDisabled = conversation.sendRefusal === 'member_unavailable';
   const canSend = !isDisabled && !isEmpty && !isTooLong;
+  const primaryLabel = t(isEmpty ? 'voice.record' : 'composer.send');
 
   const pickAttachment = (source: AttachmentSource) => {
     if (source === 'viewOnce' || draft.attachments.length === 0) {
@@ -66,7 +68,9 @@ export const Composer = ({conversation}: {conversation: ChatConversation}) => {
   if (recorder.status === 'recording' || recorder.status === 'stopped') {
     return (
       <View style={styles.composer}>
-        <RecordingBar recorder={recorder} />
+        <Entrance effect="fade">
+          <RecordingBar recorder={recorder} />
+        </Entrance>
       </View>
     );
   }
@@ -113,13 +117,17 @@ export const Composer = ({conversation}: {conversation: ChatConversation}) => {
             )}
           </MessageInput>
         </Row>
-        <IconButton
-          variant="primary"
-          icon={isEmpty ? Mic : SendHorizontal}
-          label={t(isEmpty ? 'voice.record' : 'composer.send')}
-          isDisabled={isDisabled || isTooLong || recorder.status === 'starting'}
-          onPress={pressPrimaryButton}
-        />
+        <Entrance effect="zoom" replayKey={primaryLabel}>
+          <IconButton
+            variant="primary"
+            icon={isEmpty ? Mic : SendHorizontal}
+            label={primaryLabel}
+            isDisabled={
+              isDisabled || isTooLong || recorder.status === 'starting'
+            }
+            onPress={pressPrimaryButton}
+          />
+        </Entrance>
       </View>
       <AttachmentSheet
         {...sheetProps}

@@ -12,6 +12,7 @@ import {Row} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
 import {i18n} from '../../../i18n';
 import {useAppSelector} from '../../../store/hooks';
+import {useFontScale} from '../../../theme/fontScale';
 import {formatDuration, joinDetails} from '../../../utils/format';
 import {useIsPeerTyping} from '../hooks/useTyping';
 import {getDeliveryStatus, isQueued, type ThreadMessage} from '../threadRows';
@@ -56,12 +57,17 @@ export const ConversationPreview = ({
   conversation: ChatConversation;
 }) => {
   const {t} = useTranslation('chats');
+  const fontScale = useFontScale();
   const isTyping = useIsPeerTyping(conversation.id);
   const queuedMessage = useAppSelector(state =>
     state.sendQueue.messages
       .filter(message => message.conversationId === conversation.id)
       .at(-1),
   );
+  const draftText = useAppSelector(state =>
+    state.sendQueue.drafts[conversation.id]?.text.trim(),
+  );
+  const isUnread = conversation.unreadCount > 0;
   const message = queuedMessage ?? conversation.lastMessage;
 
   if (isTyping || !message) {
@@ -71,16 +77,27 @@ export const ConversationPreview = ({
       </Text>
     );
   }
+  if (draftText && !isUnread) {
+    return (
+      <Row gap="xs" isFlexible>
+        <Text color="accent" weight="semibold" style={styles.label}>
+          {t('draft')}
+        </Text>
+        <Text color="textMuted" numberOfLines={1} style={styles.text}>
+          {draftText}
+        </Text>
+      </Row>
+    );
+  }
   const {text, icon} = describeMessage(message);
   const status = getDeliveryStatus(message, conversation);
-  const isUnread = conversation.unreadCount > 0;
   const color = isUnread ? 'text' : 'textMuted';
   return (
     <Row gap="xs" isFlexible>
       {status && (
         <DeliveryIcon status={status} size={15} color={STATUS_COLORS[status]} />
       )}
-      {icon && <Icon icon={icon} size={15} color={color} />}
+      {icon && <Icon icon={icon} size={15 * fontScale} color={color} />}
       <Text
         color={color}
         weight={isUnread ? 'semibold' : 'regular'}
@@ -92,4 +109,7 @@ export const ConversationPreview = ({
   );
 };
 
-const styles = StyleSheet.create({text: {flex: 1, fontSize: 14}});
+const styles = StyleSheet.create({
+  text: {flex: 1, fontSize: 14},
+  label: {fontSize: 14},
+});

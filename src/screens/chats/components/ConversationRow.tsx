@@ -7,10 +7,12 @@ import {StyleSheet, View} from 'react-native';
 import type {ChatConversation} from '../../../api/schema';
 import {Touchable} from '../../../components/buttons/Touchable';
 import {CountBadge} from '../../../components/feedback/CountBadge';
+import {Entrance} from '../../../components/feedback/Entrance';
 import {Icon} from '../../../components/Icon';
 import {Column, Row} from '../../../components/layout/Stack';
 import {Avatar} from '../../../components/people/Avatar';
 import {Text} from '../../../components/Text';
+import {usePlatform} from '../../../services/context';
 import {spacing} from '../../../theme';
 import {formatListTime, getPeerName} from '../labels';
 import {ConversationPreview} from './ConversationPreview';
@@ -24,14 +26,24 @@ const ConversationRowContent = ({
   conversation,
   onLongPress,
 }: ConversationRowProps) => {
-  const {t} = useTranslation('chats');
+  const {t} = useTranslation(['chats', 'common']);
+  const {device} = usePlatform();
   const navigation = useNavigation();
   const {id, peer, lastMessageAt, unreadCount, isMuted} = conversation;
+
+  const openMenu = () => {
+    device.triggerHaptic?.('impact');
+    onLongPress(conversation);
+  };
 
   return (
     <Touchable
       onPress={() => navigation.navigate('Thread', {conversationId: id})}
-      onLongPress={() => onLongPress(conversation)}
+      onLongPress={openMenu}
+      accessibilityActions={[
+        {name: 'longpress', label: t('common:actions.more')},
+      ]}
+      onAccessibilityAction={openMenu}
       style={styles.row}>
       <Avatar user={peer} size={52} />
       <Column isFlexible style={styles.lines}>
@@ -55,9 +67,12 @@ const ConversationRowContent = ({
             </View>
           )}
           {unreadCount > 0 && (
-            <View role="img" aria-label={t('unread', {count: unreadCount})}>
+            <Entrance
+              effect="zoom"
+              role="img"
+              aria-label={t('unread', {count: unreadCount})}>
               <CountBadge count={unreadCount} />
-            </View>
+            </Entrance>
           )}
         </Row>
       </Column>

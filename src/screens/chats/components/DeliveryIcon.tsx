@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import type {ColorName} from '../../../theme';
+import {useFontScale} from '../../../theme/fontScale';
 import type {DeliveryStatus} from '../threadRows';
 
 const STATUS_ICONS = {
@@ -23,9 +24,10 @@ interface DeliveryIconProps {
 
 export const DeliveryIcon = ({status, size, color}: DeliveryIconProps) => {
   const {t} = useTranslation('chats');
+  const fontScale = useFontScale();
   return (
     <View role="img" aria-label={t(`delivery.${status}`)}>
-      <Icon icon={STATUS_ICONS[status]} size={size} color={color} />
+      <Icon icon={STATUS_ICONS[status]} size={size * fontScale} color={color} />
     </View>
   );
 };

@@ -1,6 +1,4 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, FlatList, ScrollView, View} from 'react-native';
@@ -8,16 +6,18 @@ import type {Thread} from '../../../api/chatCache';
 import {useLoadOlderMessages} from '../../../api/messages';
 import type {ChatConversation} from '../../../api/schema';
 import {Button} from '../../../components/buttons/Button';
-import {IconButton} from '../../../components/buttons/IconButton';
-import {EmptyState} from '../../../components/feedback/EmptyState';
+import {Entrance} from '../../../components/feedback/Entrance';
 import {QueryFallback} from '../../../components/feedback/QueryBoundary';
 import {useSheet} from '../../../components/sheets/useSheet';
-import {createStyles, radii, spacing, useTheme} from '../../../theme';
+import {createStyles, spacing, useTheme} from '../../../theme';
 import {useThreadPresence} from '../hooks/useThreadPresence';
 import {useThreadRows} from '../hooks/useThreadRows';
 import {isQueued, type ThreadMessage, type ThreadRow} from '../threadRows';
+import {TypingBubble} from './bubbles/TypingBubble';
 import {MessageMenu} from './MessageMenu';
 import {MessageRow} from './MessageRow';
+import {ScrollToNewestButton} from './ScrollToNewestButton';
+import {ThreadIntro} from './ThreadIntro';
 import {ThreadSkeleton} from './ThreadSkeleton';
 
 const NEAR_NEWEST_DISTANCE = 240;
@@ -46,6 +46,9 @@ export const MessageList = ({conversation, threadQuery}: MessageListProps) => {
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const [menuTarget, setMenuTarget] = useState<ThreadMessage>();
   const [menuProps, openMenu] = useSheet();
+  const [initialSequenceNumber] = useState(
+    conversation.lastMessage?.sequenceNumber ?? 0,
+  );
   useThreadPresence(conversation, thread?.messages.at(-1));
 
   const scrollToNewest = () => listRef.current?.scrollToOffset({offset: 0});
@@ -66,10 +69,14 @@ export const MessageList = ({conversation, threadQuery}: MessageListProps) => {
     [openMenu],
   );
   const renderRow = useCallback(
-    ({item}: {item: ThreadRow}) => (
-      <MessageRow {...item} onOpenMenu={showMenu} />
-    ),
-    [showMenu],
+    ({item}: {item: ThreadRow}) => {
+      const row = <MessageRow {...item} onOpenMenu={showMenu} />;
+      const isNew =
+        isQueued(item.message) ||
+        item.message.sequenceNumber > initialSequenceNumber;
+      return isNew ? <Entrance effect="slide">{row}</Entrance> : row;
+    },
+    [showMenu, initialSequenceNumber],
   );
 
   const loadOlderMessages = () => {
@@ -82,11 +89,7 @@ export const MessageList = ({conversation, threadQuery}: MessageListProps) => {
     return (
       <ScrollView style={styles.list} contentContainerStyle={styles.empty}>
         {thread ? (
-          <EmptyState
-            icon={MessageCircle}
-            title={t('emptyThread.title')}
-            body={t('emptyThread.body')}
-          />
+          <ThreadIntro peer={conversation.peer} />
         ) : (
           <QueryFallback query={threadQuery} skeleton={<ThreadSkeleton />} />
         )}
@@ -120,20 +123,20 @@ export const MessageList = ({conversation, threadQuery}: MessageListProps) => {
         }
         scrollEventThrottle={100}
         onEndReached={loadOlderMessages}
+        ListHeaderComponent={<TypingBubble conversationId={conversation.id} />}
         ListFooterComponent={
           thread?.hasOlderMessages ? olderMessagesStatus : null
         }
         ListFooterComponentStyle={styles.olderMessages}
         contentContainerStyle={styles.content}
       />
-      {isScrolledUp && (
-        <View style={styles.scrollButton}>
-          <IconButton
-            icon={ChevronDown}
-            label={t('scrollToNewest')}
-            onPress={scrollToNewest}
-          />
-        </View>
+      {isScrolledUp && thread && (
+        <ScrollToNewestButton
+          receivedMessages={thread.messages.filter(
+            message => message.senderId === conversation.peerId,
+          )}
+          onPress={scrollToNewest}
+        />
       )}
       {menuTarget && (
         <MessageMenu
@@ -156,13 +159,4 @@ const useStyles = createStyles(({colors}) => ({
     paddingTop: spacing.md,
   },
   olderMessages: {minHeight: 56, justifyContent: 'center'},
-  scrollButton: {
-    position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.md,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.raised,
-  },
 }));

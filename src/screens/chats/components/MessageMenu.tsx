@@ -10,6 +10,7 @@ import {ActionSheet} from '../../../components/sheets/ActionSheet';
 import {usePlatform} from '../../../services/context';
 import {useAppDispatch} from '../../../store/hooks';
 import {dequeueMessage, retryMessage} from '../../../store/sendQueueSlice';
+import {formatDate, joinDetails} from '../../../utils/format';
 import {isQueued, type ThreadMessage} from '../threadRows';
 
 interface MessageMenuProps {
@@ -38,6 +39,10 @@ export const MessageMenu = ({
   return (
     <ActionSheet
       {...sheetProps}
+      title={joinDetails(
+        t(`kinds.${message.kind}`),
+        formatDate(message.createdAt, 'time'),
+      )}
       actions={[
         isQueued(message) &&
           message.errorCode !== undefined && {

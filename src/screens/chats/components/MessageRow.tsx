@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ApiError, getErrorMessage} from '../../../api/errors';
@@ -22,6 +22,7 @@ const SendFailure = ({clientId, errorCode}: SendFailureProps) => {
   const dispatch = useAppDispatch();
   return (
     <Touchable
+      haptic="selection"
       onPress={() => dispatch(retryMessage(clientId))}
       style={styles.failure}>
       <Text role="alert" variant="caption" color="danger" align="right">
@@ -53,6 +54,14 @@ export const MessageRow = memo(
     const {device} = usePlatform();
     const {message, deliveryStatus, continuesGroup} = bubbleProps;
     const hasActions = isQueued(message) || !deliveryStatus || !!message.body;
+    const previousStatus = useRef(deliveryStatus);
+
+    useEffect(() => {
+      if (previousStatus.current === 'pending' && deliveryStatus === 'failed') {
+        device.triggerHaptic?.('error');
+      }
+      previousStatus.current = deliveryStatus;
+    }, [deliveryStatus, device]);
 
     const openMenu = () => {
       device.triggerHaptic?.('impact');

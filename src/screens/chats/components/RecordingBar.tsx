@@ -1,19 +1,37 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {Column, Row} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
+import {usePlatform} from '../../../services/context';
 import {createStyles, radii, sizes, spacing} from '../../../theme';
 import {formatDuration} from '../../../utils/format';
 import {MAX_RECORDING_MS, type VoiceRecorder} from '../hooks/useVoiceRecorder';
+import {PulsingDot} from './PulsingDot';
 import {Waveform} from './Waveform';
+
+/** The width of a waveform bar and its gap. */
+const BAR_SPACING = 6;
 
 export const RecordingBar = ({recorder}: {recorder: VoiceRecorder}) => {
   const {t} = useTranslation('chats');
   const styles = useStyles();
+  const {device} = usePlatform();
+  const [barCount, setBarCount] = useState(1);
   const isRecording = recorder.status === 'recording';
+
+  const discardRecording = () => {
+    device.triggerHaptic?.('impact');
+    recorder.discardRecording();
+  };
+
+  const sendRecording = () => {
+    device.triggerHaptic?.('selection');
+    recorder.sendRecording();
+  };
+
   return (
     <Row style={styles.bar}>
       <IconButton
@@ -21,10 +39,10 @@ export const RecordingBar = ({recorder}: {recorder: VoiceRecorder}) => {
         size={22}
         color="danger"
         label={t('voice.discard')}
-        onPress={recorder.discardRecording}
+        onPress={discardRecording}
       />
       <Row gap="sm" isFlexible style={styles.pill}>
-        {isRecording && <View style={styles.indicator} />}
+        {isRecording && <PulsingDot color="danger" />}
         <Text
           role="timer"
           variant="caption"
@@ -36,9 +54,14 @@ export const RecordingBar = ({recorder}: {recorder: VoiceRecorder}) => {
             limit: formatDuration(MAX_RECORDING_MS),
           })}
         </Text>
-        <Column isFlexible>
+        <Column
+          isFlexible
+          onLayout={({nativeEvent}) =>
+            setBarCount(Math.ceil(nativeEvent.layout.width / BAR_SPACING))
+          }>
           <Waveform
-            levels={recorder.levels}
+            levels={recorder.levels.slice(-barCount)}
+            barCount={barCount}
             progress={isRecording ? 1 : 0}
             color="textMuted"
             playedColor="brand"
@@ -49,7 +72,7 @@ export const RecordingBar = ({recorder}: {recorder: VoiceRecorder}) => {
         variant="primary"
         icon={SendHorizontal}
         label={t('composer.send')}
-        onPress={recorder.sendRecording}
+        onPress={sendRecording}
       />
     </Row>
   );
@@ -64,12 +87,6 @@ const useStyles = createStyles(({colors}) => ({
     overflow: 'hidden',
     borderRadius: radii.pill,
     backgroundColor: colors.fill,
-  },
-  indicator: {
-    width: spacing.sm,
-    height: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.danger,
   },
   clock: {fontVariant: ['tabular-nums']},
 }));

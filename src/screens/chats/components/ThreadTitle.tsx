@@ -12,6 +12,7 @@ import {useIsPeerTyping} from '../hooks/useTyping';
 import {getPeerName} from '../labels';
 
 const AVATAR_SIZE = 38;
+const MAX_FONT_SCALE = 1.4;
 
 interface ThreadTitleProps {
   conversation: ChatConversation;
@@ -33,7 +34,11 @@ export const ThreadTitle = ({
       <Row style={styles.title}>
         <Avatar user={null} size={AVATAR_SIZE} />
         <Column isFlexible>
-          <Text weight="bold" color="textMuted" numberOfLines={2}>
+          <Text
+            weight="bold"
+            color="textMuted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {getPeerName(conversation)}
           </Text>
         </Column>
@@ -54,7 +59,8 @@ export const ThreadTitle = ({
           <Text
             variant="caption"
             color={isTyping ? 'accent' : 'textMuted'}
-            numberOfLines={1}>
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {subtitle}
           </Text>
         )}

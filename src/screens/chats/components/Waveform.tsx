@@ -1,13 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import {radii, useTheme, type ColorName} from '../../../theme';
 
-const BAR_COUNT = 28;
+const DEFAULT_BAR_COUNT = 28;
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 26;
 
 interface WaveformProps {
   /** From 0 to 100, resampled to the bars. */
   levels: number[];
+  barCount?: number;
   /** From 0 to 1. */
   progress: number;
   color: ColorName;
@@ -16,6 +17,7 @@ interface WaveformProps {
 
 export const Waveform = ({
   levels,
+  barCount = DEFAULT_BAR_COUNT,
   progress,
   color,
   playedColor,
@@ -23,10 +25,10 @@ export const Waveform = ({
   const {colors} = useTheme();
   return (
     <View style={styles.waveform}>
-      {Array.from({length: BAR_COUNT}, (_, index) => {
-        const level = levels[Math.floor((index * levels.length) / BAR_COUNT)];
+      {Array.from({length: barCount}, (_, index) => {
+        const level = levels[Math.floor((index * levels.length) / barCount)];
         const height = ((level ?? 0) / 100) * MAX_BAR_HEIGHT;
-        const isPlayed = index / BAR_COUNT < progress;
+        const isPlayed = index / barCount < progress;
         return (
           <View
             key={index}

@@ -9,8 +9,9 @@ import {pauseVoiceNotes} from './useVoicePlayback';
 
 export const MAX_RECORDING_MS = 120_000;
 const CLOCK_INTERVAL_MS = 200;
-const SHOWN_LEVEL_COUNT = 28;
-const SILENCE: number[] = Array(SHOWN_LEVEL_COUNT).fill(0);
+/** Enough for the widest recording bar. */
+const LEVEL_COUNT = 80;
+const SILENCE: number[] = Array(LEVEL_COUNT).fill(0);
 
 interface Take {
   recording: VoiceRecording;

@@ -10,6 +10,7 @@ import {KinkPicker} from '../../../components/kinks/KinkPicker';
 import {ChipGroup} from '../../../components/layout/ChipGroup';
 import {BottomSheet} from '../../../components/sheets/BottomSheet';
 import {useKinkName} from '../../../hooks/useKinkName';
+import {usePlatform} from '../../../services/context';
 import {
   DEFAULT_FILTERS,
   updateFilters,
@@ -34,6 +35,7 @@ export const FilterSheet = ({isForMap, ...sheetProps}: FilterSheetProps) => {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const getKinkName = useKinkName();
+  const {device} = usePlatform();
   const me = useMe();
   const {filters: appliedFilters, maxKinkCount} = usePeopleFilters();
   const [changes, setChanges] = useState<Partial<PeopleFilters>>({});
@@ -46,7 +48,9 @@ export const FilterSheet = ({isForMap, ...sheetProps}: FilterSheetProps) => {
   const changeFilters = (newChanges: Partial<PeopleFilters>) => {
     const isOverLimit = (newChanges.kinkIds?.length ?? 0) > maxKinkCount;
     setIsOverKinkLimit(isOverLimit);
-    if (!isOverLimit) {
+    if (isOverLimit) {
+      device.triggerHaptic?.('error');
+    } else {
       setChanges({...changes, ...newChanges});
     }
   };

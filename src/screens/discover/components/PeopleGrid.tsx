@@ -9,13 +9,24 @@ import type {PagedQuery} from '../../../api/paging';
 import {ownProfileKey} from '../../../api/queryClient';
 import type {PersonCard} from '../../../api/schema';
 import {EmptyState} from '../../../components/feedback/EmptyState';
+import {Entrance} from '../../../components/feedback/Entrance';
 import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {PagedList} from '../../../components/layout/PagedList';
 import {radii, sizes, spacing} from '../../../theme';
+import {useHasLargeText} from '../../../theme/fontScale';
 import {PersonTile, TILE_ASPECT_RATIO} from './PersonTile';
 
 const CELL_PADDING = 3;
 const SKELETON_ROW_COUNT = 4;
+const ROW_DELAY_MS = 50;
+const MAX_DELAY_MS = 200;
+
+/** Large text takes one column less, which leaves room for the names. */
+const useColumnCount = (): number => {
+  const {width} = useWindowDimensions();
+  const regularCount = width >= sizes.contentWidth ? 4 : 3;
+  return useHasLargeText() ? regularCount - 1 : regularCount;
+};
 
 const GridSkeleton = ({columnCount}: {columnCount: number}) => (
   <Skeleton>
@@ -65,8 +76,9 @@ export const PeopleGrid = ({
   emptyState,
   areTravellers,
 }: PeopleGridProps) => {
-  const {width} = useWindowDimensions();
-  const columnCount = width >= sizes.contentWidth ? 4 : 3;
+  const columnCount = useColumnCount();
+  const getDelayMs = (index: number) =>
+    Math.min(Math.floor(index / columnCount) * ROW_DELAY_MS, MAX_DELAY_MS);
 
   return getErrorCode(query.error) === 'membership_required' ? (
     <MembershipEnded />
@@ -75,12 +87,13 @@ export const PeopleGrid = ({
       query={query}
       numColumns={columnCount}
       keyExtractor={person => person.id}
-      renderItem={({item}) => (
-        <PersonTile
-          person={item}
-          isTraveller={areTravellers}
-          style={styles.tile}
-        />
+      renderItem={({item, index}) => (
+        <Entrance
+          effect="slide"
+          delayMs={getDelayMs(index)}
+          style={styles.cell}>
+          <PersonTile person={item} isTraveller={areTravellers} />
+        </Entrance>
       )}
       contentContainerStyle={styles.grid}
       skeleton={<GridSkeleton columnCount={columnCount} />}
@@ -94,7 +107,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg - CELL_PADDING,
     paddingBottom: spacing.lg,
   },
-  tile: {margin: CELL_PADDING},
+  cell: {padding: CELL_PADDING},
   // The margin cancels Skeleton's padding, which the grid already has.
   skeleton: {flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.lg},
   skeletonCell: {aspectRatio: TILE_ASPECT_RATIO, padding: CELL_PADDING},

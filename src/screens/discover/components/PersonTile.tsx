@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import Plane from 'lucide-react-native/icons/plane';
-import UserRound from 'lucide-react-native/icons/user-round';
 import {memo, useId} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import type {PersonCard} from '../../../api/schema';
 import {Touchable} from '../../../components/buttons/Touchable';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/layout/Stack';
 import {MediaImage} from '../../../components/media/MediaImage';
+import {Avatar} from '../../../components/people/Avatar';
 import {MemberBadge} from '../../../components/people/UserName';
 import {Text} from '../../../components/Text';
 import {radii, spacing, themes} from '../../../theme';
@@ -39,12 +39,11 @@ const CaptionScrim = () => {
 interface PersonTileProps {
   person: PersonCard;
   isTraveller?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Fills the width that it is given. */
 export const PersonTile = memo(
-  ({person, isTraveller = false, style}: PersonTileProps) => {
+  ({person, isTraveller = false}: PersonTileProps) => {
     const {t} = useTranslation(['discover', 'common']);
     const navigation = useNavigation();
     const {displayName, age, distanceKm, lastActive, photo} = person;
@@ -64,15 +63,20 @@ export const PersonTile = memo(
           person.isMember && t('common:memberBadge'),
         )}
         onPress={() => navigation.navigate('Profile', {userId: person.id})}
-        style={[styles.tile, style]}>
+        style={styles.tile}>
         {photo ? (
           <MediaImage media={photo} style={StyleSheet.absoluteFill} />
         ) : (
           <View style={styles.placeholder}>
-            <Icon icon={UserRound} size={44} color="onNavyMuted" />
+            <Avatar user={person} size={56} />
           </View>
         )}
         <CaptionScrim />
+        {person.isMember && (
+          <View style={styles.badge}>
+            <MemberBadge size={16} />
+          </View>
+        )}
         <Row>
           <Text {...NAME_PROPS} style={styles.name}>
             {displayName}
@@ -80,7 +84,6 @@ export const PersonTile = memo(
           <Text {...NAME_PROPS} style={styles.age}>
             {ageSuffix}
           </Text>
-          {person.isMember && <MemberBadge size={13} />}
         </Row>
         <Row gap="xs">
           {isOnline && <View style={styles.onlineDot} />}
@@ -101,7 +104,7 @@ const NAME_PROPS = {
   weight: 'bold',
   color: 'onMedia',
   numberOfLines: 1,
-  maxFontSizeMultiplier: 1.4,
+  maxFontSizeMultiplier: 1.6,
 } as const;
 
 const styles = StyleSheet.create({
@@ -115,12 +118,19 @@ const styles = StyleSheet.create({
   },
   placeholder: {
     position: 'absolute',
-    top: '24%',
+    top: '22%',
     alignSelf: 'center',
-    opacity: 0.7,
   },
   name: {flexShrink: 1},
-  age: {flexShrink: 0, marginRight: 3},
+  age: {flexShrink: 0},
+  badge: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    padding: 2,
+    borderRadius: radii.pill,
+    backgroundColor: darkColors.overlayControl,
+  },
   onlineDot: {
     width: 7,
     height: 7,

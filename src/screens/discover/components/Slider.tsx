@@ -1,9 +1,11 @@
 import {useRef, useState} from 'react';
 import {View, type GestureResponderEvent} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {usePlatform} from '../../../services/context';
 import {createStyles, radii, sizes} from '../../../theme';
 
 const THUMB_SIZE = 26;
+const DRAGGED_THUMB_SCALE = 1.2;
 const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 /** Steps by accessibility action on a phone and by key in a browser. */
 const STEPS: Record<string, number> = {
@@ -30,10 +32,21 @@ interface SliderProps {
   thumbs: [SliderThumb] | [SliderThumb, SliderThumb];
 }
 
+const ThumbDisc = ({isDragged}: {isDragged: boolean}) => {
+  const styles = useStyles();
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [
+      {scale: withTiming(isDragged ? DRAGGED_THUMB_SCALE : 1, {duration: 120})},
+    ],
+  }));
+  return <Animated.View style={[styles.disc, scaleStyle]} />;
+};
+
 export const Slider = ({min, max, thumbs}: SliderProps) => {
   const styles = useStyles();
   const {device} = usePlatform();
   const [travel, setTravel] = useState(1);
+  const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
   const drag = useRef({thumbIndex: 0, trackPageX: 0});
   const [firstThumb, secondThumb] = thumbs;
 
@@ -65,6 +78,7 @@ export const Slider = ({min, max, thumbs}: SliderProps) => {
       thumbIndex: isNearerSecond ? 1 : 0,
       trackPageX: pageX - locationX,
     };
+    setDraggedIndex(drag.current.thumbIndex);
     continueDrag(event);
     // On Android this keeps the enclosing ScrollView from taking the gesture.
     return true;
@@ -92,8 +106,9 @@ export const Slider = ({min, max, thumbs}: SliderProps) => {
         accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={event => stepThumb(event.nativeEvent.actionName)}
         {...keyboardProps}
-        style={[styles.thumb, {left: getOffset(thumb.value)}]}
-      />
+        style={[styles.thumb, {left: getOffset(thumb.value)}]}>
+        <ThumbDisc isDragged={index === draggedIndex} />
+      </View>
     );
   };
 
@@ -107,6 +122,8 @@ export const Slider = ({min, max, thumbs}: SliderProps) => {
       onResponderTerminationRequest={() => false}
       onResponderGrant={startDrag}
       onResponderMove={continueDrag}
+      onResponderEnd={() => setDraggedIndex(null)}
+      onResponderTerminate={() => setDraggedIndex(null)}
       style={styles.slider}>
       <View style={styles.track} />
       <View
@@ -133,8 +150,8 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.brand,
   },
-  thumb: {
-    position: 'absolute',
+  thumb: {position: 'absolute', borderRadius: radii.pill},
+  disc: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: radii.pill,

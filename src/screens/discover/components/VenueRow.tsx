@@ -35,7 +35,7 @@ export const VenueRow = ({venue, onPress}: VenueRowProps) => {
             venue.distanceKm !== undefined && formatDistance(venue.distanceKm),
           )}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
           {venue.description || venue.address}
         </Text>
       </Column>

@@ -5,6 +5,7 @@ import {useCreateAppeal} from '../../../api/standing';
 import {FormTextField} from '../../../components/inputs/TextField';
 import {FormSheet} from '../../../components/sheets/FormSheet';
 import {MAX_NOTE_LENGTH} from '../../../const/reports';
+import {usePlatform} from '../../../services/context';
 import {createTextSchema} from '../../../utils/validation';
 
 interface AppealSheetProps {
@@ -19,11 +20,18 @@ const appealSchema = object({
 
 export const AppealSheet = ({noticeId, isOpen, onClose}: AppealSheetProps) => {
   const {t} = useTranslation('moderation');
+  const {device} = usePlatform();
   const appeal = useCreateAppeal(noticeId);
+
+  const finishAppeal = () => {
+    device.triggerHaptic?.('success');
+    onClose();
+  };
+
   const form = useFormik({
     initialValues: {text: ''},
     validationSchema: appealSchema,
-    onSubmit: async values => appeal.mutate(values, {onSuccess: onClose}),
+    onSubmit: async values => appeal.mutate(values, {onSuccess: finishAppeal}),
   });
 
   return (

@@ -1,11 +1,13 @@
 import Ban from 'lucide-react-native/icons/ban';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMe} from '../../../api/me';
 import {useBlockUser} from '../../../api/relationships';
 import {Button} from '../../../components/buttons/Button';
 import {Notice} from '../../../components/feedback/Notice';
 import {Column} from '../../../components/layout/Stack';
+import {usePlatform} from '../../../services/context';
 import {StatusHeader} from './StatusHeader';
 
 interface ReportReceiptProps {
@@ -20,9 +22,13 @@ export const ReportReceipt = ({
   onDone,
 }: ReportReceiptProps) => {
   const {t} = useTranslation(['moderation', 'common']);
+  const {device} = usePlatform();
   const me = useMe();
   const block = useBlockUser();
   const canBlock = userId && userId !== me.id && !block.isSuccess;
+
+  useEffect(() => device.triggerHaptic?.('success'), [device]);
+
   return (
     <>
       <StatusHeader

@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {Entrance} from '../../../components/feedback/Entrance';
 import type {IconComponent} from '../../../components/Icon';
 import {IconTile} from '../../../components/layout/IconTile';
 import {Column} from '../../../components/layout/Stack';
@@ -13,7 +14,9 @@ interface StatusHeaderProps {
 
 export const StatusHeader = ({icon, title, body}: StatusHeaderProps) => (
   <Column gap="md" style={styles.header}>
-    <IconTile icon={icon} size={64} />
+    <Entrance effect="zoom">
+      <IconTile icon={icon} size={64} />
+    </Entrance>
     <Column gap="xs">
       <Text role="heading" variant="title" align="center">
         {title}

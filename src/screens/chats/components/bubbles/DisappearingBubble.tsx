@@ -3,6 +3,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../../components/Icon';
+import {Row} from '../../../../components/layout/Stack';
 import {Text} from '../../../../components/Text';
 import {createStyles, spacing} from '../../../../theme';
 import {isQueued} from '../../threadRows';
@@ -31,11 +32,13 @@ export const DisappearingBubble = (props: BubbleProps) => {
         <Text weight="bold">
           {t(message.kind === 'video' ? 'kinds.video' : 'kinds.image')}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {t(openViewer ? 'disappearing.tapToView' : 'disappearing.unopened')}
-        </Text>
+        <Row style={styles.hintRow}>
+          <Text variant="caption" color="textMuted" style={styles.hint}>
+            {t(openViewer ? 'disappearing.tapToView' : 'disappearing.unopened')}
+          </Text>
+          <MessageMeta {...props} color="textMuted" />
+        </Row>
       </View>
-      <MessageMeta {...props} color="textMuted" />
     </Bubble>
   );
 };
@@ -43,4 +46,6 @@ export const DisappearingBubble = (props: BubbleProps) => {
 const useStyles = createStyles(({colors}) => ({
   bubble: {gap: spacing.md, backgroundColor: colors.accentTint},
   labels: {flexShrink: 1},
+  hintRow: {flexWrap: 'wrap', columnGap: spacing.md},
+  hint: {maxWidth: '100%'},
 }));

@@ -1,6 +1,7 @@
 import {Icon, type IconComponent} from '../../../../components/Icon';
+import {Row} from '../../../../components/layout/Stack';
 import {Text} from '../../../../components/Text';
-import {createStyles} from '../../../../theme';
+import {createStyles, spacing} from '../../../../theme';
 import {Bubble, type BubbleProps} from './Bubble';
 import {MessageMeta} from './MessageMeta';
 
@@ -19,10 +20,12 @@ export const PlaceholderBubble = ({
   return (
     <Bubble {...props} style={styles.bubble}>
       <Icon icon={icon} size={18} color="textMuted" />
-      <Text color="textMuted" style={styles.label}>
-        {label}
-      </Text>
-      <MessageMeta {...props} color="textMuted" />
+      <Row style={styles.content}>
+        <Text color="textMuted" style={styles.label}>
+          {label}
+        </Text>
+        <MessageMeta {...props} color="textMuted" />
+      </Row>
     </Bubble>
   );
 };
@@ -34,5 +37,6 @@ const useStyles = createStyles(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  label: {flexShrink: 1},
+  content: {flexShrink: 1, flexWrap: 'wrap', columnGap: spacing.sm},
+  label: {maxWidth: '100%'},
 }));

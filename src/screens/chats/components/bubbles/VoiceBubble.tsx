@@ -42,6 +42,7 @@ export const VoiceBubble = (props: BubbleProps) => {
     <Bubble {...props} hasControls style={styles.bubble}>
       <Touchable
         aria-label={t(isPlaying ? 'voice.pause' : 'voice.play')}
+        haptic="selection"
         onPress={togglePlayback}
         onLongPress={onOpenMenu}
         style={styles.playButton}>
@@ -59,7 +60,7 @@ export const VoiceBubble = (props: BubbleProps) => {
             playedColor={deliveryStatus ? 'onAccent' : 'brand'}
           />
         </Scrubber>
-        <Row>
+        <Row style={styles.details}>
           <Text
             variant="small"
             weight="medium"
@@ -75,6 +76,7 @@ export const VoiceBubble = (props: BubbleProps) => {
 
 const styles = StyleSheet.create({
   bubble: {width: 236, gap: 0, paddingLeft: spacing.xs, paddingVertical: 6},
+  details: {flexWrap: 'wrap'},
   playButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
