@@ -30,7 +30,7 @@ from clasp.relationships.models import Block, Follow
 from clasp.reports.models import Report
 from clasp.runtime import get_runtime
 from clasp.trips.models import Trip
-from clasp.users.models import User
+from clasp.users.models import User, UserActivity
 from clasp.venues.models import Venue
 from clasp.verification.models import PhotoVerification, Vouch
 from clasp.visibility.relationships import select_friend_ids
@@ -41,6 +41,7 @@ FILE_EXTENSIONS = {"image/webp": ".webp", "video/mp4": ".mp4", "audio/mp4": ".m4
 # What the member created. Rows about the member, such as reports and blocks, would expose others.
 OWNER_COLUMNS: dict[str, QueryableAttribute[Any]] = {
     "profile": User.id,
+    "activity": UserActivity.user_id,
     "posts": Post.author_id,
     "comments": Comment.author_id,
     "likes": PostLike.user_id,

@@ -61,9 +61,9 @@ def empty_user_row(session: Session, user_id: UUID) -> None:
     row = session.execute(kept_values).mappings().one()
     # An upsert of a new row takes every other column from the model's defaults.
     new_row = insert(User).values(**row)
-    session.execute(
-        new_row.on_conflict_do_update(index_elements=[User.id], set_=dict(new_row.excluded.items()))
-    )
+    stored_names = [column.name for column in User.__table__.columns if column.computed is None]
+    new_values = {name: new_row.excluded[name] for name in stored_names}
+    session.execute(new_row.on_conflict_do_update(index_elements=[User.id], set_=new_values))
 
 
 def purge_due_accounts(session: Session) -> None:

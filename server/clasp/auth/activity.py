@@ -3,13 +3,14 @@
 import asyncio
 
 import structlog
-from sqlalchemy import select, update
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Session
 
-from clasp.clock import get_current_time
+from clasp.clock import CURRENT_TIME
 from clasp.runtime import Runtime, get_runtime
-from clasp.users.models import User
+from clasp.users.models import User, UserActivity
 
 FLUSH_INTERVAL_SECONDS = 1
 
@@ -17,20 +18,18 @@ logger = structlog.get_logger()
 
 
 def store_activity(session: Session) -> None:
-    """A user who is skipped or lost here is recorded again by their next request."""
+    """A user whose update is lost here is recorded again by their next request."""
     pending_ids = get_runtime(session).active_user_ids
     user_ids = pending_ids.copy()
     pending_ids -= user_ids
-    unlocked_ids = (
-        select(User.id)
-        .where(User.id.in_(user_ids))
-        .with_for_update(key_share=True, skip_locked=True)
-    )
+    # Sorted, so that API processes lock rows in the same order and cannot deadlock.
+    rows = select(User.id, CURRENT_TIME).where(User.id.in_(user_ids)).order_by(User.id)
     session.execute(
-        update(User)
-        .where(User.id.in_(unlocked_ids))
-        .values(last_active_at=get_current_time())
-        .execution_options(synchronize_session=False)
+        insert(UserActivity)
+        .from_select([UserActivity.user_id, UserActivity.last_active_at], rows)
+        .on_conflict_do_update(
+            index_elements=[UserActivity.user_id], set_={"last_active_at": CURRENT_TIME}
+        )
     )
 
 

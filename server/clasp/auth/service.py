@@ -15,15 +15,16 @@ from clasp.clock import get_current_time
 from clasp.errors import UnauthorizedError
 from clasp.realtime.publisher import publish_access_change
 from clasp.runtime import get_runtime
-from clasp.users.models import User, UserStatus
+from clasp.users.models import User, UserActivity, UserStatus
 
 AUTH_SESSION_LIFETIME = timedelta(days=60)
 REFRESH_REUSE_WINDOW = timedelta(seconds=60)
 ACTIVITY_RESOLUTION = timedelta(minutes=1)
 
 SELECT_SESSION_USER = (
-    select(User)
+    select(User, UserActivity.last_active_at)
     .join(AuthSession, AuthSession.user_id == User.id)
+    .outerjoin(UserActivity, UserActivity.user_id == User.id)
     .where(AuthSession.id == bindparam("auth_session_id"), User.status != UserStatus.DELETED)
 )
 
@@ -89,9 +90,10 @@ def sign_out(session: Session, refresh_token: str) -> None:
 
 def authenticate_session(session: Session, auth_session_id: UUID) -> User:
     """Return the auth session's user. Their activity is stored later, by clasp.auth.activity."""
-    user = session.scalar(SELECT_SESSION_USER, {"auth_session_id": auth_session_id})
-    if user is None:
+    row = session.execute(SELECT_SESSION_USER, {"auth_session_id": auth_session_id}).first()
+    if row is None:
         raise UnauthorizedError
-    if get_current_time() - user.last_active_at >= ACTIVITY_RESOLUTION:
+    user, last_active_at = row
+    if last_active_at is None or get_current_time() - last_active_at >= ACTIVITY_RESOLUTION:
         get_runtime(session).active_user_ids.add(user.id)
     return user

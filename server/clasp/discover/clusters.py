@@ -30,12 +30,14 @@ from clasp.discover.filters import (
     is_field_visible,
 )
 from clasp.discover.map_grid import MapCell
+from clasp.discover.planner import plan_for_filter_values
 from clasp.discover.schemas import ClusterSearch, PeopleCluster
 from clasp.relationships.models import Block
 from clasp.reports.models import Report, ReportStatus, TargetType
 from clasp.users.models import ProfileField, User
 from clasp.visibility import VIEWER_ID
 from clasp.visibility.relationships import select_friend_ids
+from clasp.visibility.reports import is_hidden_by_reports
 from clasp.visibility.users import can_discover_user, is_active_user, is_field_shared
 
 
@@ -53,6 +55,7 @@ def select_exception_ids() -> CompoundSelect[UUID]:
         select(Report.target_id).where(
             Report.target_type == inline_constant(TargetType.USER),
             Report.status == inline_constant(ReportStatus.OPEN),
+            is_hidden_by_reports(TargetType.USER, Report.target_id),
         ),
     )
 
@@ -63,7 +66,7 @@ def select_cell_counts(filter_names: FilterNames) -> Select[float, float, int]:
 
     Checking blocks, friendship and reports for every member on the map is many times slower.
     """
-    is_on_map = map_grid.is_in_bounds(User.home_lat, User.home_lng)
+    is_on_map = map_grid.is_in_bounds(User.map_lat, User.map_lng)
     is_public = and_(
         is_active_user(),
         is_field_public(ProfileField.DISTANCE),
@@ -77,16 +80,16 @@ def select_cell_counts(filter_names: FilterNames) -> Select[float, float, int]:
     )
     correction = case((is_visible, 1), else_=0) - case((is_public, 1), else_=0)
     is_exception = User.id == any_(func.array(select_exception_ids().scalar_subquery()))
-    homes = union_all(
-        select(User.home_lat, User.home_lng, func.count().label("user_count"))
+    cells = union_all(
+        select(User.map_lat, User.map_lng, func.count().label("user_count"))
         .where(is_on_map, is_public)
-        .group_by(User.home_lat, User.home_lng),
-        # `is_(true())` keeps the planner from scanning the home index for these few rows.
-        select(User.home_lat, User.home_lng, correction).where(is_on_map.is_(true()), is_exception),
+        .group_by(User.map_lat, User.map_lng),
+        # `is_(true())` keeps the planner from scanning a map index for these few rows.
+        select(User.map_lat, User.map_lng, correction).where(is_on_map.is_(true()), is_exception),
     ).subquery()
-    row_index = map_grid.compute_row_index(homes.c.home_lat).label("row_index")
-    column_index = map_grid.compute_column_index(homes.c.home_lat, homes.c.home_lng).label("column")
-    user_count = cast(func.sum(homes.c.user_count), Integer)
+    row_index = map_grid.compute_row_index(cells.c.map_lat).label("row_index")
+    column_index = map_grid.compute_column_index(cells.c.map_lat, cells.c.map_lng).label("column")
+    user_count = cast(func.sum(cells.c.user_count), Integer)
     return (
         select(row_index, column_index, user_count)
         .group_by(row_index, column_index)
@@ -99,6 +102,8 @@ def list_clusters(session: Session, viewer: User, search: ClusterSearch) -> list
     check_filters_allowed(viewer, search)
     level = map_grid.choose_level(search)
     filter_parameters = get_filter_parameters(search)
+    if filter_parameters:
+        plan_for_filter_values(session)
     rows = session.execute(
         select_cell_counts(frozenset(filter_parameters)),
         {

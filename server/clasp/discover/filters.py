@@ -3,14 +3,25 @@
 from collections.abc import Callable
 from typing import Any
 
-from sqlalchemy import ColumnElement, Integer, bindparam
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    DateTime,
+    Integer,
+    Text,
+    bindparam,
+    cast,
+    exists,
+    func,
+    select,
+)
 
+from clasp.clock import get_current_time
 from clasp.discover.schemas import PeopleFilters
 from clasp.errors import MembershipRequiredError
-from clasp.search import contains_text
-from clasp.users.models import ProfileField, User
+from clasp.users.models import ProfileField, User, UserActivity
 from clasp.visibility import VIEWER_ID
-from clasp.visibility.fields import compute_activity_status, compute_user_age
+from clasp.visibility.fields import RECENT_WINDOW
 from clasp.visibility.users import can_see_field
 
 FieldCheck = Callable[[ProfileField], ColumnElement[bool]]
@@ -24,17 +35,39 @@ PAID_FILTER_NAMES = {
     "is_recently_active",
     "has_active_trip",
 }
-# Per filter: its condition, and the field that must be visible for it to match.
+QUERY = bindparam("query", type_=Text)
+# A subquery, which a generic plan evaluates once and not for each row.
+NAME_PATTERN = select(func.contains_pattern(QUERY)).scalar_subquery()
+# Computed in Python, so that PostgreSQL compares each row with a constant.
+TODAY = bindparam("today", callable_=lambda: get_current_time().date(), type_=Date)
+RECENT_TIME = bindparam(
+    "recent_time",
+    callable_=lambda: get_current_time() - RECENT_WINDOW,
+    type_=DateTime(timezone=True),
+)
+
+
+def is_age_at_least(years: ColumnElement[int]) -> ColumnElement[bool]:
+    """Equals `compute_user_age() >= years`, but can use the index on `birthday`."""
+    return User.birthday <= cast(TODAY - func.make_interval(years), Date)
+
+
+IS_RECENTLY_ACTIVE = (
+    exists()
+    .where(UserActivity.user_id == User.id, UserActivity.last_active_at >= RECENT_TIME)
+    .correlate_except(UserActivity)
+)
+# Per filter, cheapest first: its condition, and the field that must be visible for it to match.
 FILTER_CONDITIONS: dict[str, tuple[ColumnElement[bool], ProfileField | None]] = {
-    "kink_ids": (User.kink_ids.overlap(bindparam("kink_ids")), ProfileField.KINKS),
     "min_verification_rank": (
         User.verification_rank >= bindparam("min_verification_rank", type_=Integer),
         None,
     ),
-    "is_recently_active": (compute_activity_status().is_not(None), ProfileField.LAST_ACTIVE),
-    "min_age": (compute_user_age() >= bindparam("min_age"), ProfileField.AGE),
-    "max_age": (compute_user_age() <= bindparam("max_age"), ProfileField.AGE),
-    "query": (contains_text(User.display_name, bindparam("query")), None),
+    "min_age": (is_age_at_least(bindparam("min_age", type_=Integer)), ProfileField.AGE),
+    "max_age": (~is_age_at_least(bindparam("max_age", type_=Integer) + 1), ProfileField.AGE),
+    "kink_ids": (User.kink_ids.overlap(bindparam("kink_ids")), ProfileField.KINKS),
+    "query": (User.normalized_name.like(NAME_PATTERN), None),
+    "is_recently_active": (IS_RECENTLY_ACTIVE, ProfileField.LAST_ACTIVE),
 }
 
 

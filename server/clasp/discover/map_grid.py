@@ -1,4 +1,8 @@
-"""The map's grid. Each level halves the cell size; a row has fewer columns nearer a pole."""
+"""The map's grid. Each level halves the cell size; a row has fewer columns nearer a pole.
+
+Columns of different levels do not align, so every level locates a member at the centre of their
+finest cell (`User.map_lat`, `User.map_lng`). Intersecting levels then reveals nothing finer.
+"""
 
 import math
 from dataclasses import dataclass
@@ -8,7 +12,8 @@ from sqlalchemy import ColumnElement, Double, SQLColumnExpression, and_, bindpar
 
 from clasp.discover.schemas import MapBounds
 
-# Its cells measure 4.9 km, the finest position that the map reveals.
+# Its cells measure 4.9 km, the finest position that the map reveals. The SQL functions
+# snap_map_lat and snap_map_lng hold this level too.
 MAX_LEVEL = 13
 MIN_LEVEL = 3
 MAX_CELLS_ACROSS = 12
@@ -62,8 +67,12 @@ class MapCell:
 
     @property
     def enclosing_radius_km(self) -> float:
-        """A cell is less than twice as wide as it is high, so this circle contains it."""
-        return 1.5 * get_row_height(self.level) * KM_PER_LATITUDE_DEGREE
+        """This circle contains the cell and every finest cell whose centre lies in it.
+
+        A cell is less than twice as wide as it is high.
+        """
+        row_heights = get_row_height(self.level) + get_row_height(MAX_LEVEL)
+        return 1.5 * row_heights * KM_PER_LATITUDE_DEGREE
 
     def overlaps_longitudes(self, bounds: MapBounds) -> bool:
         east_edge_offset = (self.center_lng + self.width / 2 - bounds.west) % 360

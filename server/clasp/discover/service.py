@@ -1,46 +1,79 @@
 """Searches for people by distance."""
 
+from collections.abc import Sequence
 from typing import Any
+from uuid import UUID
 
+from sqlalchemy import Row
 from sqlalchemy.orm import Session
 
 from clasp.discover import statements
 from clasp.discover.cards import load_person_cards
-from clasp.discover.filters import check_filters_allowed, get_filter_parameters
+from clasp.discover.filters import FilterNames, check_filters_allowed, get_filter_parameters
 from clasp.discover.map_grid import MapCell
 from clasp.discover.origin import DISTANCE_CURSOR, MAX_RADIUS_KM
+from clasp.discover.planner import plan_for_filter_values
 from clasp.discover.schemas import PeopleFilters, PeopleSearch, PersonCard
-from clasp.discover.statements import FIRST_PAGE_KEY, HIDDEN_DISTANCE_KM, PeopleStatement
+from clasp.discover.statements import FIRST_PAGE_KEY, HIDDEN_DISTANCE_KM
 from clasp.geo import snap_to_grid
 from clasp.pagination import Page, PageRequest
 from clasp.trips.policy import DESTINATION_RADIUS_KM
 from clasp.users.models import User
 
+# How many rows the cell scan may read for each row of the page before the filters' indexes take
+# over. The name index is the cheapest to use; without a filter there is no index to take over.
+NAME_SCAN_FACTOR = 30
+FILTER_SCAN_FACTOR = 100
+UNFILTERED_SCAN_FACTOR = 1000
 
-def load_people_page(
-    session: Session,
-    viewer: User,
-    statement: PeopleStatement,
-    parameters: dict[str, Any],
-    paging: PageRequest,
-) -> Page[PersonCard]:
+PeopleRows = Sequence[Row[UUID, float]]
+
+
+def get_page_parameters(viewer: User, paging: PageRequest) -> dict[str, Any]:
     cursor_km, cursor_id = (
         DISTANCE_CURSOR.decode_cursor(paging.cursor) if paging.cursor else FIRST_PAGE_KEY
     )
-    page_parameters = {
+    return {
         "viewer_id": viewer.id,
         "cursor_km": cursor_km,
         "cursor_id": cursor_id,
         "row_limit": paging.limit + 1,
     }
-    rows, next_cursor = DISTANCE_CURSOR.split_page(
-        session.execute(statement, parameters | page_parameters).all(),
-        paging.limit,
-        lambda row: (row.distance_km, row.id),
+
+
+def get_scan_factor(filter_names: FilterNames, is_in_cluster: bool) -> int:
+    if "query" in filter_names:
+        return NAME_SCAN_FACTOR
+    return FILTER_SCAN_FACTOR if filter_names or is_in_cluster else UNFILTERED_SCAN_FACTOR
+
+
+def find_residents(
+    session: Session, filter_names: FilterNames, parameters: dict[str, Any], *, is_in_cluster: bool
+) -> PeopleRows:
+    """Scan the nearest cells; if that leaves the page incomplete, start from the filters."""
+    row_limit = parameters["row_limit"]
+    rows = session.execute(
+        statements.select_by_cell_scan(filter_names, is_in_cluster=is_in_cluster),
+        parameters | {"scan_limit": row_limit * get_scan_factor(filter_names, is_in_cluster)},
+    ).all()
+    matches = [row for row in rows if row.id is not None]
+    has_reached_radius = len(matches) < len(rows)
+    if has_reached_radius or len(matches) == row_limit:
+        return matches
+    plan_for_filter_values(session)
+    statement = statements.select_by_filters(filter_names, is_in_cluster=is_in_cluster)
+    return session.execute(statement, parameters).all()
+
+
+def load_people_page(
+    session: Session, viewer: User, rows: PeopleRows, paging: PageRequest
+) -> Page[PersonCard]:
+    page_rows, next_cursor = DISTANCE_CURSOR.split_page(
+        rows, paging.limit, lambda row: (row.distance_km, row.id)
     )
     distances_km = {
         user_id: None if distance_km == HIDDEN_DISTANCE_KM else distance_km
-        for user_id, distance_km in rows
+        for user_id, distance_km in page_rows
     }
     return Page(items=load_person_cards(session, viewer.id, distances_km), next_cursor=next_cursor)
 
@@ -51,18 +84,19 @@ def list_people(
     check_filters_allowed(viewer, search)
     parameters = get_filter_parameters(search)
     filter_names = frozenset(parameters)
-    if search.has_active_trip:
-        statement = statements.select_travellers(filter_names)
-    elif search.query:
-        statement = statements.select_name_matches(filter_names)
-    else:
-        statement = statements.select_residents(filter_names, is_in_cluster=False)
     default_radius_km = DESTINATION_RADIUS_KM if search.has_active_trip else MAX_RADIUS_KM
     lat, lng = snap_to_grid(*search.get_origin(viewer))
     parameters.update(
-        origin_lat=lat, origin_lng=lng, radius_km=search.radius_km or default_radius_km
+        get_page_parameters(viewer, paging),
+        origin_lat=lat,
+        origin_lng=lng,
+        radius_km=search.radius_km or default_radius_km,
     )
-    return load_people_page(session, viewer, statement, parameters, paging)
+    if search.has_active_trip:
+        rows = session.execute(statements.select_travellers(filter_names), parameters).all()
+    else:
+        rows = find_residents(session, filter_names, parameters, is_in_cluster=False)
+    return load_people_page(session, viewer, rows, paging)
 
 
 def list_cluster_people(
@@ -71,14 +105,15 @@ def list_cluster_people(
     """List from the cell's centre outwards. Distances from that point are left out."""
     check_filters_allowed(viewer, filters)
     parameters = get_filter_parameters(filters)
-    statement = statements.select_residents(frozenset(parameters), is_in_cluster=True)
+    filter_names = frozenset(parameters)
     parameters.update(
-        cell.get_parameters(),
+        get_page_parameters(viewer, paging) | cell.get_parameters(),
         origin_lat=cell.center_lat,
         origin_lng=cell.center_lng,
         radius_km=cell.enclosing_radius_km,
     )
-    page = load_people_page(session, viewer, statement, parameters, paging)
+    rows = find_residents(session, filter_names, parameters, is_in_cluster=True)
+    page = load_people_page(session, viewer, rows, paging)
     for card in page.items:
         card.distance_km = None
     return page

@@ -19,7 +19,7 @@ from clasp.moderation.schemas import MemberRecord, MemberReference
 from clasp.pagination import Page, PageRequest, load_time_page
 from clasp.reports.models import TargetType
 from clasp.schemas import normalize_email
-from clasp.search import contains_text
+from clasp.search import contains_ngrams, contains_text
 from clasp.users.models import User, UserStatus
 
 
@@ -32,8 +32,11 @@ def load_member_references(
 
 def search_members(session: Session, query: str, paging: PageRequest) -> Page[MemberRecord]:
     """Match a part of the name or the whole address. An empty `query` lists suspended members."""
+    has_name = contains_text(User.display_name, query) & contains_ngrams(
+        User.normalized_name, query
+    )
     is_match = (
-        or_(contains_text(User.display_name, query), User.email == normalize_email(query))
+        or_(has_name, User.email == normalize_email(query))
         if query
         else User.status == UserStatus.SUSPENDED
     )

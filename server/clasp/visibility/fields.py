@@ -4,11 +4,21 @@ from datetime import timedelta
 from enum import StrEnum
 from typing import TypeVar
 
-from sqlalchemy import ColumnElement, Date, Integer, SQLColumnExpression, Text, case, cast, func
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    Integer,
+    SQLColumnExpression,
+    Text,
+    case,
+    cast,
+    func,
+    select,
+)
 
 from clasp.clock import CURRENT_TIME
 from clasp.database import inline_constant
-from clasp.users.models import ProfileField, User
+from clasp.users.models import ProfileField, User, UserActivity
 from clasp.visibility import IdExpression
 from clasp.visibility.users import can_see_field
 
@@ -29,12 +39,17 @@ def compute_user_age(user: type[User] = User) -> ColumnElement[int]:
 
 def compute_activity_status(user: type[User] = User) -> ColumnElement[str]:
     """An `ActivityStatus` value, or NULL beyond `RECENT_WINDOW`."""
-    idle_time = CURRENT_TIME - user.last_active_at
+    idle_time = CURRENT_TIME - UserActivity.last_active_at
     status = case(
         (idle_time <= ONLINE_WINDOW, inline_constant(ActivityStatus.ONLINE)),
         (idle_time <= RECENT_WINDOW, inline_constant(ActivityStatus.RECENT)),
     )
-    return cast(status, Text)
+    return (
+        select(cast(status, Text))
+        .where(UserActivity.user_id == user.id)
+        .correlate_except(UserActivity)
+        .scalar_subquery()
+    )
 
 
 def mask_field(

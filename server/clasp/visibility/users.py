@@ -1,6 +1,6 @@
 """`user` is `User` or an alias of it that the enclosing statement selects from."""
 
-from sqlalchemy import ColumnElement, and_, func, literal_column, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, literal_column, or_, select
 from sqlalchemy.orm import aliased
 
 from clasp.database import inline_constant
@@ -42,11 +42,23 @@ def can_discover_user(viewer_id: IdExpression, user: type[User] = User) -> Colum
     )
 
 
+def get_field_level(field: ProfileField, user: type[User]) -> SQLColumnExpression[str | None]:
+    generated_columns = {
+        ProfileField.DISTANCE: user.distance_level,
+        ProfileField.AGE: user.age_level,
+        ProfileField.KINKS: user.kinks_level,
+        ProfileField.LAST_ACTIVE: user.last_active_level,
+    }
+    if field in generated_columns:
+        return generated_columns[field]
+    return func.jsonb_extract_path_text(user.visibility, inline_constant(field))
+
+
 def is_field_shared(
     field: ProfileField, is_friend: ColumnElement[bool], user: type[User] = User
 ) -> ColumnElement[bool]:
     """Whether the user shows `field` to another member, given whether that member is a friend."""
-    level = func.jsonb_extract_path_text(user.visibility, inline_constant(field))
+    level = get_field_level(field, user)
     return or_(
         level == inline_constant(VisibilityLevel.EVERYONE),
         and_(level == inline_constant(VisibilityLevel.FRIENDS), is_friend),

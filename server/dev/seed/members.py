@@ -6,7 +6,7 @@ from random import Random
 from sqlalchemy.orm import Session
 
 from clasp.clock import get_current_time
-from clasp.users.models import AgeStatus, User
+from clasp.users.models import AgeStatus, User, UserActivity
 from clasp.users.schemas import ProfileCreation
 from clasp.users.service import complete_profile
 from dev.seed.images import store_demo_image
@@ -49,10 +49,11 @@ def create_member(session: Session, index: int, row: dict[str, str], random: Ran
         is_moderator=name == "Noor",
         member_until=now + timedelta(days=300) if name in PAID_MEMBER_NAMES else None,
         created_at=now - timedelta(days=random.randint(20, 600)),
-        last_active_at=now - timedelta(minutes=random.choice([0, 1, 40, 300, 900, 4000])),
     )
     session.add(user)
     session.flush()
+    idle_time = timedelta(minutes=random.choice([0, 1, 40, 300, 900, 4000]))
+    session.add(UserActivity(user_id=user.id, last_active_at=now - idle_time))
 
     next_birthday = now.date() + timedelta(days=1 + index * 6)
     lat, lng = CITY_COORDINATES[row["city"]]

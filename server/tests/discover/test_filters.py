@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 
 import pytest
 
@@ -61,6 +61,24 @@ def test_age_range_includes_both_limits(paid_member, create_member):
         create_member(str(age), birthday=date(get_current_time().year - age, 1, 1))
 
     assert sorted(list_names(paid_member, minAge=25, maxAge=30)) == ["25", "30"]
+
+
+@pytest.mark.parametrize(
+    ("birthday", "today", "age"),
+    [
+        (date(2010, 6, 15), date(2040, 6, 14), 29),
+        (date(2010, 6, 15), date(2040, 6, 15), 30),
+        (date(2008, 2, 29), date(2038, 2, 28), 29),
+        (date(2008, 2, 29), date(2038, 3, 1), 30),
+        (date(2010, 3, 1), date(2040, 2, 29), 29),
+    ],
+)
+def test_age_filter_agrees_with_the_displayed_age(create_member, clock, birthday, today, age):
+    clock.move_to(datetime.combine(today, time(12), UTC))
+    viewer = create_member(is_member=True)
+    create_member(birthday=birthday)
+
+    assert [card["age"] for card in list_people(viewer, minAge=age, maxAge=age)] == [age]
 
 
 def test_rank_filter_counts_the_membership_rank(paid_member, create_member):

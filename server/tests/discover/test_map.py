@@ -1,11 +1,14 @@
+import math
 from datetime import timedelta
 from random import Random
 
 import pytest
 
 from clasp.clock import get_current_time
+from clasp.discover.map_grid import MapCell, get_row_height
 from clasp.events.models import Event, EventState, EventType
 from clasp.reports.models import TargetType
+from clasp.users.models import User
 from clasp.venues.models import VenueState
 from tests.support.discover import (
     BERLIN_BOUNDS,
@@ -78,6 +81,35 @@ def test_tiny_bounds_reveal_only_the_centre_of_a_5_km_cell(alice, bob):
 
     assert list_clusters(alice, **corner_bounds) == [cluster]
     assert list_clusters(alice, **opposite_bounds) == [cluster]
+
+
+@pytest.mark.parametrize("level", [6, 9, 12])
+def test_coarser_level_does_not_split_a_5_km_cell(alice, create_member, level):
+    """Neighbours on either side of a coarse column's edge are counted together."""
+    row_index = math.floor((BERLIN_LAT + 90) / get_row_height(level))
+    edge_lng = 2 * MapCell(level, row_index, 0).width - 180
+    for lng in (edge_lng - 1e-6, edge_lng + 1e-6):
+        create_member(home_lat=BERLIN_LAT, home_lng=lng)
+    margin = 4 * get_row_height(level)
+    bounds = build_tiny_bounds(BERLIN_LAT, edge_lng) | {
+        "south": BERLIN_LAT - margin,
+        "north": BERLIN_LAT + margin,
+    }
+
+    assert [cluster["count"] for cluster in list_clusters(alice, **bounds)] == [2]
+
+
+@pytest.mark.parametrize("home", [(52.52, 13.4), (-33.9, 151.2), (0.01, -0.01), (89.99, 40)])
+def test_stored_map_position_is_the_centre_of_the_finest_cell(alice, create_member, runtime, home):
+    member = create_member(**build_home(*home))
+    with runtime.open_transaction() as session:
+        user = session.get_one(User, member.uuid)
+        stored_position = (user.map_lat, user.map_lng)
+        bounds = build_tiny_bounds(user.home_lat, user.home_lng)
+
+    [cluster] = list_clusters(alice, **bounds)
+
+    assert (cluster["lat"], cluster["lng"]) == pytest.approx(stored_position)
 
 
 def test_friend_is_counted_once(alice, bob):

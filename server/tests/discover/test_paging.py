@@ -42,6 +42,14 @@ def generate_user(random, center):
     )
 
 
+@pytest.fixture(params=[None, 1, 3], ids=["default-scan", "minimal-scan", "short-scan"])
+def scan_factor(request, monkeypatch):
+    """A small factor makes pages switch between the cell scan and the filters' indexes."""
+    if request.param:
+        monkeypatch.setattr("clasp.discover.service.get_scan_factor", lambda *_: request.param)
+
+
+@pytest.mark.usefixtures("scan_factor")
 @pytest.mark.parametrize("seed", range(len(CENTERS) * 2))
 @pytest.mark.parametrize(
     "filters", [{}, {"kinkIds": "leather", "radiusKm": 100}, {"query": "generated"}]

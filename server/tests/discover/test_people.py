@@ -89,6 +89,19 @@ def test_name_search_ignores_accents_and_has_no_wildcards(
     assert list_names(alice, query=query) == [expected_name]
 
 
+@pytest.mark.parametrize("query", ["z", "zo", "e 🐻", "🐻", "zoe 🐻 rex"])
+def test_name_search_matches_a_part_of_any_length(alice, bob, create_member, query):
+    create_member("Zoë 🐻 Rex")
+
+    assert list_names(alice, query=query) == ["Zoë 🐻 Rex"]
+
+
+def test_name_search_needs_the_whole_query_in_one_piece(alice, create_member):
+    create_member("Ann Nna")
+
+    assert list_names(alice, query="anna") == []
+
+
 @pytest.mark.parametrize(
     "parameters",
     [{"lat": 10}, {"radiusKm": 0}, {"kinkIds": "unknown"}, {"cursor": "x"}, {"query": "\x00"}],

@@ -15,7 +15,7 @@ from clasp.geo import snap_to_grid
 from clasp.notifications.models import Notification
 from clasp.relationships.models import Block, Follow, FriendshipStatus
 from clasp.reports.models import Report, ReportReason
-from clasp.users.models import AgeStatus, MessagePolicy, User
+from clasp.users.models import AgeStatus, MessagePolicy, User, UserActivity
 from clasp.users.presets import PRESET_VISIBILITY
 from clasp.users.schemas import PrivacyPreset
 from dev.seed.relationships import build_friendship
@@ -66,7 +66,9 @@ class Member:
             return session.scalars(statement.order_by(Notification.created_at)).all()
 
 
-def insert_member(client, runtime, *, visibility=None, is_member=False, **columns):
+def insert_member(
+    client, runtime, *, visibility=None, is_member=False, last_active_at=None, **columns
+):
     now = get_current_time()
     defaults = {
         "email": f"{uuid4().hex}@example.com",
@@ -84,6 +86,7 @@ def insert_member(client, runtime, *, visibility=None, is_member=False, **column
         user = User(**defaults | columns)
         session.add(user)
         session.flush()
+        session.add(UserActivity(user_id=user.id, last_active_at=last_active_at or now))
         auth_session = AuthSession(user_id=user.id, expires_at=now + timedelta(days=3650))
         session.add(auth_session)
     return Member(client, runtime, user, auth_session)
