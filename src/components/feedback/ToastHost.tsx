@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useEffect, useEffectEvent} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {createStyles, radii, spacing} from '../../theme';
@@ -37,12 +38,15 @@ const renderToast = (params: ToastConfigParams<unknown>) => (
   <ToastBody {...params} />
 );
 const TOAST_CONFIG = {success: renderToast, error: renderToast};
+const NO_ANIMATION = {type: 'timing', duration: 0} as const;
 
 export const ToastHost = () => {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={TOAST_CONFIG}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       topOffset={insets.top + 60}
       visibilityTime={3500}
     />

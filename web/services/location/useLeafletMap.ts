@@ -31,6 +31,7 @@ const getViewport = (map: L.Map): MapViewport => {
 };
 
 const createMap = (container: HTMLElement, isInteractive: boolean): L.Map => {
+  const isMotionReduced = matchMedia('(prefers-reduced-motion)').matches;
   const map = L.map(container, {
     minZoom: 2,
     maxZoom: 18,
@@ -38,6 +39,8 @@ const createMap = (container: HTMLElement, isInteractive: boolean): L.Map => {
     maxBounds: WORLD_BOUNDS,
     zoomControl: false,
     trackResize: false,
+    zoomAnimation: !isMotionReduced,
+    inertia: !isMotionReduced,
     ...(isInteractive ? {} : STATIC_OPTIONS),
   });
   [OUTLINE_PANE, URBAN_PANE, GRID_PANE].forEach(name => map.createPane(name));

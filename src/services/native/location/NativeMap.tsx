@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import MapView, {Marker, type Region} from 'react-native-maps';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useTheme} from '../../../theme';
 import {createBounds, getRegionDeltas} from '../../../utils/geo';
 import type {MapMarker, MapRegion, MapViewProps} from '../../location';
@@ -45,10 +46,14 @@ export const NativeMap = ({
 }: MapViewProps) => {
   const {scheme} = useTheme();
   const mapRef = useRef<MapView>(null);
+  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    mapRef.current?.animateToRegion(toNativeRegion(region));
-  }, [region]);
+    mapRef.current?.animateToRegion(
+      toNativeRegion(region),
+      isMotionReduced ? 0 : undefined,
+    );
+  }, [region, isMotionReduced]);
 
   const reportViewport = (shownRegion: Region) => {
     const center = {lat: shownRegion.latitude, lng: shownRegion.longitude};
