@@ -95,7 +95,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     paddingHorizontal: 14,
   },
-  link: {minHeight: sizes.touchTarget, paddingHorizontal: 0},
+  link: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 0,
+  },
   disabled: {opacity: 0.45},
   label: {flexShrink: 1, fontSize: 16},
   compactLabel: {flexShrink: 1, fontSize: 14},

@@ -27,5 +27,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.xl,
   },
-  link: {minHeight: sizes.touchTarget, justifyContent: 'center'},
+  link: {
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
 });

@@ -39,7 +39,10 @@ export const SelectField = ({
 }: FieldProps & SelectBoxProps & {onPress: () => void}) => (
   <Field {...fieldProps}>
     <Touchable
-      aria-label={`${fieldProps.label}: ${valueText || placeholder}`}
+      aria-label={[fieldProps.label, valueText || placeholder]
+        .filter(Boolean)
+        .join(': ')}
+      accessibilityHint={fieldProps.error ?? fieldProps.hint}
       onPress={() => onPress()}>
       <SelectBox
         {...{icon, valueText, placeholder}}

@@ -37,6 +37,8 @@ export const TextField = ({
       <FieldBox icon={icon} isFocused={isFocused} hasError={Boolean(error)}>
         <ThemedTextInput
           aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
           placeholder={isLabelHidden ? label : undefined}
           {...inputProps}
           onFocus={event => {
