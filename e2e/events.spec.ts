@@ -123,7 +123,7 @@ test('an organiser duplicates an event and publishes the copy', async ({
   await getButton(page, 'Manage event').waitFor();
   await page.goto('/hosting');
 
-  await expect(getButton(page, /^Second Skin.*Hosting$/)).toHaveCount(2);
+  await expect(getButton(page, /^Second Skin.*0 going$/)).toHaveCount(2);
 });
 
 test('an organiser bans a guest and lifts the ban', async ({page}) => {

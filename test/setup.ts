@@ -1,5 +1,6 @@
 import {notifyManager, onlineManager} from '@tanstack/react-query';
 import {act, cleanup, configure} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 import {queryClient} from '../src/api/queryClient';
 import {store} from '../src/store';
@@ -7,6 +8,8 @@ import {endSession} from '../src/store/authSlice';
 import {mockServer} from './api';
 
 setUpTests();
+// The preset's ScrollView has no native tag, which useScrollOffset warns about.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 configure({asyncUtilTimeout: 15_000});
 notifyManager.setNotifyFunction(notify => act(notify));
 // FlashList sets state in an animation frame, which must run inside act().

@@ -40,6 +40,11 @@ test('club as a visitor', async ({page}) => {
   await openClub(page, 'free@example.com', 'Leather Riders International');
   await openTab(page, 'Posts');
   await captureScreen(page, 'clubs-visitor');
+  await getButton(page, 'Ask to join').click();
+  await getButton(page, 'Withdraw request').waitFor();
+  await captureScreen(page, 'clubs-requested');
+  await getButton(page, 'Withdraw request').click();
+  await getButton(page, 'Ask to join').waitFor();
 });
 
 test('club as its owner', async ({page}) => {
@@ -54,6 +59,41 @@ test('club as its owner', async ({page}) => {
   await captureScreen(page, 'clubs-requests');
   await openTab(page, 'Banned');
   await captureScreen(page, 'clubs-bans-empty');
+});
+
+test('a new club', async ({page}) => {
+  const owner = await createMember('Sigrun');
+  const member = await createMember('Newcomer');
+  const club = await owner.request('POST', '/clubs', {
+    name: 'North Atlantic Rubber and Leather Appreciation Society',
+    scope: 'international',
+  });
+  const clubPath = `/clubs/${club.id}`;
+  await member.request('PUT', `${clubPath}/membership`);
+  await member.request('PUT', `/users/${owner.id}/block`);
+  await openApp(page, owner, clubPath);
+  await openTab(page, 'Events');
+  await captureScreen(page, 'clubs-new');
+
+  await page.goto(`${clubPath}/members`);
+  await getButton(page, 'Ban').waitFor();
+  await captureScreen(page, 'clubs-hidden-members');
+  await getButton(page, 'Ban').click();
+  await captureScreen(page, 'clubs-hidden-members-ban');
+  await getButton(page, 'Ban from club').click();
+  await getButton(page, 'Ban').waitFor({state: 'hidden'});
+
+  await openApp(page, member, clubPath);
+  await page.getByText('have banned you').waitFor();
+  await captureScreen(page, 'clubs-banned');
+
+  await owner.request('PUT', `${clubPath}/archive`);
+  await openApp(page, owner, clubPath);
+  await page.getByText('This club is archived').waitFor();
+  await captureScreen(page, 'clubs-archived');
+  await page.goto('/my-clubs');
+  await page.getByText(club.name).waitFor();
+  await captureScreen(page, 'clubs-own');
 });
 
 test('no clubs, and the form', async ({page}) => {

@@ -67,6 +67,7 @@ export const useClubs = (search: ClubSearch) =>
     queryKey: clubKeys.search(search),
     path: '/clubs',
     params: search,
+    keepsPreviousItems: true,
   });
 
 export const useUserClubs = (userId: string) =>
@@ -87,6 +88,7 @@ export const useClubMembers = (clubId: string, query = '') =>
     queryKey: clubKeys.people(clubId, 'members', query),
     path: `/clubs/${clubId}/members`,
     params: {query},
+    keepsPreviousItems: query !== '',
   });
 
 export const useClubAdminList = (clubId: string, list: 'requests' | 'bans') =>

@@ -61,7 +61,11 @@ export const useEvent = (eventId: string) =>
 
 export const useEvents = (
   filters: EventFilters,
-  options: {isEnabled?: boolean; isPersisted?: boolean} = {},
+  options: {
+    isEnabled?: boolean;
+    isPersisted?: boolean;
+    keepsPreviousItems?: boolean;
+  } = {},
 ) =>
   usePagedQuery<EventSummary>({
     queryKey: eventKeys.list(filters),

@@ -1,5 +1,6 @@
 import {
   infiniteQueryOptions,
+  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -23,6 +24,8 @@ interface PagedQueryOptions {
   params?: object;
   isEnabled?: boolean;
   isPersisted?: boolean;
+  /** Shows the items of the previous `queryKey` while a new one loads. */
+  keepsPreviousItems?: boolean;
 }
 
 const flattenPages = <Item>(data: PagedData<Item>): Item[] =>
@@ -34,6 +37,7 @@ export const buildPagedOptions = <Item>({
   params,
   isEnabled,
   isPersisted,
+  keepsPreviousItems,
 }: PagedQueryOptions) =>
   infiniteQueryOptions({
     queryKey,
@@ -43,6 +47,7 @@ export const buildPagedOptions = <Item>({
     getNextPageParam: page => page.nextCursor,
     select: flattenPages<Item>,
     enabled: isEnabled,
+    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
     meta: {isPersisted},
   });
 

@@ -78,7 +78,7 @@ export const MonthHeader = ({month, onMonthChange}: MonthHeaderProps) => {
 
 const styles = StyleSheet.create({
   titleRow: {paddingLeft: spacing.md},
-  title: {flex: 1, textTransform: 'capitalize'},
+  title: {flex: 1, marginRight: spacing.sm, textTransform: 'capitalize'},
   // The library pads its grid by 5.
   weekdays: {paddingHorizontal: 5, paddingVertical: spacing.xs},
 });

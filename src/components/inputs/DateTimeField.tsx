@@ -7,13 +7,18 @@ import {formatDate} from '../../utils/format';
 import {Field, type FieldProps} from './Field';
 import {SelectBox} from './SelectField';
 
-type DateTimeFieldProps = FieldProps & Omit<DateTimePickerProps, 'children'>;
+type DateTimeFieldProps = FieldProps &
+  Omit<DateTimePickerProps, 'children'> & {
+    /** Marks the box as invalid, for an error that the parent shows. */
+    hasError?: boolean;
+  };
 
 export const DateTimeField = ({
   mode,
   value,
   minimumDate,
   onChange,
+  hasError,
   ...fieldProps
 }: DateTimeFieldProps) => {
   const {t} = useTranslation();
@@ -30,7 +35,7 @@ export const DateTimeField = ({
             isDate && value ? formatDate(value, 'dayMonthYear') : value
           }
           placeholder={t(isDate ? 'pickDate' : 'pickTime')}
-          hasError={Boolean(fieldProps.error)}
+          hasError={hasError || Boolean(fieldProps.error)}
         />
       </DateTimePicker>
     </Field>

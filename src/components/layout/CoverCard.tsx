@@ -6,6 +6,7 @@ import {Card} from './Card';
 import {Column} from './Stack';
 
 interface CoverCardProps {
+  /** Fills the card's picture area. */
   cover: ReactNode;
   /** Short text over the cover's corner. */
   badge: string | null;
@@ -27,7 +28,7 @@ export const CoverCard = ({
   const styles = useStyles();
   return (
     <Card isFlush style={styles.card} onPress={onPress}>
-      {cover}
+      <View style={styles.cover}>{cover}</View>
       <Column gap="xs" style={styles.text}>
         <Text variant="heading">{title}</Text>
         <Text variant="caption" color="textMuted">
@@ -48,6 +49,7 @@ export const CoverCard = ({
 
 const useStyles = createStyles(({colors}) => ({
   card: {marginHorizontal: spacing.lg, marginBottom: spacing.md},
+  cover: {width: '100%', aspectRatio: 2.8, backgroundColor: colors.fill},
   text: {padding: spacing.md},
   badge: {
     position: 'absolute',

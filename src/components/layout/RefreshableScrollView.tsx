@@ -1,5 +1,12 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {useContext, useRef, useState, type ReactNode} from 'react';
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {RefreshControl, ScrollView, StyleSheet} from 'react-native';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useScrollToTopOnTabPress} from '../../hooks/useScrollToTopOnTabPress';
@@ -10,11 +17,13 @@ interface RefreshableScrollViewProps {
   /** The first parts of the query keys that a pull reloads. */
   queryDomains: string[];
   children: ReactNode;
+  ref?: Ref<ScrollView>;
 }
 
 export const RefreshableScrollView = ({
   queryDomains,
   children,
+  ref,
 }: RefreshableScrollViewProps) => {
   const {colors} = useTheme();
   const queryClient = useQueryClient();
@@ -22,6 +31,7 @@ export const RefreshableScrollView = ({
   const scrollProps = useContext(CoverScrollContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
+  useImperativeHandle(ref, () => scrollRef.current!, []);
   useScrollToTopOnTabPress(scrollRef);
 
   const refreshQueries = async () => {

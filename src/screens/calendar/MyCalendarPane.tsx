@@ -7,12 +7,13 @@ import {
   getToday,
 } from '../../components/calendar/days';
 import {MonthCalendar} from '../../components/calendar/MonthCalendar';
+import {Entrance} from '../../components/feedback/Entrance';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {RefreshableScrollView} from '../../components/layout/RefreshableScrollView';
 import {createStyles} from '../../theme';
+import {EventRowsSkeleton} from '../events/components/EventRow';
 import {buildDotsByDay, listAgendaEntries} from './agenda';
 import {Agenda} from './components/Agenda';
-import {AgendaSkeleton} from './components/AgendaCard';
 
 export const MyCalendarPane = () => {
   const styles = useStyles();
@@ -39,8 +40,12 @@ export const MyCalendarPane = () => {
         ranges={query.data?.trips}
       />
       <View style={styles.agenda}>
-        <QueryBoundary query={query} skeleton={<AgendaSkeleton />}>
-          {() => <Agenda entries={entries} selectedDay={selectedDay} />}
+        <QueryBoundary query={query} skeleton={<EventRowsSkeleton />}>
+          {() => (
+            <Entrance effect="slide" replayKey={selectedDay ?? month}>
+              <Agenda entries={entries} selectedDay={selectedDay} />
+            </Entrance>
+          )}
         </QueryBoundary>
       </View>
     </RefreshableScrollView>

@@ -9,6 +9,7 @@ import {Screen} from '../../components/layout/Screen';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useGoBack} from '../../hooks/useGoBack';
 import type {ScreenProps} from '../../navigation/types';
+import {usePlatform} from '../../services/context';
 import {
   clubFormSchema,
   EMPTY_CLUB_FORM,
@@ -24,6 +25,7 @@ interface ClubFormProps extends Pick<ScreenProps<'ClubForm'>, 'navigation'> {
 const ClubForm = ({club, navigation}: ClubFormProps) => {
   const {t} = useTranslation(['clubs', 'common']);
   const goBack = useGoBack();
+  const {device} = usePlatform();
   const saveClub = useSaveClub(club?.id);
   const [isUploading, setIsUploading] = useState(false);
 
@@ -36,6 +38,7 @@ const ClubForm = ({club, navigation}: ClubFormProps) => {
   const allowLeaving = useDiscardGuard(form.dirty);
 
   const closeForm = (savedClub: ClubDetail) => {
+    device.triggerHaptic?.('success');
     allowLeaving();
     if (club) {
       goBack();

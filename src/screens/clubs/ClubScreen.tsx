@@ -2,11 +2,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useClub} from '../../api/clubs';
 import type {ClubDetail} from '../../api/schema';
-import {RefreshableScrollView} from '../../components/layout/RefreshableScrollView';
+import {Entrance} from '../../components/feedback/Entrance';
 import {Screen} from '../../components/layout/Screen';
 import {TopTabs} from '../../components/layout/TopTabs';
 import type {ScreenProps} from '../../navigation/types';
 import {CoverFallbackScreen} from '../events/components/CoverFallbackScreen';
+import {CoverScrollView} from '../events/components/CoverScrollView';
+import {ClubCover} from './components/ClubCover';
 import {ClubEvents} from './components/ClubEvents';
 import {ClubHeader} from './components/ClubHeader';
 import {ClubMemberPreview} from './components/ClubMemberPreview';
@@ -29,15 +31,19 @@ const ClubContent = ({club}: {club: ClubDetail}) => {
   );
   const Pane = PANES[paneName];
   return (
-    <RefreshableScrollView queryDomains={['clubs', 'posts', 'events']}>
+    <CoverScrollView
+      cover={<ClubCover club={club} variant="display" />}
+      queryDomains={['clubs', 'posts', 'events']}>
       <ClubHeader club={club} />
       <TopTabs
         options={PANE_NAMES.map(value => ({value, label: t(`panes.${value}`)}))}
         value={paneName}
         onChange={setPaneName}
       />
-      <Pane club={club} />
-    </RefreshableScrollView>
+      <Entrance effect="fade" replayKey={paneName}>
+        <Pane club={club} />
+      </Entrance>
+    </CoverScrollView>
   );
 };
 

@@ -1,4 +1,5 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -6,6 +7,7 @@ import {useEvent} from '../../api/events';
 import {useGallery} from '../../api/galleries';
 import {Button} from '../../components/buttons/Button';
 import {EmptyState} from '../../components/feedback/EmptyState';
+import {Notice} from '../../components/feedback/Notice';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {PagedList} from '../../components/layout/PagedList';
 import {Screen} from '../../components/layout/Screen';
@@ -44,12 +46,7 @@ const EventGalleryScreen = ({route}: ScreenProps<'EventGallery'>) => {
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
 
   const footer = event?.canAddPhotos && (
-    <>
-      <Text variant="caption" color="textMuted" align="center">
-        {t('gallery.consent')}
-      </Text>
-      <Button icon={ImagePlus} label={t('gallery.add')} onPress={pickPhotos} />
-    </>
+    <Button icon={ImagePlus} label={t('gallery.add')} onPress={pickPhotos} />
   );
 
   return (
@@ -61,7 +58,14 @@ const EventGalleryScreen = ({route}: ScreenProps<'EventGallery'>) => {
         contentContainerStyle={styles.grid}
         ListHeaderComponent={
           <Column gap="md" style={styles.header}>
-            {event && <Text variant="title">{event.title}</Text>}
+            {event && (
+              <Text role="heading" variant="title">
+                {event.title}
+              </Text>
+            )}
+            {event?.canAddPhotos && (
+              <Notice icon={ShieldCheck} body={t('gallery.consent')} />
+            )}
             <PendingPhotos tiles={tiles} />
           </Column>
         }

@@ -13,7 +13,8 @@ const PANES: GuestPane[] = ['going', 'waitlisted', 'interested', 'banned'];
 const EventGuestsScreen = ({route, navigation}: ScreenProps<'EventGuests'>) => {
   const {t} = useTranslation('events');
   const query = useEvent(route.params.eventId);
-  const pane = PANES.find(name => name === route.params.pane) ?? 'going';
+  const panes = query.data?.canManage ? PANES : [];
+  const pane = panes.find(name => name === route.params.pane) ?? 'going';
 
   return (
     <Screen layout="fixed" title={t('guests.title')}>

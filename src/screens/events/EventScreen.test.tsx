@@ -113,3 +113,21 @@ test('a photo that could not be added is retried without a second upload', async
   await waitFor(() => expect(additions).toHaveLength(1));
   expect(uploads).toHaveLength(1);
 });
+
+test('a cancelled event does not invite a visitor to its posts', async () => {
+  await renderEvent({state: 'cancelled'});
+
+  expect(screen.queryByRole('heading', {name: 'Posts'})).toBeNull();
+});
+
+test('an empty guest list is not advertised as locked', async () => {
+  await renderEvent({goingCount: 0});
+
+  expect(screen.getByRole('button', {name: 'No guests yet'})).toBeOnTheScreen();
+});
+
+test('a waitlisted member sees their position', async () => {
+  await renderEvent({rsvpStatus: 'waitlisted', waitlistPosition: 4});
+
+  expect(screen.getByText(/number 4 on the waitlist/)).toBeOnTheScreen();
+});

@@ -1,13 +1,12 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useEvent} from '../../api/events';
 import {useMe} from '../../api/me';
 import type {EventDetail} from '../../api/schema';
 import {IconButton} from '../../components/buttons/IconButton';
 import {CoverPanel} from '../../components/layout/CoverPanel';
-import {RefreshableScrollView} from '../../components/layout/RefreshableScrollView';
 import {Screen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import {Column} from '../../components/layout/Stack';
@@ -15,11 +14,12 @@ import {useSheet} from '../../components/sheets/useSheet';
 import {Text} from '../../components/Text';
 import {useShareLink} from '../../hooks/useShareLink';
 import type {ScreenProps} from '../../navigation/types';
-import {createStyles, spacing} from '../../theme';
+import {spacing} from '../../theme';
+import {CoverFallbackScreen} from './components/CoverFallbackScreen';
 import {
-  COVER_HEIGHT,
-  CoverFallbackScreen,
-} from './components/CoverFallbackScreen';
+  CoverScrollView,
+  MAX_TITLE_FONT_SCALE,
+} from './components/CoverScrollView';
 import {EventCover} from './components/EventCover';
 import {EventFacts} from './components/EventFacts';
 import {EventHosts} from './components/EventHosts';
@@ -36,17 +36,17 @@ import {GalleryPreview} from './gallery/GalleryPreview';
 
 const EventContent = ({event}: {event: EventDetail}) => {
   const {t} = useTranslation('events');
-  const styles = useStyles();
   const isDraft = event.state === 'draft';
   return (
     <>
-      <View style={styles.cover}>
-        <EventCover event={event} variant="display" />
-      </View>
       <CoverPanel>
         <Column gap="xs">
           <EventTypeLabel event={event} />
-          <Text role="heading" variant="title" style={styles.title}>
+          <Text
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={styles.title}>
             {event.title}
           </Text>
           <Text variant="caption" color="textMuted">
@@ -117,18 +117,19 @@ const EventScreen = ({route}: ScreenProps<'Event'>) => {
           />
         </>
       }>
-      <RefreshableScrollView queryDomains={['events', 'posts']}>
+      <CoverScrollView
+        cover={<EventCover event={event} variant="display" />}
+        queryDomains={['events', 'posts']}>
         <EventContent key={event.id} event={event} />
-      </RefreshableScrollView>
+      </CoverScrollView>
       <EventMenu {...menu} event={event} />
     </Screen>
   );
 };
 
-const useStyles = createStyles(({colors}) => ({
-  cover: {height: COVER_HEIGHT, backgroundColor: colors.fill},
+const styles = StyleSheet.create({
   title: {fontSize: 24, lineHeight: 30, letterSpacing: -0.4},
   sections: {marginTop: spacing.xs},
-}));
+});
 
 export default EventScreen;

@@ -34,6 +34,7 @@ const EventSearchScreen = () => {
         onChange={setPane}
       />
       <EventRowList
+        key={pane}
         filters={{query, isPast: pane === 'past'}}
         emptyState={
           <EmptyState

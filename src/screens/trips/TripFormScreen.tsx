@@ -12,6 +12,7 @@ import {CityField} from '../../components/location/CityField';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useGoBack} from '../../hooks/useGoBack';
 import type {ScreenProps} from '../../navigation/types';
+import {usePlatform} from '../../services/context';
 import {TripDatesField} from './components/TripDatesField';
 import {tripFormSchema, type TripFormValues} from './tripForm';
 
@@ -27,6 +28,7 @@ interface TripFormProps extends Pick<ScreenProps<'TripForm'>, 'navigation'> {
 const TripForm = ({trip, navigation}: TripFormProps) => {
   const {t} = useTranslation(['trips', 'common']);
   const goBack = useGoBack();
+  const {device} = usePlatform();
   const visibility = useMe().visibility.trips ?? 'nobody';
   const saveTrip = useSaveTrip(trip?.id);
 
@@ -44,6 +46,7 @@ const TripForm = ({trip, navigation}: TripFormProps) => {
   const errors = form.submitCount > 0 ? form.errors : {};
 
   const closeForm = (savedTrip: OwnTrip) => {
+    device.triggerHaptic?.('success');
     allowLeaving();
     if (trip) {
       goBack();

@@ -8,8 +8,8 @@ import type {OwnTrip} from '../../api/schema';
 import {useDeleteTrip, useTrip} from '../../api/trips';
 import {IconButton} from '../../components/buttons/IconButton';
 import {confirmAction} from '../../components/feedback/confirm';
+import {Entrance} from '../../components/feedback/Entrance';
 import {CoverPanel} from '../../components/layout/CoverPanel';
-import {RefreshableScrollView} from '../../components/layout/RefreshableScrollView';
 import {Screen} from '../../components/layout/Screen';
 import {Column} from '../../components/layout/Stack';
 import {TopTabs} from '../../components/layout/TopTabs';
@@ -18,10 +18,11 @@ import {useSheet} from '../../components/sheets/useSheet';
 import {Text} from '../../components/Text';
 import {useGoBack} from '../../hooks/useGoBack';
 import type {ScreenProps} from '../../navigation/types';
+import {CoverFallbackScreen} from '../events/components/CoverFallbackScreen';
 import {
-  COVER_HEIGHT,
-  CoverFallbackScreen,
-} from '../events/components/CoverFallbackScreen';
+  CoverScrollView,
+  MAX_TITLE_FONT_SCALE,
+} from '../events/components/CoverScrollView';
 import {TripEvents} from './components/TripEvents';
 import {TripPeople} from './components/TripPeople';
 import {TripVenues} from './components/TripVenues';
@@ -39,14 +40,18 @@ const TripContent = ({trip}: {trip: OwnTrip}) => {
   const [paneName, setPaneName] = useState<keyof typeof PANES>('events');
   const Pane = PANES[paneName];
   return (
-    <RefreshableScrollView queryDomains={['trips', 'venues']}>
-      <Image source={getTripCover(trip)} style={styles.cover} />
+    <CoverScrollView
+      cover={<Image source={getTripCover(trip)} style={styles.cover} />}
+      queryDomains={['trips', 'venues']}>
       <CoverPanel>
         <Column gap="xs">
           <Text variant="overline" color="accent">
             {describeTripStatus(trip)}
           </Text>
-          <Text role="heading" variant="display">
+          <Text
+            role="heading"
+            variant="display"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {trip.city}
           </Text>
           <Text color="textMuted">{describeTripDates(trip)}</Text>
@@ -57,8 +62,10 @@ const TripContent = ({trip}: {trip: OwnTrip}) => {
         value={paneName}
         onChange={setPaneName}
       />
-      <Pane trip={trip} />
-    </RefreshableScrollView>
+      <Entrance effect="fade" replayKey={paneName}>
+        <Pane trip={trip} />
+      </Entrance>
+    </CoverScrollView>
   );
 };
 
@@ -121,7 +128,7 @@ const TripScreen = ({route, navigation}: ScreenProps<'Trip'>) => {
 };
 
 const styles = StyleSheet.create({
-  cover: {width: '100%', height: COVER_HEIGHT},
+  cover: {width: '100%', height: '100%'},
 });
 
 export default TripScreen;

@@ -31,6 +31,9 @@ export const describeTripStatus = (trip: OwnTrip): string => {
     return t('status.ended');
   }
   const count = countDays({fromDate: today, toDate: trip.fromDate}) - 1;
+  if (count === 1) {
+    return t('status.tomorrow');
+  }
   return count > 0 ? t('status.upcoming', {count}) : t('status.active');
 };
 

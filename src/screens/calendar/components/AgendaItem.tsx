@@ -11,10 +11,10 @@ import {Avatar} from '../../../components/people/Avatar';
 import {useOpenChat} from '../../../hooks/useOpenChat';
 import {radii} from '../../../theme';
 import {joinDetails} from '../../../utils/format';
-import {EventRow} from '../../events/components/EventRow';
+import {EventRow, THUMBNAIL_SIZE} from '../../events/components/EventRow';
 import {describeTripCounts, getTripCover} from '../../trips/presentation';
 import type {AgendaEntry} from '../agenda';
-import {AgendaCard, THUMBNAIL_SIZE} from './AgendaCard';
+import {AgendaCard} from './AgendaCard';
 
 const TripItem = ({trip}: {trip: OwnTrip}) => {
   const {t} = useTranslation('trips');

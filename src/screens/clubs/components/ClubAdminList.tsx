@@ -5,11 +5,12 @@ import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {useClubAdminList, useClubMemberAction} from '../../../api/clubs';
 import type {UserSummary} from '../../../api/schema';
-import {Button} from '../../../components/buttons/Button';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {PagedList} from '../../../components/layout/PagedList';
 import {UserRow} from '../../../components/people/UserRow';
+import {usePlatform} from '../../../services/context';
+import {LiftBanButton} from '../../events/components/LiftBanButton';
 
 interface ControlsProps {
   clubId: string;
@@ -19,6 +20,9 @@ interface ControlsProps {
 const RequestControls = ({clubId, user}: ControlsProps) => {
   const {t} = useTranslation('clubs');
   const {mutate, isPending} = useClubMemberAction(clubId, user.id);
+  const {device} = usePlatform();
+  const approveRequest = () =>
+    mutate('approve', {onSuccess: () => device.triggerHaptic?.('success')});
   return (
     <>
       <IconButton
@@ -33,23 +37,16 @@ const RequestControls = ({clubId, user}: ControlsProps) => {
         icon={Check}
         label={t('requests.approve', {name: user.displayName})}
         isDisabled={isPending}
-        onPress={() => mutate('approve')}
+        onPress={approveRequest}
       />
     </>
   );
 };
 
 const BanControls = ({clubId, user}: ControlsProps) => {
-  const {t} = useTranslation('clubs');
   const {mutate, isPending} = useClubMemberAction(clubId, user.id);
   return (
-    <Button
-      variant="secondary"
-      isCompact
-      label={t('bans.lift')}
-      isLoading={isPending}
-      onPress={() => mutate('unban')}
-    />
+    <LiftBanButton isLoading={isPending} onPress={() => mutate('unban')} />
   );
 };
 

@@ -1,37 +1,25 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {ClubSummary} from '../../../api/schema';
-import {Icon} from '../../../components/Icon';
 import {MediaImage} from '../../../components/media/MediaImage';
-import {createStyles} from '../../../theme';
-
-const MAX_THUMBNAIL_HEIGHT = 100;
+import {CoverPlaceholder} from '../../events/components/CoverPlaceholder';
 
 interface ClubCoverProps {
   club: ClubSummary;
-  height: number;
+  variant: 'thumbnail' | 'display';
 }
 
-export const ClubCover = ({club, height}: ClubCoverProps) => {
-  const styles = useStyles();
-  return club.cover ? (
-    <MediaImage
-      media={club.cover}
-      variant={height > MAX_THUMBNAIL_HEIGHT ? 'display' : 'thumbnail'}
-      style={[styles.image, {height}]}
-    />
+/** Fills its parent with the cover, or with an icon. */
+export const ClubCover = ({club, variant}: ClubCoverProps) =>
+  club.cover?.url ? (
+    <MediaImage media={club.cover} variant={variant} style={styles.image} />
   ) : (
-    <View style={[styles.placeholder, {height}]}>
-      <Icon icon={UsersRound} size={Math.min(height / 2, 64)} color="brand" />
-    </View>
+    <CoverPlaceholder
+      icon={UsersRound}
+      color="brand"
+      background="navy"
+      variant={variant}
+    />
   );
-};
 
-const useStyles = createStyles(({colors}) => ({
-  image: {width: '100%'},
-  placeholder: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.navy,
-  },
-}));
+const styles = StyleSheet.create({image: {width: '100%', height: '100%'}});

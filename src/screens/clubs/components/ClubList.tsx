@@ -13,7 +13,7 @@ const ClubCard = ({club}: {club: ClubSummary}) => {
   const navigation = useNavigation();
   return (
     <CoverCard
-      cover={<ClubCover club={club} height={120} />}
+      cover={<ClubCover club={club} variant="display" />}
       badge={describeViewerStatus(club)}
       title={club.name}
       subtitle={describeClub(club)}

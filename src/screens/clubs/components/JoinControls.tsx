@@ -33,7 +33,7 @@ export const JoinControls = ({club}: {club: ClubDetail}) => {
     <>
       <Button
         label={t(club.requiresApproval ? 'join.request' : 'join.join')}
-        haptic="selection"
+        haptic="impact"
         isLoading={setMembership.isPending}
         onPress={() => setMembership.mutate(true)}
       />

@@ -27,7 +27,7 @@ export const UserClubsSection = ({userId}: {userId: string}) => {
               subtitle={describeClub(club)}
               leading={
                 <View style={styles.thumbnail}>
-                  <ClubCover club={club} height={THUMBNAIL_SIZE} />
+                  <ClubCover club={club} variant="thumbnail" />
                 </View>
               }
               onPress={() => navigation.navigate('Club', {clubId: club.id})}
@@ -42,6 +42,7 @@ export const UserClubsSection = ({userId}: {userId: string}) => {
 const styles = StyleSheet.create({
   thumbnail: {
     width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
     overflow: 'hidden',
     borderRadius: radii.control,
   },

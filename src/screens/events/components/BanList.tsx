@@ -1,10 +1,10 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
 import {useEventBans, useLiftEventBan} from '../../../api/eventManagement';
-import {Button} from '../../../components/buttons/Button';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {PagedList} from '../../../components/layout/PagedList';
 import {UserRow} from '../../../components/people/UserRow';
+import {LiftBanButton} from './LiftBanButton';
 
 export const BanList = ({eventId}: {eventId: string}) => {
   const {t} = useTranslation('events');
@@ -24,10 +24,7 @@ export const BanList = ({eventId}: {eventId: string}) => {
         <UserRow
           user={item}
           trailing={
-            <Button
-              variant="secondary"
-              isCompact
-              label={t('bans.lift')}
+            <LiftBanButton
               isLoading={liftBan.isPending && liftBan.variables === item.id}
               onPress={() => liftBan.mutate(item.id)}
             />

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -9,7 +10,6 @@ import {
   getToday,
 } from '../../../components/calendar/days';
 import {MonthCalendar} from '../../../components/calendar/MonthCalendar';
-import {RowsSkeleton} from '../../../components/feedback/Skeleton';
 import {Card} from '../../../components/layout/Card';
 import {PagedList} from '../../../components/layout/PagedList';
 import {Text} from '../../../components/Text';
@@ -21,13 +21,14 @@ import {
   UNFILTERED_SELECTION,
   type FilterProps,
 } from '../filters';
-import {EventRow} from './EventRow';
+import {EventRow, EventRowsSkeleton} from './EventRow';
 import {FilterBar} from './FilterBar';
 
 /** Lists the month's remaining events, or those of the day that is selected. */
 export const CalendarPane = ({selection, onChange}: FilterProps) => {
   const {t} = useTranslation('events');
   const styles = useStyles();
+  const navigation = useNavigation();
   const today = getToday();
   const [month, setMonth] = useState(getMonth(today));
   const [selectedDay, setSelectedDay] = useState<string | null>(null);
@@ -80,17 +81,23 @@ export const CalendarPane = ({selection, onChange}: FilterProps) => {
           query={query}
           keyExtractor={event => event.id}
           ListHeaderComponent={header}
-          skeleton={<RowsSkeleton rowCount={2} />}
+          skeleton={<EventRowsSkeleton />}
           emptyState={
             <Card style={styles.emptyCard}>
               <Text color="textMuted" align="center">
                 {t(selectedDay ? 'calendar.emptyDay' : 'calendar.emptyMonth')}
               </Text>
-              {isFiltered({...selection, dates: null}) && (
+              {isFiltered({...selection, dates: null}) ? (
                 <Button
                   variant="tinted"
                   label={t('upcoming.showAll')}
                   onPress={() => onChange(UNFILTERED_SELECTION)}
+                />
+              ) : (
+                <Button
+                  variant="tinted"
+                  label={t('create')}
+                  onPress={() => navigation.navigate('EventForm')}
                 />
               )}
             </Card>

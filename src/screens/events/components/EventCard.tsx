@@ -20,6 +20,9 @@ import {EventCover} from './EventCover';
 import {EventStatus} from './EventStatus';
 import {EventTypeLabel} from './EventTypeLabel';
 
+/** The badge has to fit on the cover, which does not grow with the text. */
+const BADGE_FONT_SCALE = 1.4;
+
 export const EventCard = memo(({event}: {event: EventSummary}) => {
   const {t} = useTranslation('events');
   const styles = useStyles();
@@ -32,20 +35,29 @@ export const EventCard = memo(({event}: {event: EventSummary}) => {
       <View style={styles.cover}>
         <EventCover event={event} variant="display" />
         <View style={styles.dateBadge}>
-          <Text variant="overline" color="accent">
+          <Text
+            variant="overline"
+            color="accent"
+            maxFontSizeMultiplier={BADGE_FONT_SCALE}>
             {formatDate(event.firstDate, 'monthShort')}
           </Text>
-          <Text variant="title" style={styles.dayNumber}>
+          <Text
+            variant="title"
+            maxFontSizeMultiplier={BADGE_FONT_SCALE}
+            style={styles.dayNumber}>
             {Number(event.firstDate.slice(-2))}
           </Text>
         </View>
       </View>
       <Column gap="xs" style={styles.details}>
-        <EventTypeLabel event={event} />
+        <Row style={styles.labels}>
+          <EventTypeLabel event={event} />
+          <EventStatus event={event} />
+        </Row>
         <Text variant="heading" numberOfLines={2}>
           {event.title}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={2}>
+        <Text variant="caption" color="textMuted">
           {joinDetails(
             formatEventStart(event, 'weekdayShort'),
             getLocationName(event),
@@ -57,13 +69,12 @@ export const EventCard = memo(({event}: {event: EventSummary}) => {
             <AvatarStack users={event.friendsGoing} size={24} />
           )}
           <Column isFlexible>
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
+            <Text variant="caption" color="textMuted">
               {event.goingCount > 0
                 ? formatGuests(event, event.goingCount)
                 : t('guests.none')}
             </Text>
           </Column>
-          <EventStatus event={event} />
         </Row>
       </Column>
     </Card>
@@ -97,5 +108,10 @@ const useStyles = createStyles(({colors}) => ({
   },
   dayNumber: {marginTop: -spacing.xs, marginBottom: 2},
   details: {paddingHorizontal: 14, paddingTop: spacing.md, paddingBottom: 10},
+  labels: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   guests: {minHeight: 28},
 }));

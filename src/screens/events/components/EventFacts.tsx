@@ -85,9 +85,11 @@ export const EventFacts = ({event}: {event: EventDetail}) => {
         title={locationName}
         subtitle={joinDetails(
           locationName !== event.city && event.city,
-          t('detail.distanceAway', {
-            distance: formatDistance(event.distanceKm),
-          }),
+          event.distanceKm === 0
+            ? t('detail.nearby')
+            : t('detail.distanceAway', {
+                distance: formatDistance(event.distanceKm),
+              }),
         )}
         onPress={
           venue

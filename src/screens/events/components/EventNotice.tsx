@@ -1,10 +1,11 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useTranslation} from 'react-i18next';
 import type {EventDetail} from '../../../api/schema';
 import {Notice} from '../../../components/feedback/Notice';
 import {RemovalNotice} from '../../moderation/components/RemovalNotice';
 import {hasEventEnded} from '../eventText';
 
-/** Explains why the event takes no RSVP from the viewer. */
+/** Explains why the viewer has no place at the event or cannot RSVP. */
 export const EventNotice = ({event}: {event: EventDetail}) => {
   const {t} = useTranslation('events');
   const note = event.cancellationNote;
@@ -27,6 +28,15 @@ export const EventNotice = ({event}: {event: EventDetail}) => {
     case 'published':
       if (hasEventEnded(event)) {
         return <Notice body={t('notices.ended')} />;
+      }
+      if (event.rsvpStatus === 'waitlisted' && event.waitlistPosition) {
+        const position = event.waitlistPosition;
+        return (
+          <Notice
+            icon={Hourglass}
+            body={t('rsvp.waitlistPosition', {position})}
+          />
+        );
       }
       return event.isBanned && <Notice body={t('errors.event_banned')} />;
   }

@@ -7,6 +7,7 @@ import {Notice} from '../../../components/feedback/Notice';
 import {Section} from '../../../components/layout/Section';
 import {spacing} from '../../../theme';
 import {PostSection} from '../../feed/components/PostSection';
+import {isEventOpen} from '../eventText';
 
 export const EventPosts = ({event}: {event: EventDetail}) => {
   const {t} = useTranslation('events');
@@ -17,6 +18,11 @@ export const EventPosts = ({event}: {event: EventDetail}) => {
     label: t('detail.writePost'),
     onPress: () => navigation.navigate('Composer', {eventId: event.id}),
   };
+
+  const canJoinAudience = isEventOpen(event) && !event.isBanned;
+  if (!isInAudience && !canJoinAudience) {
+    return null;
+  }
 
   return (
     <>

@@ -1,16 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import type {EventDetail} from '../../../api/schema';
 import {Touchable} from '../../../components/buttons/Touchable';
-import {Column, Row} from '../../../components/layout/Stack';
+import {Column} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
 import {createStyles, radii, spacing} from '../../../theme';
+import {useHasLargeText} from '../../../theme/fontScale';
+import {CapacityBar} from './CapacityBar';
 
 export const GuestTotals = ({event}: {event: EventDetail}) => {
   const {t} = useTranslation('events');
   const styles = useStyles();
   const navigation = useNavigation();
+  const isStacked = useHasLargeText();
   const {capacity, goingCount} = event;
   const totals = [
     ['going', goingCount],
@@ -20,14 +22,17 @@ export const GuestTotals = ({event}: {event: EventDetail}) => {
 
   return (
     <Column gap="md">
-      <Row gap="sm" style={styles.tiles}>
+      <Column gap="sm" style={!isStacked && styles.row}>
         {totals.map(([pane, count]) => (
           <Touchable
             key={pane}
             onPress={() =>
               navigation.navigate('EventGuests', {eventId: event.id, pane})
             }
-            style={styles.tile}>
+            style={[
+              styles.tile,
+              isStacked ? styles.stackedTile : styles.rowTile,
+            ]}>
             <Text variant="display">{count}</Text>
             <Text
               variant="caption"
@@ -38,12 +43,10 @@ export const GuestTotals = ({event}: {event: EventDetail}) => {
             </Text>
           </Touchable>
         ))}
-      </Row>
+      </Column>
       {capacity !== null && (
         <Column gap="xs">
-          <View style={styles.track}>
-            <View style={[styles.taken, {flex: goingCount / capacity}]} />
-          </View>
+          <CapacityBar fraction={goingCount / capacity} />
           <Text variant="caption" color="textMuted">
             {t('management.placesTaken', {goingCount, capacity})}
           </Text>
@@ -54,19 +57,18 @@ export const GuestTotals = ({event}: {event: EventDetail}) => {
 };
 
 const useStyles = createStyles(({colors}) => ({
-  tiles: {alignItems: 'stretch'},
+  row: {flexDirection: 'row'},
+  rowTile: {flex: 1},
+  stackedTile: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
   tile: {
-    flex: 1,
     alignItems: 'center',
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.fill,
   },
-  track: {
-    height: 6,
-    flexDirection: 'row',
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-  },
-  taken: {borderRadius: radii.pill, backgroundColor: colors.brand},
 }));

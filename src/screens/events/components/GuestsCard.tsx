@@ -20,8 +20,10 @@ export const GuestsCard = ({event}: {event: EventDetail}) => {
   const {t} = useTranslation(['events', 'common']);
   const navigation = useNavigation();
   const isCompact = useIsCompactLayout();
-  const isLocked = !useMe().isMember && !event.canManage;
+  const {isMember} = useMe();
   const {capacity, goingCount, friendCount, interestedCount} = event;
+  const hasGuests = goingCount > 0;
+  const isLocked = hasGuests && !isMember && !event.canManage;
 
   const formatAvailability = (placeCount: number) =>
     placeCount > goingCount
@@ -50,14 +52,16 @@ export const GuestsCard = ({event}: {event: EventDetail}) => {
           <IconTile icon={Users} />
         )}
         <Column isFlexible>
-          <Text weight="bold">{formatGuestCount(event, goingCount)}</Text>
+          <Text weight="bold">
+            {hasGuests ? formatGuestCount(event, goingCount) : t('guests.none')}
+          </Text>
           {details !== '' && (
             <Text variant="caption" color="textMuted">
               {details}
             </Text>
           )}
         </Column>
-        {isCompact ? (
+        {isCompact || !hasGuests ? (
           <Icon
             icon={isLocked ? Lock : ChevronRight}
             size={18}

@@ -108,7 +108,13 @@ export const ManagementActions = ({event}: {event: EventDetail}) => {
           action && (
             <ListRow
               key={action.label}
-              leading={<IconTile icon={action.icon} color={color} />}
+              leading={
+                <IconTile
+                  icon={action.icon}
+                  color={color}
+                  background={color && 'fill'}
+                />
+              }
               title={action.label}
               subtitle={action.description}
               color={color}

@@ -6,11 +6,13 @@ import type {EventDetail} from '../../../api/schema';
 import {Button} from '../../../components/buttons/Button';
 import {showToast} from '../../../components/feedback/toast';
 import {Row} from '../../../components/layout/Stack';
+import {usePlatform} from '../../../services/context';
 import {isEventOpen} from '../eventText';
 
 export const ManagerBar = ({event}: {event: EventDetail}) => {
   const {t} = useTranslation(['events', 'common']);
   const navigation = useNavigation();
+  const {device} = usePlatform();
   const saveEvent = useSaveEvent(event.id);
   const isDraft = event.state === 'draft';
   const eventId = event.id;
@@ -24,11 +26,16 @@ export const ManagerBar = ({event}: {event: EventDetail}) => {
         coverKey: event.cover?.key,
         state: 'published',
       },
-      {onSuccess: () => showToast(t('form.published'))},
+      {
+        onSuccess: () => {
+          showToast(t('form.published'));
+          device.triggerHaptic?.('success');
+        },
+      },
     );
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" style={styles.buttons}>
       {(isDraft || isEventOpen(event)) && (
         <Button
           variant="secondary"
@@ -40,7 +47,6 @@ export const ManagerBar = ({event}: {event: EventDetail}) => {
       {isDraft ? (
         <Button
           label={t('form.publish')}
-          haptic="impact"
           isLoading={saveEvent.isPending}
           onPress={publishDraft}
           style={styles.button}
@@ -56,4 +62,7 @@ export const ManagerBar = ({event}: {event: EventDetail}) => {
   );
 };
 
-const styles = StyleSheet.create({button: {flexGrow: 1, flexShrink: 1}});
+const styles = StyleSheet.create({
+  buttons: {flexWrap: 'wrap'},
+  button: {flexGrow: 1},
+});

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -7,18 +6,20 @@ import {
   type RsvpChoice,
 } from '../../../api/eventRsvps';
 import type {EventDetail} from '../../../api/schema';
-import {Button} from '../../../components/buttons/Button';
 import {confirmAction} from '../../../components/feedback/confirm';
 import {Row} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
+import {usePlatform} from '../../../services/context';
 import {spacing} from '../../../theme';
+import {RsvpButton} from './RsvpButton';
 
 const CHOICES = ['going', 'interested', 'not'] as const;
 
 export const RsvpBar = ({event}: {event: EventDetail}) => {
   const {t} = useTranslation('events');
   const {mutate: setRsvp} = useSetRsvp(event.id);
-  const {rsvpStatus, waitlistPosition} = event;
+  const {device} = usePlatform();
+  const {rsvpStatus} = event;
   const isWaitlisted = rsvpStatus === 'waitlisted';
   const currentChoice = isWaitlisted ? 'going' : rsvpStatus;
   const isFull = isEventFull(event);
@@ -38,39 +39,26 @@ export const RsvpBar = ({event}: {event: EventDetail}) => {
         confirmLabel: t('rsvp.giveUp'),
       }));
     if (isConfirmed) {
+      device.triggerHaptic?.(choice === 'going' ? 'success' : 'selection');
       setRsvp(choice);
     }
   };
 
   return (
     <>
-      {isWaitlisted && waitlistPosition !== null && (
-        <Text variant="caption" weight="semibold" align="center">
-          {t('rsvp.waitlistPosition', {position: waitlistPosition})}
-        </Text>
-      )}
       <Row
         role="radiogroup"
         aria-label={t('rsvp.label')}
         style={styles.choices}>
-        {CHOICES.map(choice => {
-          const isSelected = choice === currentChoice;
-          const unselectedVariant =
-            choice === 'going' && !currentChoice ? 'tinted' : 'secondary';
-          return (
-            <Button
-              key={choice}
-              role="radio"
-              aria-checked={isSelected}
-              haptic="selection"
-              label={getLabel(choice)}
-              icon={isSelected ? Check : undefined}
-              variant={isSelected ? 'primary' : unselectedVariant}
-              onPress={() => changeRsvp(isSelected ? null : choice)}
-              style={styles.choice}
-            />
-          );
-        })}
+        {CHOICES.map(choice => (
+          <RsvpButton
+            key={choice}
+            label={getLabel(choice)}
+            isSelected={choice === currentChoice}
+            isSuggested={choice === 'going' && !currentChoice}
+            onPress={() => changeRsvp(choice === currentChoice ? null : choice)}
+          />
+        ))}
       </Row>
       <Text variant="small" weight="medium" color="textMuted" align="center">
         {t('rsvp.privacy')}
@@ -81,5 +69,4 @@ export const RsvpBar = ({event}: {event: EventDetail}) => {
 
 const styles = StyleSheet.create({
   choices: {flexWrap: 'wrap', gap: spacing.sm},
-  choice: {flexGrow: 1, paddingHorizontal: 6},
 });

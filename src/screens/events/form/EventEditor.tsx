@@ -7,7 +7,6 @@ import {useSaveEvent} from '../../../api/eventManagement';
 import type {EventDetail, EventInput} from '../../../api/schema';
 import {Button} from '../../../components/buttons/Button';
 import {confirmAction} from '../../../components/feedback/confirm';
-import {Notice} from '../../../components/feedback/Notice';
 import {showToast} from '../../../components/feedback/toast';
 import {Screen} from '../../../components/layout/Screen';
 import {Row} from '../../../components/layout/Stack';
@@ -70,6 +69,7 @@ export const EventEditor = ({event, initialValues}: EventEditorProps) => {
   const saveEvent = async (state: EventInput['state']) => {
     const validValues: EventFormValues | undefined = await formik.submitForm();
     if (!validValues) {
+      showToast(t('form.invalid'), 'error');
       device.triggerHaptic?.('error');
       return;
     }
@@ -88,24 +88,19 @@ export const EventEditor = ({event, initialValues}: EventEditorProps) => {
   });
 
   const footer = (
-    <>
-      {formik.submitCount > 0 && !formik.isValid && (
-        <Notice tone="danger" body={t('form.invalid')} />
-      )}
-      <Row gap="sm">
-        {isDraft && (
-          <Button
-            variant="secondary"
-            label={t('form.saveDraft')}
-            {...getButtonProps('draft')}
-          />
-        )}
+    <Row gap="sm" style={styles.buttons}>
+      {isDraft && (
         <Button
-          label={t(isDraft ? 'form.publish' : 'common:actions.save')}
-          {...getButtonProps('published')}
+          variant="secondary"
+          label={t('form.saveDraft')}
+          {...getButtonProps('draft')}
         />
-      </Row>
-    </>
+      )}
+      <Button
+        label={t(isDraft ? 'form.publish' : 'common:actions.save')}
+        {...getButtonProps('published')}
+      />
+    </Row>
   );
 
   return (
@@ -123,4 +118,7 @@ export const EventEditor = ({event, initialValues}: EventEditorProps) => {
   );
 };
 
-const styles = StyleSheet.create({button: {flex: 1}});
+const styles = StyleSheet.create({
+  buttons: {flexWrap: 'wrap'},
+  button: {flexGrow: 1, minWidth: '40%'},
+});

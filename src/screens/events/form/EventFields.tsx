@@ -54,10 +54,15 @@ export const EventFields = ({
           <FormTextField
             name="description"
             label={t('form.description')}
+            placeholder={t('form.descriptionPlaceholder')}
             multiline
             maxCharacters={MAX_DESCRIPTION_LENGTH}
           />
-          <FormTextField name="dressCode" label={t('detail.dressCode')} />
+          <FormTextField
+            name="dressCode"
+            label={t('detail.dressCode')}
+            placeholder={t('form.dressCodePlaceholder')}
+          />
           <FormTextField
             name="ticketUrl"
             label={t('form.ticketUrl')}

@@ -3,8 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getToday} from '../../../components/calendar/days';
 import {DateTimeField} from '../../../components/inputs/DateTimeField';
-import {Column, Row} from '../../../components/layout/Stack';
+import {Column} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useHasLargeText} from '../../../theme/fontScale';
 import {getTimeZoneCity} from '../eventText';
 import {shiftDay} from '../periods';
 import type {EventFormValues} from './formValues';
@@ -25,19 +27,23 @@ const LocalTimeFields = ({
   const {values, getFieldMeta} = useFormikContext<EventFormValues>();
   const {error, touched} = getFieldMeta(name);
   const localTime = values[name];
+  const isStacked = useHasLargeText();
+  const shownError = touched || localTime.date ? error : undefined;
+  useAnnouncement(shownError);
   return (
     <Column gap="xs">
-      <Row gap="sm" style={styles.row}>
-        <Column style={styles.date}>
+      <Column gap="sm" style={!isStacked && styles.row}>
+        <Column style={!isStacked && styles.date}>
           <DateTimeField
             mode="date"
             label={t(`form.${name}Date`)}
             value={localTime.date}
             minimumDate={minimumDate}
+            hasError={Boolean(shownError)}
             onChange={date => onChange({...localTime, date})}
           />
         </Column>
-        <Column style={styles.time}>
+        <Column style={!isStacked && styles.time}>
           <DateTimeField
             mode="time"
             label={t(`form.${name}Time`)}
@@ -45,10 +51,10 @@ const LocalTimeFields = ({
             onChange={time => onChange({...localTime, time})}
           />
         </Column>
-      </Row>
-      {error && (touched || localTime.date) ? (
+      </Column>
+      {shownError ? (
         <Text role="alert" variant="caption" color="danger">
-          {error}
+          {shownError}
         </Text>
       ) : null}
     </Column>
@@ -99,7 +105,7 @@ export const TimeFields = () => {
 };
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'flex-end'},
+  row: {flexDirection: 'row', alignItems: 'flex-end'},
   date: {flex: 3},
   time: {flex: 2},
 });

@@ -6,6 +6,7 @@ import {Field} from '../../../components/inputs/Field';
 import {Row} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
 import {createStyles, radii, spacing} from '../../../theme';
+import {useHasLargeText} from '../../../theme/fontScale';
 import {EVENT_TYPE_ICONS, EVENT_TYPES} from '../components/EventCover';
 
 interface TypeFieldProps {
@@ -16,6 +17,7 @@ interface TypeFieldProps {
 export const TypeField = ({value, onChange}: TypeFieldProps) => {
   const {t} = useTranslation('events');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Field label={t('form.type')}>
       <Row role="radiogroup" aria-label={t('form.type')} style={styles.tiles}>
@@ -26,7 +28,11 @@ export const TypeField = ({value, onChange}: TypeFieldProps) => {
             aria-checked={type === value}
             haptic="selection"
             onPress={() => onChange(type)}
-            style={[styles.tile, type === value && styles.selectedTile]}>
+            style={[
+              styles.tile,
+              hasLargeText && styles.wideTile,
+              type === value && styles.selectedTile,
+            ]}>
             <Icon icon={EVENT_TYPE_ICONS[type]} size={22} color={type} />
             <Text variant="caption" weight="semibold">
               {t(`types.${type}`)}
@@ -52,5 +58,6 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: radii.control,
     backgroundColor: colors.fill,
   },
+  wideTile: {flexBasis: '40%'},
   selectedTile: {borderColor: colors.brand, backgroundColor: colors.accentTint},
 }));

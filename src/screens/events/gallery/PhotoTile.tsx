@@ -45,6 +45,7 @@ export const PhotoTile = ({
             weight="bold"
             color="onMedia"
             align="center"
+            maxFontSizeMultiplier={1.4}
             numberOfLines={overlayLabel ? 2 : 1}>
             {overlayLabel ?? caption}
           </Text>

@@ -26,4 +26,4 @@ export const TripCard = ({trip}: {trip: OwnTrip}) => {
   );
 };
 
-const styles = StyleSheet.create({cover: {width: '100%', height: 140}});
+const styles = StyleSheet.create({cover: {width: '100%', height: '100%'}});

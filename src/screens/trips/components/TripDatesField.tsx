@@ -9,6 +9,8 @@ import {
 import {MonthCalendar} from '../../../components/calendar/MonthCalendar';
 import {Field} from '../../../components/inputs/Field';
 import {Card} from '../../../components/layout/Card';
+import {Text} from '../../../components/Text';
+import {createStyles, spacing} from '../../../theme';
 import {describeTripDates} from '../presentation';
 
 interface TripDatesFieldProps {
@@ -23,6 +25,7 @@ export const TripDatesField = ({
   onChange,
 }: TripDatesFieldProps) => {
   const {t} = useTranslation('trips');
+  const styles = useStyles();
   const [month, setMonth] = useState(getMonth(value?.fromDate ?? getToday()));
   // A trip that has begun keeps its first day selectable.
   const [minDay] = useState(() =>
@@ -30,11 +33,7 @@ export const TripDatesField = ({
   );
 
   return (
-    <Field
-      label={t('form.dates')}
-      counter={value ? describeTripDates(value) : undefined}
-      hint={t('form.datesHint')}
-      error={error}>
+    <Field label={t('form.dates')} hint={t('form.datesHint')} error={error}>
       <Card isFlush>
         <MonthCalendar
           month={month}
@@ -44,7 +43,24 @@ export const TripDatesField = ({
           ranges={value ? [value] : []}
           onSelectDay={day => onChange(selectRangeDay(value, day))}
         />
+        {value && (
+          <Text
+            aria-live="polite"
+            weight="bold"
+            align="center"
+            style={styles.summary}>
+            {describeTripDates(value)}
+          </Text>
+        )}
       </Card>
     </Field>
   );
 };
+
+const useStyles = createStyles(({colors}) => ({
+  summary: {
+    padding: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

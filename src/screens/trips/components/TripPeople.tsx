@@ -8,6 +8,7 @@ import {PagedSection} from '../../../components/layout/PagedSection';
 import {Section} from '../../../components/layout/Section';
 import {UserRow} from '../../../components/people/UserRow';
 import {spacing} from '../../../theme';
+import {useHasLargeText} from '../../../theme/fontScale';
 import {PersonTile} from '../../discover/components/PersonTile';
 
 const TILE_PADDING = 3;
@@ -71,6 +72,7 @@ const Travellers = ({trip}: {trip: OwnTrip}) => {
 const Locals = ({trip}: {trip: OwnTrip}) => {
   const {t} = useTranslation('trips');
   const query = useTripLocals(trip);
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <Heading title={t('people.locals')} />
@@ -84,7 +86,9 @@ const Locals = ({trip}: {trip: OwnTrip}) => {
         {locals => (
           <View style={styles.grid}>
             {locals.map(person => (
-              <View key={person.id} style={styles.tile}>
+              <View
+                key={person.id}
+                style={[styles.tile, hasLargeText && styles.wideTile]}>
                 <PersonTile person={person} />
               </View>
             ))}
@@ -114,4 +118,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg - TILE_PADDING,
   },
   tile: {width: '33.33%', padding: TILE_PADDING},
+  wideTile: {width: '50%'},
 });
