@@ -17,12 +17,17 @@ from sqlalchemy import (
     Enum,
     ForeignKey,
     MetaData,
+    SQLColumnExpression,
     Text,
     Uuid,
+    any_,
+    bindparam,
+    cast,
     create_engine,
     event,
     literal_column,
     make_url,
+    select,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, mapped_column
@@ -74,16 +79,29 @@ def inline_constant(value: str) -> ColumnElement[Any]:
     return literal_column(f"'{value}'")
 
 
+def is_in_parameter(column: SQLColumnExpression[UUID], parameter_name: str) -> ColumnElement[bool]:
+    """Whether `column` is in the list of ids that is passed as `parameter_name`.
+
+    The subquery hides the list's length, or PostgreSQL plans the statement anew for a short list.
+    """
+    ids = select(bindparam(parameter_name, type_=ARRAY(Uuid))).scalar_subquery()
+    return column == any_(cast(ids, ARRAY(Uuid)))
+
+
 def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str) -> Engine:
+def create_database_engine(database_url: str, *, is_autocommit: bool = False) -> Engine:
     return create_engine(
         parse_database_url(database_url),
+        isolation_level="AUTOCOMMIT" if is_autocommit else None,
+        skip_autocommit_rollback=True,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_pre_ping=True,
+        # The connection used last has the most prepared statements and the warmest caches.
+        pool_use_lifo=True,
         hide_parameters=True,
         # With native $1 placeholders, psycopg does not parse long statements on every execution.
         paramstyle="numeric_dollar",

@@ -20,10 +20,18 @@ AppRuntime = Annotated[Runtime, Depends(get_app_runtime)]
 
 
 async def open_request_session(request: Request) -> AsyncIterator[Session]:
-    session = request.app.state.runtime.create_session()
+    """Each statement of a GET request commits by itself. Any other request is one transaction."""
+    runtime: Runtime = request.app.state.runtime
+    if request.method == "GET":
+        with runtime.create_autocommit_session() as session:
+            yield session
+            # Needs no round trip, and therefore no thread.
+            session.commit()
+        return
+
+    session = runtime.create_session()
     try:
         yield session
-        # Reads commit too: psycopg discards its prepared statements on rollback.
         await run_in_threadpool(session.commit)
     except BaseException:
         await run_in_threadpool(session.close)

@@ -26,7 +26,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     async with app.state.socket_server.listen_for_events():
         yield
     activity_task.cancel()
-    app.state.runtime.engine.dispose()
+    app.state.runtime.close_connections()
 
 
 def create_api() -> FastAPI:
@@ -50,7 +50,6 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     app = create_api()
     app.state.runtime = Runtime(settings, providers)
     app.state.socket_server = SocketServer(app.state.runtime)
-    app.mount("/socket.io", app.state.socket_server.asgi_app)
     app.add_middleware(SecurityHeadersMiddleware)
     app.add_middleware(
         CORSMiddleware,
@@ -60,4 +59,6 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
         expose_headers=["Retry-After", "Content-Disposition"],
         max_age=7200,
     )
+    # Added last and so outermost: an open socket then keeps no frames of the HTTP stack in memory.
+    app.add_middleware(app.state.socket_server.wrap_app)
     return app

@@ -21,11 +21,16 @@ class Runtime:
         self.settings = settings
         self.providers = providers
         self.engine = create_database_engine(settings.database_url)
+        self.autocommit_engine = create_database_engine(settings.database_url, is_autocommit=True)
         self.celery = create_celery(settings)
         # Users who made a request since their activity was last stored.
         self.active_user_ids: set[UUID] = set()
         self.create_session = sessionmaker(
             self.engine, expire_on_commit=False, info={"runtime": self}
+        )
+        # For reads: under READ COMMITTED, a transaction only adds two round trips to them.
+        self.create_autocommit_session = sessionmaker(
+            self.autocommit_engine, expire_on_commit=False, info={"runtime": self}
         )
 
     @contextmanager
@@ -43,6 +48,19 @@ class Runtime:
                 return operation(session)
 
         return await run_in_threadpool(run_operation)
+
+    async def run_read(self, operation: Callable[[Session], Result]) -> Result:
+        """Run `operation` in the thread pool, without a transaction. It must not write."""
+
+        def run_operation() -> Result:
+            with self.create_autocommit_session() as session:
+                return operation(session)
+
+        return await run_in_threadpool(run_operation)
+
+    def close_connections(self) -> None:
+        self.engine.dispose()
+        self.autocommit_engine.dispose()
 
 
 def get_runtime(session: Session) -> Runtime:

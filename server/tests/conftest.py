@@ -146,11 +146,14 @@ def count_statements(runtime):
         def record_statement(connection, cursor, statement, *arguments):
             statements.append(statement)
 
-        event.listen(runtime.engine, "before_cursor_execute", record_statement)
+        engines = [runtime.engine, runtime.autocommit_engine]
+        for engine in engines:
+            event.listen(engine, "before_cursor_execute", record_statement)
         try:
             operation()
         finally:
-            event.remove(runtime.engine, "before_cursor_execute", record_statement)
+            for engine in engines:
+                event.remove(engine, "before_cursor_execute", record_statement)
         return len(statements)
 
     return count_executed_statements

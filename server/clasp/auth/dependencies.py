@@ -20,15 +20,21 @@ async def get_client_ip(request: Request) -> str:
     return request.client.host if request.client else ""
 
 
-async def get_auth_session_id(request: Request, credentials: Credentials) -> UUID:
-    if credentials is None:
-        raise UnauthorizedError
-    settings = request.app.state.runtime.settings
-    return decode_token(settings, credentials.credentials, "access").auth_session_id
+class AccessTokenScheme(HTTPBearer):
+    """Declares the bearer scheme in the OpenAPI document and decodes the access token."""
+
+    async def __call__(self, request: Request) -> UUID:  # type: ignore[override]
+        credentials = await super().__call__(request)
+        if credentials is None:
+            raise UnauthorizedError
+        settings = request.app.state.runtime.settings
+        return decode_token(settings, credentials.credentials, "access").auth_session_id
 
 
 ClientIp = Annotated[str, Depends(get_client_ip)]
-AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]
+AuthSessionId = Annotated[
+    UUID, Depends(AccessTokenScheme(scheme_name="HTTPBearer", auto_error=False))
+]
 
 
 def require_account(auth_session_id: AuthSessionId, session: RequestSession) -> User:

@@ -1,18 +1,18 @@
 """Reading messages."""
 
 from collections.abc import Collection, Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.orm import Session
 
 from clasp.chat.models import Message, MessageState, Participant
 from clasp.chat.policy import can_see_message
 from clasp.chat.schemas import ChatMessage, SequenceNumber
+from clasp.database import is_in_parameter
 from clasp.errors import NotFoundError
-from clasp.media.models import Media
-from clasp.media.service import build_media_object
+from clasp.media.objects import decode_media_object, select_media_json
 from clasp.moderation.audit import load_removal_reasons
 from clasp.pagination import CursorCodec, Page, PageRequest
 from clasp.reports.models import TargetType
@@ -21,12 +21,15 @@ from clasp.visibility import VIEWER_ID
 
 SEQUENCE_CURSOR: CursorCodec[int] = CursorCodec(SequenceNumber)
 
-SELECT_MESSAGES = select(Message, Media).outerjoin(Media, Media.key == Message.media_key)
-SELECT_MESSAGES_BY_ID = SELECT_MESSAGES.where(
-    Message.id == any_(bindparam("message_ids", type_=ARRAY(Uuid)))
+# A row of SELECT_MESSAGES.
+MessageRow = Row[*tuple[Any, ...]]
+
+SELECT_MESSAGES = select(
+    *Message.__table__.columns, select_media_json(Message.media_key).label("media")
 )
+SELECT_MESSAGES_BY_ID = SELECT_MESSAGES.where(is_in_parameter(Message.id, "message_ids"))
 SELECT_THREAD = (
-    SELECT_MESSAGES.join(Participant, can_see_message())
+    SELECT_MESSAGES.join_from(Message, Participant, can_see_message())
     .where(
         Participant.conversation_id == bindparam("conversation_id"),
         Participant.user_id == VIEWER_ID,
@@ -48,29 +51,22 @@ def get_participant(session: Session, viewer_id: UUID, conversation_id: UUID) ->
     return participant
 
 
-def build_message(session: Session, message: Message, media: Media | None) -> ChatMessage:
-    has_content = message.state is MessageState.SENT
-    visible_media = media if has_content and not message.disappearing else None
+def build_message(session: Session, row: MessageRow) -> ChatMessage:
+    has_content = row.state is MessageState.SENT
+    has_media = has_content and row.media is not None and not row.disappearing
     settings = get_runtime(session).settings
-    return ChatMessage(
-        id=message.id,
-        conversation_id=message.conversation_id,
-        sender_id=message.sender_id,
-        client_id=message.client_id,
-        sequence_number=message.sequence_number,
-        kind=message.kind,
-        body=message.body if has_content else None,
-        media_key=visible_media.key if visible_media else None,
-        media=build_media_object(settings, visible_media) if visible_media else None,
-        disappearing=message.disappearing,
-        viewed_at=message.viewed_at,
-        created_at=message.created_at,
-        state=message.state,
+    return ChatMessage.model_validate(
+        row._asdict()
+        | {
+            "body": row.body if has_content else None,
+            "media_key": row.media_key if has_media else None,
+            "media": decode_media_object(settings, row.media) if has_media else None,
+        }
     )
 
 
-def build_messages(session: Session, rows: Sequence[tuple[Message, Media]]) -> list[ChatMessage]:
-    messages = [build_message(session, message, media) for message, media in rows]
+def build_messages(session: Session, rows: Sequence[MessageRow]) -> list[ChatMessage]:
+    messages = [build_message(session, row) for row in rows]
     removed_messages = [message for message in messages if message.state is MessageState.REMOVED]
     removed_ids = [message.id for message in removed_messages]
     removal_reasons = load_removal_reasons(session, TargetType.MESSAGE, removed_ids)
@@ -109,6 +105,6 @@ def list_messages(
         # Distinguishes an empty page from a conversation of other members.
         get_participant(session, viewer_id, conversation_id)
     page_rows, next_cursor = SEQUENCE_CURSOR.split_page(
-        rows, page.limit, lambda row: row.Message.sequence_number
+        rows, page.limit, lambda row: row.sequence_number
     )
     return Page(items=build_messages(session, page_rows), next_cursor=next_cursor)

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, func, or_, select
+from sqlalchemy import bindparam, exists, func, insert, or_, select, update
 from sqlalchemy.orm import Session
 
 from clasp.chat import policy
@@ -13,6 +13,7 @@ from clasp.chat.schemas import ChatMessage, MessageCreation, MessageReference, S
 from clasp.clock import CURRENT_TIME, get_current_time
 from clasp.errors import ForbiddenError, NotFoundError
 from clasp.media.models import Media, MediaKind
+from clasp.media.objects import select_media_json
 from clasp.media.service import attach_media
 from clasp.notifications.models import Notification, NotificationKind
 from clasp.notifications.service import create_notifications
@@ -51,7 +52,7 @@ HAS_RECIPIENT_WRITTEN = exists().where(
 # Participant and User are the recipient's. The row lock serialises a conversation's messages.
 LOCK_CONVERSATION = (
     select(
-        Conversation,
+        Conversation.last_sequence_number,
         User.id.label("recipient_id"),
         policy.get_send_refusal(VIEWER_ID).label("refusal"),
         (~are_friends(VIEWER_ID, User.id) & ~HAS_RECIPIENT_WRITTEN).label("is_unsolicited"),
@@ -67,6 +68,11 @@ SELECT_DUPLICATE = SELECT_MESSAGES.where(
     Message.conversation_id == bindparam("conversation_id"),
     Message.client_id == bindparam("client_id"),
 )
+# Executed on the connection, because an ORM flush costs more than the two statements themselves.
+UPDATE_CONVERSATION = update(Conversation).where(Conversation.id == bindparam("conversation_id"))
+INSERT_MESSAGE = insert(Message).returning(
+    *Message.__table__.columns, select_media_json(bindparam("attached_key")).label("media")
+)
 
 
 def claim_media(session: Session, sender_id: UUID, creation: MessageCreation) -> Media | None:
@@ -76,33 +82,42 @@ def claim_media(session: Session, sender_id: UUID, creation: MessageCreation) ->
         session, uploader_id=sender_id, keys=[creation.media_key], kinds=MEDIA_KINDS[creation.kind]
     )
     media.is_served = not creation.disappearing
+    session.flush()
     return media
 
 
 def append_message(
-    session: Session, conversation: Conversation, sender_id: UUID, creation: MessageCreation
+    session: Session, sender_id: UUID, creation: MessageCreation, sequence_number: int
 ) -> ChatMessage:
-    """The caller holds the lock on `conversation`."""
+    """The caller holds the lock on the conversation."""
     media = claim_media(session, sender_id, creation)
-    conversation.last_sequence_number += 1
-    conversation.last_message_at = get_current_time()
-    message = Message(
-        conversation_id=conversation.id,
-        sender_id=sender_id,
-        client_id=creation.client_id,
-        sequence_number=conversation.last_sequence_number,
-        kind=creation.kind,
-        body=creation.body or None,
-        media_key=creation.media_key,
-        media_sha256=media.sha256 if media else None,
-        disappearing=creation.disappearing,
-        created_at=conversation.last_message_at,
+    created_at = get_current_time()
+    connection = session.connection()
+    connection.execute(
+        UPDATE_CONVERSATION,
+        {
+            "conversation_id": creation.conversation_id,
+            "last_sequence_number": sequence_number,
+            "last_message_at": created_at,
+        },
     )
-    session.add(message)
-    session.flush()
-    reference = MessageReference(conversation_id=conversation.id, message_id=message.id)
-    publish_event(session, ServerEvent.MESSAGE_NEW, conversation.member_ids, reference)
-    return build_message(session, message, media)
+    result = connection.execute(
+        INSERT_MESSAGE,
+        {
+            "conversation_id": creation.conversation_id,
+            "sender_id": sender_id,
+            "client_id": creation.client_id,
+            "sequence_number": sequence_number,
+            "kind": creation.kind,
+            "body": creation.body or None,
+            "media_key": creation.media_key,
+            "attached_key": creation.media_key,
+            "media_sha256": media.sha256 if media else None,
+            "disappearing": creation.disappearing,
+            "created_at": created_at,
+        },
+    )
+    return build_message(session, result.one())
 
 
 def notify_recipient(session: Session, message: ChatMessage, recipient_id: UUID) -> None:
@@ -127,15 +142,17 @@ def send_message(session: Session, sender_id: UUID, creation: MessageCreation) -
         raise NotFoundError("Conversation")
     # Before the policy: a stored message stays sent even if the recipient has blocked since.
     if duplicate := session.execute(SELECT_DUPLICATE, parameters).first():
-        return build_message(session, duplicate.Message, duplicate.Media)
+        return build_message(session, duplicate)
     if context.refusal is not None:
         raise ForbiddenError(context.refusal, policy.REFUSAL_MESSAGES[context.refusal])
     if context.is_unsolicited:
-        is_first = context.Conversation.last_sequence_number == 0
+        is_first = context.last_sequence_number == 0
         limit = FIRST_MESSAGE_LIMIT if is_first else UNANSWERED_MESSAGE_LIMIT
         consume_rate_limit(session, limit, sender_id)
 
-    message = append_message(session, context.Conversation, sender_id, creation)
+    message = append_message(session, sender_id, creation, context.last_sequence_number + 1)
+    reference = MessageReference(conversation_id=message.conversation_id, message_id=message.id)
+    publish_event(session, ServerEvent.MESSAGE_NEW, [sender_id, context.recipient_id], reference)
     if not context.is_notification_suppressed:
         notify_recipient(session, message, context.recipient_id)
     return message

@@ -28,7 +28,7 @@ from clasp.clubs.schemas import ClubDetail, ClubSearch, ClubSummary, ClubViewerS
 from clasp.errors import NotFoundError
 from clasp.geo import compute_distance_km
 from clasp.media.models import Media
-from clasp.media.service import build_media_object
+from clasp.media.objects import build_media_object
 from clasp.moderation.audit import load_removal_reasons
 from clasp.pagination import CursorCodec, Page, PageRequest
 from clasp.reports.models import TargetType

@@ -6,9 +6,8 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from clasp.discover.schemas import PersonCard
-from clasp.media.service import build_media_object
 from clasp.runtime import get_runtime
-from clasp.users.summaries import SELECT_SUMMARIES
+from clasp.users.summaries import SELECT_SUMMARIES, decode_user_summary
 from clasp.visibility import VIEWER_ID
 from clasp.visibility.fields import get_visible_activity, get_visible_age
 
@@ -29,14 +28,11 @@ def load_person_cards(
     settings = get_runtime(session).settings
     rows = session.execute(SELECT_CARDS, {"viewer_id": viewer_id, "user_ids": list(distances_km)})
     cards = {}
-    for user_id, display_name, is_member, verification_rank, photo, age, last_active in rows:
-        distance_km = distances_km[user_id]
-        cards[user_id] = PersonCard(
-            id=user_id,
-            display_name=display_name,
-            is_member=is_member,
-            verification_rank=verification_rank,
-            photo=build_media_object(settings, photo) if photo else None,
+    for summary_json, age, last_active in rows:
+        summary = decode_user_summary(settings, summary_json)
+        distance_km = distances_km[summary.id]
+        cards[summary.id] = PersonCard(
+            **dict(summary),
             age=age,
             last_active=last_active,
             distance_km=None if distance_km is None else round(distance_km),

@@ -8,19 +8,18 @@ from sqlalchemy import (
     Double,
     Row,
     ScalarSelect,
-    Uuid,
     any_,
     bindparam,
     func,
     select,
     tuple_,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session, aliased
 
 from clasp.clubs.models import Club
 from clasp.clubs.policy import can_see_club
-from clasp.database import inline_constant
+from clasp.database import inline_constant, is_in_parameter
 from clasp.errors import NotFoundError
 from clasp.events.models import Event, EventState, Rsvp, RsvpStatus
 from clasp.events.policy import (
@@ -32,8 +31,7 @@ from clasp.events.policy import (
 from clasp.events.schemas import EventClub, EventDetail, EventSummary, EventVenue
 from clasp.galleries.policy import can_add_gallery_items
 from clasp.geo import compute_distance_km
-from clasp.media.models import Media
-from clasp.media.service import build_media_object
+from clasp.media.objects import decode_media_object, select_media_json
 from clasp.moderation.audit import load_removal_reasons
 from clasp.reports.models import TargetType
 from clasp.runtime import get_runtime
@@ -84,7 +82,7 @@ def count_rsvps(status: RsvpStatus) -> ScalarSelect[int]:
 SELECT_VISIBLE_EVENTS = (
     select(
         *Event.__table__.columns,
-        Media,
+        select_media_json(Event.cover_key).label("cover_json"),
         Venue.name.label("venue_name"),
         Venue.address.label("venue_address"),
         Club.name.label("club_name"),
@@ -96,15 +94,12 @@ SELECT_VISIBLE_EVENTS = (
     )
     .select_from(Event)
     .join(viewer, viewer.id == VIEWER_ID)
-    .outerjoin(Media, Media.key == Event.cover_key)
     .outerjoin(Venue, (Venue.id == Event.venue_id) & is_venue_listed())
     .outerjoin(Club, (Club.id == Event.club_id) & can_see_club(VIEWER_ID))
     .outerjoin(own_rsvp, (own_rsvp.event_id == Event.id) & (own_rsvp.user_id == VIEWER_ID))
     .where(can_see_event(VIEWER_ID))
 )
-SELECT_SUMMARIES = SELECT_VISIBLE_EVENTS.where(
-    Event.id == any_(bindparam("event_ids", type_=ARRAY(Uuid)))
-)
+SELECT_SUMMARIES = SELECT_VISIBLE_EVENTS.where(is_in_parameter(Event.id, "event_ids"))
 SELECT_DETAIL = SELECT_VISIBLE_EVENTS.where(Event.id == bindparam("event_id")).add_columns(
     count_rsvps(RsvpStatus.INTERESTED).label("interested_count"),
     count_rsvps(RsvpStatus.WAITLISTED).label("waitlist_count"),
@@ -129,7 +124,7 @@ def build_summary_fields(
         "address": row.venue_address or row.address,
         "distance_km": round(row.distance_km),
         "club": EventClub(id=row.club_id, name=row.club_name) if row.club_name else None,
-        "cover": build_media_object(settings, row.Media) if row.Media else None,
+        "cover": decode_media_object(settings, row.cover_json) if row.cover_json else None,
         "friend_count": len(row.friend_ids or []),
         "friends_going": [users[user_id] for user_id in get_preview_ids(row) if user_id in users],
     }

@@ -11,7 +11,8 @@ from clasp.galleries.models import GalleryItem, GalleryItemState
 from clasp.galleries.policy import can_add_gallery_items, can_see_gallery_item
 from clasp.galleries.schemas import GalleryPhoto
 from clasp.media.models import MediaKind
-from clasp.media.service import attach_media, delete_media, load_media_objects
+from clasp.media.objects import load_media_objects
+from clasp.media.service import attach_media, delete_media
 from clasp.moderation.audit import load_removal_reasons
 from clasp.pagination import Page, PageRequest, load_time_page
 from clasp.reports.models import TargetType

@@ -17,8 +17,8 @@ from clasp.errors import NotFoundError
 from clasp.media.limits import MAX_VIDEO_BYTES, StorageUnavailableError
 from clasp.media.models import Media, MediaState
 from clasp.media.multipart import FILE_REQUEST_BODY, receive_file
+from clasp.media.objects import build_uploaded_media
 from clasp.media.schemas import UploadedMedia
-from clasp.media.service import build_uploaded_media
 from clasp.media.storage import MediaVariant, get_content_type, get_media_path, is_valid_signature
 from clasp.media.transcoding import enqueue_transcoding
 from clasp.media.uploads import store_upload

@@ -1,64 +1,23 @@
-"""Media operations for other domains: attach, describe, copy, withhold and delete."""
+"""Media operations for other domains: attach, copy, withhold and delete."""
 
 import shutil
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Collection, Sequence
 from functools import partial
 from uuid import UUID, uuid4
 
-from sqlalchemy import Uuid, any_, bindparam, delete, exists, select, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import delete, exists, update
 from sqlalchemy.orm import Session
 
 from clasp.clock import get_current_time
 from clasp.database import run_after_commit
 from clasp.errors import InvalidInputError
 from clasp.media.models import Media, MediaKind, MediaState
-from clasp.media.schemas import MediaObject, UploadedMedia
 from clasp.media.storage import (
-    MediaVariant,
-    build_signed_path,
     get_media_directory,
     remove_media_files,
 )
 from clasp.runtime import get_runtime
-from clasp.settings import Settings
 from clasp.users.models import User, UserStatus
-
-SELECT_MEDIA = select(Media).where(Media.key == any_(bindparam("keys", type_=ARRAY(Uuid))))
-
-
-def build_media_object(settings: Settings, media: Media) -> MediaObject:
-    has_file = media.state is MediaState.READY and media.is_served
-    has_thumbnail = has_file and media.kind is not MediaKind.AUDIO
-    build_path = partial(build_signed_path, settings, media.key)
-    return MediaObject(
-        key=media.key,
-        kind=media.kind,
-        state=media.state,
-        url=build_path(MediaVariant.DISPLAY) if has_file else None,
-        thumbnail_url=build_path(MediaVariant.THUMBNAIL) if has_thumbnail else None,
-        width=media.width,
-        height=media.height,
-        duration_ms=media.duration_ms,
-        waveform=media.waveform if has_file else None,
-    )
-
-
-def build_uploaded_media(settings: Settings, media: Media) -> UploadedMedia:
-    media_object = build_media_object(settings, media)
-    return UploadedMedia(media_key=media.key, failure_code=media.failure_code, **dict(media_object))
-
-
-def load_media_objects(session: Session, keys: Iterable[UUID | None]) -> dict[UUID, MediaObject]:
-    """Sign the media in one statement. The caller has checked that the viewer may see it."""
-    present_keys = [key for key in keys if key is not None]
-    if not present_keys:
-        return {}
-    settings = get_runtime(session).settings
-    return {
-        media.key: build_media_object(settings, media)
-        for media in session.scalars(SELECT_MEDIA, {"keys": present_keys})
-    }
 
 
 def attach_media(

@@ -70,18 +70,18 @@ def compute_file_digest(path: Path) -> str:
         return hashlib.file_digest(file, "sha256").hexdigest()
 
 
-def compute_signature(settings: Settings, key: UUID, variant: MediaVariant, expires: int) -> str:
+def compute_signature(settings: Settings, key: str, variant: MediaVariant, expires: int) -> str:
     return compute_keyed_hash(settings, "media", f"{key}/{variant}/{expires}")[:32]
 
 
 def is_valid_signature(
     settings: Settings, key: UUID, variant: MediaVariant, expires: int, signature: str
 ) -> bool:
-    expected_signature = compute_signature(settings, key, variant, expires)
+    expected_signature = compute_signature(settings, str(key), variant, expires)
     return hmac.compare_digest(expected_signature.encode(), signature.encode())
 
 
-def build_signed_path(settings: Settings, key: UUID, variant: MediaVariant) -> str:
+def build_signed_path(settings: Settings, key: str, variant: MediaVariant) -> str:
     interval_index = int(get_current_time().timestamp()) // SIGNATURE_INTERVAL_SECONDS
     expires = (interval_index + 2) * SIGNATURE_INTERVAL_SECONDS
     signature = compute_signature(settings, key, variant, expires)

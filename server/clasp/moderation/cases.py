@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from clasp.database import inline_constant
 from clasp.errors import NotFoundError
-from clasp.media.service import load_media_objects
+from clasp.media.objects import load_media_objects
 from clasp.moderation.excerpts import get_case_excerpt
 from clasp.moderation.members import load_member_references
 from clasp.moderation.sanctions import check_not_subject

@@ -14,7 +14,7 @@ from clasp.clubs.models import Club, ClubState
 from clasp.errors import ConflictError, NotFoundError
 from clasp.events.models import Event, EventState
 from clasp.galleries.models import GalleryItem, GalleryItemState
-from clasp.media.service import load_media_objects
+from clasp.media.objects import load_media_objects
 from clasp.moderation.decisions import apply_decision
 from clasp.moderation.members import load_member_references
 from clasp.moderation.models import ContentReview

@@ -4,10 +4,11 @@ from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import Text, Uuid, any_, bindparam, delete, exists, func, select
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from clasp.clock import CURRENT_TIME
+from clasp.database import is_in_parameter
 from clasp.jobs import enqueue_job
 from clasp.notifications.models import (
     IS_MESSAGE,
@@ -40,7 +41,7 @@ NEW_VALUES = select(
     CURRENT_TIME.label("created_at"),
     (exists().where(PushDevice.user_id == User.id) & ~IS_MUTED).label("is_push_pending"),
 ).where(
-    User.id == any_(bindparam("recipient_ids", type_=ARRAY(Uuid))),
+    is_in_parameter(User.id, "recipient_ids"),
     User.id.is_distinct_from(ACTOR_ID),
     User.status != UserStatus.DELETED,
     ~is_blocked_between(ACTOR_ID, User.id),

@@ -13,14 +13,15 @@ from clasp.clubs.policy import can_see_club
 from clasp.errors import NotFoundError
 from clasp.events.models import Event
 from clasp.events.policy import can_see_event
-from clasp.media.service import load_media_objects
+from clasp.media.objects import decode_media_object, select_media_json_list
 from clasp.moderation.audit import load_removal_reasons
 from clasp.pagination import TIME_CURSOR, Page, PageRequest
 from clasp.posts.models import Comment, Post, PostLike, PostState
 from clasp.posts.policy import can_see_comment_on_visible_post, can_see_post
 from clasp.posts.schemas import PostDetail
 from clasp.reports.models import TargetType
-from clasp.users.summaries import load_user_summaries
+from clasp.runtime import get_runtime
+from clasp.users.summaries import decode_user_summary, select_summary_json
 from clasp.visibility import VIEWER_ID
 from clasp.visibility.reports import is_hidden_by_reports
 
@@ -52,7 +53,17 @@ IS_LIKED = exists().where(PostLike.post_id == Post.id, PostLike.user_id == VIEWE
 IS_UNDER_REVIEW = (Post.author_id == VIEWER_ID) & is_hidden_by_reports(TargetType.POST, Post.id)
 
 SELECT_VISIBLE_POSTS = select(
-    *Post.__table__.columns,
+    Post.id,
+    Post.author_id,
+    Post.kind,
+    Post.text,
+    Post.audience,
+    Post.club_id,
+    Post.event_id,
+    Post.state,
+    Post.created_at,
+    select_summary_json(Post.author_id).label("author_json"),
+    select_media_json_list(Post.media_keys).label("media_json_list"),
     AUDIENCE_NAME.label("audience_name"),
     LIKE_COUNT.label("like_count"),
     COMMENT_COUNT.label("comment_count"),
@@ -84,38 +95,35 @@ def get_audience_ids(row: PostRow) -> dict[str, Any]:
     return {"club_id": None, "event_id": None} if row.audience_name is None else {}
 
 
-def build_post_details(
-    session: Session, viewer_id: UUID, rows: Sequence[PostRow]
-) -> list[PostDetail]:
-    authors = load_user_summaries(session, viewer_id, (row.author_id for row in rows))
-    media = load_media_objects(session, (key for row in rows for key in row.media_keys))
+def build_post_details(session: Session, rows: Sequence[PostRow]) -> list[PostDetail]:
+    settings = get_runtime(session).settings
+    authors = {
+        author_id: decode_user_summary(settings, author_json)
+        for author_id, author_json in {row.author_id: row.author_json for row in rows}.items()
+    }
     removed_ids = [row.id for row in rows if row.state is PostState.REMOVED]
     removal_reasons = load_removal_reasons(session, TargetType.POST, removed_ids)
     return [
         PostDetail(
             **row._asdict() | get_audience_ids(row),
             author=authors[row.author_id],
-            media=[media[key] for key in row.media_keys if key in media],
+            media=[decode_media_object(settings, media) for media in row.media_json_list or []],
             removal_reason=removal_reasons.get(row.id),
         )
         for row in rows
-        # A block can commit between the statement that selected `rows` and this one.
-        if row.author_id in authors
     ]
 
 
-def build_post_page(
-    session: Session, viewer_id: UUID, rows: Sequence[PostRow], limit: int
-) -> Page[PostDetail]:
+def build_post_page(session: Session, rows: Sequence[PostRow], limit: int) -> Page[PostDetail]:
     page_rows, next_cursor = TIME_CURSOR.split_page(
         rows, limit, lambda row: (row.created_at, row.id)
     )
-    return Page(items=build_post_details(session, viewer_id, page_rows), next_cursor=next_cursor)
+    return Page(items=build_post_details(session, page_rows), next_cursor=next_cursor)
 
 
 def get_post_detail(session: Session, viewer_id: UUID, post_id: UUID) -> PostDetail:
     rows = session.execute(SELECT_POST, {"viewer_id": viewer_id, "post_id": post_id}).all()
-    details = build_post_details(session, viewer_id, rows)
+    details = build_post_details(session, rows)
     if not details:
         raise NotFoundError("Post")
     return details[0]

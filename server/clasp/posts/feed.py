@@ -1,8 +1,8 @@
 """The chronological feed.
 
-The first statement merges the newest post ids of every source (author, club or event) with one
-index-only scan each. The second applies `can_see_post` to the merged ids only, so the predicate's
-cost does not grow with the number of sources.
+One statement merges the newest post ids of every source (author, club or event) with one index-only
+scan each. It applies `can_see_post` to the merged ids only, so the predicate's cost does not grow
+with the number of sources.
 """
 
 from datetime import datetime
@@ -15,15 +15,11 @@ from sqlalchemy import (
     CompoundSelect,
     Select,
     SQLColumnExpression,
-    Uuid,
-    any_,
-    bindparam,
     select,
     true,
     union,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from clasp.clubs.models import ClubMember
@@ -48,7 +44,7 @@ from clasp.visibility import VIEWER_ID
 from clasp.visibility.relationships import is_blocked_between, select_friend_ids
 
 # Extra candidates per batch, so that a few hidden posts do not cost a second batch.
-CANDIDATE_MARGIN = 5
+CANDIDATE_MARGIN = 3
 
 
 class FeedFilter(StrEnum):
@@ -106,10 +102,22 @@ def select_candidates(feed_filter: FeedFilter) -> CompoundSelect[datetime, UUID]
     return candidates.order_by(columns.created_at.desc(), columns.id.desc()).limit(ROW_LIMIT)
 
 
-SELECT_CANDIDATES = {feed_filter: select_candidates(feed_filter) for feed_filter in FeedFilter}
-SELECT_VISIBLE_CANDIDATES = SELECT_VISIBLE_POSTS.where(
-    Post.id == any_(bindparam("post_ids", type_=ARRAY(Uuid)))
-).order_by(*NEWEST_FIRST)
+def select_batch(feed_filter: FeedFilter) -> Select[*tuple[Any, ...]]:
+    """Select one row per candidate. The post's columns are NULL if it is hidden."""
+    candidates = select_candidates(feed_filter).subquery()
+    post = SELECT_VISIBLE_POSTS.where(Post.id == candidates.c.id).lateral()
+    return (
+        select(
+            candidates.c.created_at.label("candidate_time"),
+            candidates.c.id.label("candidate_id"),
+            post,
+        )
+        .outerjoin_from(candidates, post, true())
+        .order_by(candidates.c.created_at.desc(), candidates.c.id.desc())
+    )
+
+
+SELECT_BATCH = {feed_filter: select_batch(feed_filter) for feed_filter in FeedFilter}
 
 
 def list_feed_posts(
@@ -121,13 +129,10 @@ def list_feed_posts(
     batch_size = page.limit + CANDIDATE_MARGIN
     while len(rows) <= page.limit:
         parameters = build_page_parameters(viewer_id, cursor_key, batch_size)
-        candidates = session.execute(SELECT_CANDIDATES[feed_filter], parameters).all()
-        post_ids = [candidate.id for candidate in candidates]
-        rows += session.execute(
-            SELECT_VISIBLE_CANDIDATES, {"viewer_id": viewer_id, "post_ids": post_ids}
-        )
-        if len(candidates) < batch_size:
+        batch = session.execute(SELECT_BATCH[feed_filter], parameters).all()
+        rows += (row for row in batch if row.id is not None)
+        if len(batch) < batch_size:
             break
-        cursor_key = (candidates[-1].created_at, candidates[-1].id)
+        cursor_key = (batch[-1].candidate_time, batch[-1].candidate_id)
         batch_size *= 2
-    return build_post_page(session, viewer_id, rows, page.limit)
+    return build_post_page(session, rows, page.limit)

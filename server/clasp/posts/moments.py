@@ -43,7 +43,7 @@ def list_moments(session: Session, viewer_id: UUID, page: PageRequest) -> Page[M
     parameters = build_page_parameters(viewer_id, decode_newest_first_cursor(page), page.limit + 1)
     rows = session.execute(SELECT_MOMENTS, parameters).all()
     viewed_ids = {row.id for row in rows if row.is_viewed}
-    post_page = build_post_page(session, viewer_id, rows, page.limit)
+    post_page = build_post_page(session, rows, page.limit)
     return Page(
         items=[Moment(**dict(post), is_viewed=post.id in viewed_ids) for post in post_page.items],
         next_cursor=post_page.next_cursor,

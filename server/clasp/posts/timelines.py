@@ -49,7 +49,7 @@ def load_timeline(
 ) -> Page[PostDetail]:
     parameters = build_page_parameters(viewer_id, decode_newest_first_cursor(page), page.limit + 1)
     rows = session.execute(statement, parameters | {"source_id": source_id}).all()
-    return build_post_page(session, viewer_id, rows, page.limit)
+    return build_post_page(session, rows, page.limit)
 
 
 def list_user_posts(

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from clasp.chat.policy import get_send_refusal
 from clasp.errors import NotFoundError
 from clasp.geo import compute_distance_km
-from clasp.media.service import load_media_objects
+from clasp.media.objects import load_media_objects
 from clasp.profiles.schemas import (
     DayOfYear,
     FriendsOverview,

@@ -11,6 +11,7 @@ import socketio
 import structlog
 from pydantic import ValidationError
 from sqlalchemy.orm import Session
+from starlette.types import ASGIApp
 
 from clasp.chat.socket_events import CLIENT_EVENTS, PAYLOAD_LOADERS
 from clasp.errors import ApiError, InvalidInputError, UnavailableError
@@ -61,7 +62,11 @@ class SocketServer:
         self.server.on("disconnect", self.handle_disconnect)
         for event in CLIENT_EVENTS:
             self.server.on(event.name, partial(self.handle_client_event, event))
-        self.asgi_app = socketio.ASGIApp(self.server)
+
+    def wrap_app(self, app: ASGIApp) -> ASGIApp:
+        """Return an application that serves /socket.io and passes other paths to `app`."""
+        socket_app: ASGIApp = socketio.ASGIApp(self.server, other_asgi_app=app)
+        return socket_app
 
     @asynccontextmanager
     async def listen_for_events(self) -> AsyncIterator[None]:
@@ -131,7 +136,7 @@ class SocketServer:
         if event.name == ACCESS_CHANGED_EVENT:
             await self.disconnect_revoked_sockets(socket_ids)
         elif load_payload := PAYLOAD_LOADERS.get(event.name):
-            content = await self.runtime.run_transaction(
+            content = await self.runtime.run_read(
                 lambda session: load_payload(session, event.payload)
             )
             if content is not None:

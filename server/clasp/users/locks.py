@@ -1,16 +1,16 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from clasp.database import is_in_parameter
 from clasp.users.models import User
 
 # FOR NO KEY UPDATE leaves foreign key checks unblocked; the order prevents deadlocks.
 LOCK_USERS = (
     select(User.id)
-    .where(User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))))
+    .where(is_in_parameter(User.id, "user_ids"))
     .order_by(User.id)
     .with_for_update(key_share=True)
 )

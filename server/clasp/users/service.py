@@ -7,7 +7,8 @@ from sqlalchemy.orm import Session
 from clasp.clock import get_current_time
 from clasp.errors import ConflictError, InvalidInputError
 from clasp.geo import snap_to_grid
-from clasp.media.service import load_media_objects, replace_images
+from clasp.media.objects import load_media_objects
+from clasp.media.service import replace_images
 from clasp.reports.targets import track_content_change
 from clasp.users.models import User
 from clasp.users.presets import PRESET_MESSAGE_POLICY, PRESET_VISIBILITY

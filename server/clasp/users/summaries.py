@@ -1,31 +1,51 @@
 """Loads members as other members see them in lists."""
 
 from collections.abc import Iterable, Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import JSON, ScalarSelect, bindparam, func, select
 from sqlalchemy.orm import Session
 
+from clasp.database import is_in_parameter
 from clasp.errors import NotFoundError
-from clasp.media.models import Media
-from clasp.media.service import build_media_object
+from clasp.media.objects import decode_media_object, select_media_json
 from clasp.pagination import Page
 from clasp.runtime import get_runtime
+from clasp.settings import Settings
 from clasp.users.models import ProfileField, User
 from clasp.users.schemas import UserSummary
-from clasp.visibility import VIEWER_ID
-from clasp.visibility.users import can_see_field, can_see_user
+from clasp.visibility import VIEWER_ID, IdExpression
+from clasp.visibility.fields import mask_field
+from clasp.visibility.users import can_see_user
 
-SELECT_SUMMARIES = (
-    select(User.id, User.display_name, User.is_member, User.verification_rank, Media)
-    .select_from(User)
-    .outerjoin(
-        Media, (Media.key == User.photo_keys[1]) & can_see_field(VIEWER_ID, ProfileField.PHOTOS)
-    )
-    .where(User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))), can_see_user(VIEWER_ID))
+SUMMARY_JSON = func.json_build_array(
+    User.id,
+    User.display_name,
+    User.is_member,
+    User.verification_rank,
+    mask_field(VIEWER_ID, ProfileField.PHOTOS, select_media_json(User.photo_keys[1])),
+    type_=JSON,
 )
+SELECT_SUMMARY_JSON = select(SUMMARY_JSON).where(can_see_user(VIEWER_ID))
+SELECT_SUMMARIES = SELECT_SUMMARY_JSON.where(is_in_parameter(User.id, "user_ids"))
 SELECT_VISIBLE_USER = select(User).where(User.id == bindparam("user_id"), can_see_user(VIEWER_ID))
+
+
+def select_summary_json(user_id: IdExpression) -> ScalarSelect[Any]:
+    """Select the argument of `decode_user_summary`, or NULL if the viewer may not see the user."""
+    return SELECT_SUMMARY_JSON.where(User.id == user_id).correlate_except(User).scalar_subquery()
+
+
+def decode_user_summary(settings: Settings, summary_json: list[Any]) -> UserSummary:
+    user_id, display_name, is_member, verification_rank, photo_json = summary_json
+    return UserSummary(
+        id=user_id,
+        display_name=display_name,
+        is_member=is_member,
+        verification_rank=verification_rank,
+        photo=decode_media_object(settings, photo_json) if photo_json else None,
+    )
 
 
 def load_user_summaries(
@@ -37,16 +57,8 @@ def load_user_summaries(
         return {}
     settings = get_runtime(session).settings
     rows = session.execute(SELECT_SUMMARIES, {"viewer_id": viewer_id, "user_ids": distinct_ids})
-    return {
-        user_id: UserSummary(
-            id=user_id,
-            display_name=display_name,
-            is_member=is_member,
-            verification_rank=verification_rank,
-            photo=build_media_object(settings, photo) if photo else None,
-        )
-        for user_id, display_name, is_member, verification_rank, photo in rows
-    }
+    summaries = (decode_user_summary(settings, summary_json) for (summary_json,) in rows)
+    return {summary.id: summary for summary in summaries}
 
 
 def load_summary_page(

@@ -7,7 +7,8 @@ from sqlalchemy.orm import Session
 
 from clasp.database import inline_constant
 from clasp.errors import NotFoundError
-from clasp.media.service import delete_media, load_media_objects
+from clasp.media.objects import load_media_objects
+from clasp.media.service import delete_media
 from clasp.moderation.audit import record_action
 from clasp.moderation.models import ActionKind
 from clasp.moderation.sanctions import check_not_subject

@@ -6,7 +6,8 @@ from uuid import UUID
 import pytest
 
 from clasp.media.models import Media
-from clasp.media.service import build_media_object, copy_media, delete_media, set_media_served
+from clasp.media.objects import build_media_object
+from clasp.media.service import copy_media, delete_media, set_media_served
 from tests.support.media import encode_video, encode_voice, upload_file
 
 
