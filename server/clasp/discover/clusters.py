@@ -1,5 +1,6 @@
 """Counts the members whom a viewer may see in each cell of the map."""
 
+from contextlib import nullcontext
 from functools import cache
 from uuid import UUID
 
@@ -102,17 +103,14 @@ def list_clusters(session: Session, viewer: User, search: ClusterSearch) -> list
     check_filters_allowed(viewer, search)
     level = map_grid.choose_level(search)
     filter_parameters = get_filter_parameters(search)
-    if filter_parameters:
-        plan_for_filter_values(session)
-    rows = session.execute(
-        select_cell_counts(frozenset(filter_parameters)),
-        {
-            **filter_parameters,
-            **dict(map_grid.expand_to_whole_cells(search, level)),
-            "viewer_id": viewer.id,
-            "row_height": map_grid.get_row_height(level),
-        },
-    )
+    parameters = {
+        **filter_parameters,
+        **dict(map_grid.expand_to_whole_cells(search, level)),
+        "viewer_id": viewer.id,
+        "row_height": map_grid.get_row_height(level),
+    }
+    with plan_for_filter_values(session) if filter_parameters else nullcontext():
+        rows = session.execute(select_cell_counts(frozenset(filter_parameters)), parameters).all()
     counts = {MapCell(level, int(row), int(column)): count for row, column, count in rows}
     return [
         PeopleCluster(id=cell.id, lat=cell.center_lat, lng=cell.center_lng, count=count)

@@ -1,3 +1,8 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import cast
+
+import psycopg
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
@@ -14,6 +19,11 @@ APPLY_SETTINGS = select(
 )
 
 
-def plan_for_filter_values(session: Session) -> None:
-    """Prepare for a statement that filters all members. Lasts until the transaction ends."""
-    session.execute(APPLY_SETTINGS)
+@contextmanager
+def plan_for_filter_values(session: Session) -> Iterator[None]:
+    """Apply PLANNER_SETTINGS to the statements in the block, which filter all members."""
+    # The settings last for a transaction, and the session of a GET request opens none.
+    connection = cast(psycopg.Connection, session.connection().connection.driver_connection)
+    with connection.transaction():
+        session.execute(APPLY_SETTINGS)
+        yield

@@ -60,9 +60,9 @@ def find_residents(
     has_reached_radius = len(matches) < len(rows)
     if has_reached_radius or len(matches) == row_limit:
         return matches
-    plan_for_filter_values(session)
     statement = statements.select_by_filters(filter_names, is_in_cluster=is_in_cluster)
-    return session.execute(statement, parameters).all()
+    with plan_for_filter_values(session):
+        return session.execute(statement, parameters).all()
 
 
 def load_people_page(
