@@ -11,7 +11,7 @@ from clasp.clubs.models import ClubBan, ClubJoinRequest, ClubMember, ClubRole
 from clasp.clubs.policy import can_see_club_member
 from clasp.clubs.schemas import ClubMemberEntry
 from clasp.pagination import CursorCodec, Page, PageRequest, load_time_page
-from clasp.search import contains_text
+from clasp.search import contains_normalized_text
 from clasp.users.models import User
 from clasp.users.schemas import UserSummary
 from clasp.users.summaries import load_summary_page, load_user_summaries
@@ -30,7 +30,7 @@ SELECT_MEMBERS = (
     .where(
         ClubMember.club_id == CLUB_ID,
         can_see_club_member(VIEWER_ID, CLUB_ID),
-        or_(QUERY == "", contains_text(User.display_name, QUERY)),
+        or_(QUERY == "", contains_normalized_text(User.normalized_name, QUERY)),
         tuple_(*SORT_KEY)
         > tuple_(
             bindparam("cursor_role", type_=ClubMember.role.type),

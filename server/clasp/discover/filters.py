@@ -13,12 +13,12 @@ from sqlalchemy import (
     cast,
     exists,
     func,
-    select,
 )
 
 from clasp.clock import get_current_time
 from clasp.discover.schemas import PeopleFilters
 from clasp.errors import MembershipRequiredError
+from clasp.search import contains_normalized_text
 from clasp.users.models import ProfileField, User, UserActivity
 from clasp.visibility import VIEWER_ID
 from clasp.visibility.fields import RECENT_WINDOW
@@ -36,8 +36,6 @@ PAID_FILTER_NAMES = {
     "has_active_trip",
 }
 QUERY = bindparam("query", type_=Text)
-# A subquery, which a generic plan evaluates once and not for each row.
-NAME_PATTERN = select(func.contains_pattern(QUERY)).scalar_subquery()
 # Computed in Python, so that PostgreSQL compares each row with a constant.
 TODAY = bindparam("today", callable_=lambda: get_current_time().date(), type_=Date)
 RECENT_TIME = bindparam(
@@ -66,7 +64,7 @@ FILTER_CONDITIONS: dict[str, tuple[ColumnElement[bool], ProfileField | None]] = 
     "min_age": (is_age_at_least(bindparam("min_age", type_=Integer)), ProfileField.AGE),
     "max_age": (~is_age_at_least(bindparam("max_age", type_=Integer) + 1), ProfileField.AGE),
     "kink_ids": (User.kink_ids.overlap(bindparam("kink_ids")), ProfileField.KINKS),
-    "query": (User.normalized_name.like(NAME_PATTERN), None),
+    "query": (contains_normalized_text(User.normalized_name, QUERY), None),
     "is_recently_active": (IS_RECENTLY_ACTIVE, ProfileField.LAST_ACTIVE),
 }
 

@@ -10,7 +10,7 @@ from clasp.clock import CURRENT_TIME
 from clasp.database import inline_constant
 from clasp.discover.map_grid import is_in_bounds
 from clasp.discover.schemas import CityLabel, EventPin, MapBounds
-from clasp.events.models import Event, EventState
+from clasp.events.models import MAX_EVENT_DURATION, Event, EventState
 from clasp.events.policy import can_see_event
 from clasp.venues.models import Venue
 from clasp.venues.policy import is_venue_listed
@@ -22,6 +22,8 @@ MAX_PIN_COUNT = 200
 SELECT_EVENTS = (
     select(Event)
     .where(Event.state == inline_constant(EventState.PUBLISHED), Event.end_at > CURRENT_TIME)
+    # Implied by the condition on end_at, but lets the index on start_at skip past events.
+    .where(Event.start_at >= CURRENT_TIME - MAX_EVENT_DURATION)
     .where(is_in_bounds(Event.lat, Event.lng), can_see_event(VIEWER_ID))
     .order_by(Event.start_at, Event.id)
     .limit(MAX_PIN_COUNT)

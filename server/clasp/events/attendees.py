@@ -13,7 +13,6 @@ from clasp.events.models import EventBan, Rsvp, RsvpStatus
 from clasp.events.policy import can_see_attendance
 from clasp.events.schemas import Attendee, AttendeePage
 from clasp.pagination import TIME_CURSOR, CursorCodec, Page, PageRequest, load_time_page
-from clasp.search import normalize_text
 from clasp.users.models import User
 from clasp.users.schemas import UserSummary
 from clasp.users.summaries import load_summary_page, load_user_summaries
@@ -46,7 +45,7 @@ COUNT_ATTENDEES = {
 }
 
 # A sort key ends in the user's id. Friends come first, then names; a waitlist is first-come.
-NAME_SORT_KEY = (~IS_FRIEND, normalize_text(User.display_name), User.id)
+NAME_SORT_KEY = (~IS_FRIEND, User.normalized_name, User.id)
 WAITLIST_SORT_KEY = (Rsvp.updated_at, User.id)
 NAME_CURSOR = CursorCodec(tuple[bool, Annotated[str, Field(pattern=r"^[^\x00]*$")], UUID])
 

@@ -32,7 +32,7 @@ from clasp.events.schemas import EventDay, EventFilters, EventScope, EventSummar
 from clasp.events.summaries import FRIEND_IDS_GOING, load_event_summaries
 from clasp.geo import compute_distance_km
 from clasp.pagination import TIME_CURSOR, Page, PageRequest
-from clasp.search import contains_text
+from clasp.search import contains_normalized_text
 from clasp.users.models import User
 from clasp.venues.models import Venue
 from clasp.venues.policy import is_venue_listed
@@ -73,10 +73,12 @@ FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
     "club_id": Event.club_id == bindparam("club_id"),
     "venue_id": Event.venue_id == bindparam("venue_id"),
     "query": or_(
-        contains_text(Event.title, QUERY),
-        contains_text(Event.city, QUERY),
+        contains_normalized_text(Event.normalized_title, QUERY),
+        contains_normalized_text(Event.normalized_city, QUERY),
         Event.venue_id.in_(
-            select(Venue.id).where(contains_text(Venue.name, QUERY), is_venue_listed())
+            select(Venue.id).where(
+                contains_normalized_text(Venue.normalized_name, QUERY), is_venue_listed()
+            )
         ),
     ),
 }

@@ -49,6 +49,9 @@ class Event(Base):
     is_club_only: Mapped[bool] = mapped_column(default=False)
     type: Mapped[EventType]
     title: Mapped[str]
+    normalized_title: Mapped[str] = mapped_column(
+        Computed("normalize_text(title)", persisted=True), deferred=True
+    )
     description: Mapped[str] = mapped_column(default="")
     dress_code: Mapped[str] = mapped_column(default="")
     start_at: Mapped[datetime]
@@ -65,6 +68,9 @@ class Event(Base):
     # Describes the map pin of an event without a venue.
     address: Mapped[str] = mapped_column(server_default="")
     city: Mapped[str] = mapped_column(server_default="")
+    normalized_city: Mapped[str] = mapped_column(
+        Computed("normalize_text(city)", persisted=True), deferred=True
+    )
     lat: Mapped[float]
     lng: Mapped[float]
     cover_key: Mapped[UUID | None] = mapped_column(

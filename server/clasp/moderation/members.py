@@ -3,9 +3,10 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import and_, func, select
 from sqlalchemy.orm import Session
 
+from clasp.database import inline_constant
 from clasp.errors import ConflictError, NotFoundError
 from clasp.moderation.audit import record_action
 from clasp.moderation.models import ActionKind, AppealStatus
@@ -19,7 +20,7 @@ from clasp.moderation.schemas import MemberRecord, MemberReference
 from clasp.pagination import Page, PageRequest, load_time_page
 from clasp.reports.models import TargetType
 from clasp.schemas import normalize_email
-from clasp.search import contains_ngrams, contains_text
+from clasp.search import contains_ngrams
 from clasp.users.models import User, UserStatus
 
 
@@ -32,13 +33,16 @@ def load_member_references(
 
 def search_members(session: Session, query: str, paging: PageRequest) -> Page[MemberRecord]:
     """Match a part of the name or the whole address. An empty `query` lists suspended members."""
-    has_name = contains_text(User.display_name, query) & contains_ngrams(
-        User.normalized_name, query
-    )
+    has_address = User.email == normalize_email(query)
     is_match = (
-        or_(has_name, User.email == normalize_email(query))
+        and_(
+            # A plain pattern lets the planner estimate how many names match.
+            User.normalized_name.like(func.contains_pattern(query)) | has_address,
+            # The indexes answer this clause exactly, so no row's n-grams are computed again.
+            contains_ngrams(User.normalized_name, query) | has_address,
+        )
         if query
-        else User.status == UserStatus.SUSPENDED
+        else User.status == inline_constant(UserStatus.SUSPENDED)
     )
     statement = select(User).where(
         is_match, User.status != UserStatus.DELETED, User.profile_completed_at.is_not(None)

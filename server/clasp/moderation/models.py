@@ -7,7 +7,9 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from clasp.clubs.models import Club
 from clasp.database import Base, CreationTime, UuidPrimaryKey
+from clasp.events.models import Event
 from clasp.galleries.models import GalleryItem
 from clasp.posts.models import Comment
 from clasp.reports.models import ReportReason, TargetType
@@ -93,6 +95,9 @@ class ContentReview(Base):
 # Content review pages through these large tables by age, across all authors.
 Index(None, Comment.created_at, Comment.id)
 Index(None, GalleryItem.created_at, GalleryItem.id)
+Index(None, Club.content_changed_at, Club.id)
+Index(None, Event.content_changed_at, Event.id)
 Index(None, User.content_changed_at, User.id)
 # Member look-up lists the newest accounts first.
 Index(None, User.created_at, User.id)
+Index("ix_users_suspended", User.created_at, User.id, postgresql_where=text("status = 'suspended'"))

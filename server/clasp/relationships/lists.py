@@ -12,7 +12,7 @@ from clasp.errors import NotFoundError
 from clasp.pagination import TIME_CURSOR, CursorCodec, Page, PageRequest
 from clasp.relationships import connections
 from clasp.relationships.connections import SUBJECT_ID, DatedConnections
-from clasp.search import contains_text, normalize_text
+from clasp.search import contains_normalized_text
 from clasp.users.models import ProfileField, User
 from clasp.users.schemas import UserSummary
 from clasp.users.summaries import load_summary_page
@@ -24,12 +24,12 @@ FIRST_NAME_KEY = ("", UUID(int=0))
 FIRST_TIME_KEY = (datetime.max.replace(tzinfo=UTC), UUID(int=0))
 
 QUERY = bindparam("query", type_=Text)
-MATCHES_QUERY = or_(QUERY == "", contains_text(User.display_name, QUERY))
+MATCHES_QUERY = or_(QUERY == "", contains_normalized_text(User.normalized_name, QUERY))
 CURSOR_ID = bindparam("cursor_id", type_=Uuid)
 
 
 def select_name_page(friends: Select[UUID]) -> Select[UUID, str]:
-    sort_name = normalize_text(User.display_name)
+    sort_name = User.normalized_name
     cursor = tuple_(bindparam("cursor_value", type_=Text), CURSOR_ID)
     return (
         friends.with_only_columns(User.id, sort_name)

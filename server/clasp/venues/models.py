@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import Computed, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clasp.database import Base, CreationTime, UuidPrimaryKey
@@ -25,6 +25,9 @@ class Venue(Base):
     id: Mapped[UuidPrimaryKey]
     kind: Mapped[VenueKind]
     name: Mapped[str]
+    normalized_name: Mapped[str] = mapped_column(
+        Computed("normalize_text(name)", persisted=True), deferred=True
+    )
     description: Mapped[str] = mapped_column(default="")
     address: Mapped[str] = mapped_column(default="")
     opening_hours: Mapped[str] = mapped_column(default="")
@@ -32,6 +35,9 @@ class Venue(Base):
     # The name and the time zone of the nearest city.
     city: Mapped[str] = mapped_column(default="")
     time_zone: Mapped[str] = mapped_column(default="UTC")
+    normalized_city: Mapped[str] = mapped_column(
+        Computed("normalize_text(city)", persisted=True), deferred=True
+    )
     lat: Mapped[float]
     lng: Mapped[float]
     state: Mapped[VenueState]

@@ -14,7 +14,7 @@ from clasp.moderation.audit import load_removal_reasons
 from clasp.pagination import Page, PageRequest
 from clasp.rate_limits.service import RateLimit, consume_rate_limit
 from clasp.reports.models import TargetType
-from clasp.search import contains_text
+from clasp.search import contains_normalized_text
 from clasp.users.models import User
 from clasp.venues.models import Venue, VenueState
 from clasp.venues.policy import can_see_venue, is_venue_listed
@@ -43,7 +43,8 @@ def list_venues(
         statement = statement.where(Venue.kind == search.kind)
     if search.query:
         statement = statement.where(
-            contains_text(Venue.name, search.query) | contains_text(Venue.city, search.query)
+            contains_normalized_text(Venue.normalized_name, search.query)
+            | contains_normalized_text(Venue.normalized_city, search.query)
         )
     if paging.cursor:
         last_key = DISTANCE_CURSOR.decode_cursor(paging.cursor)

@@ -159,6 +159,12 @@ def test_event_pins_are_upcoming_published_events_in_the_bounds(alice):
     assert list_event_titles(alice) == ["Upcoming"]
 
 
+def test_running_event_has_a_pin(alice):
+    insert_event(alice, "Running", start_offset_days=-0.1)
+
+    assert list_event_titles(alice) == ["Running"]
+
+
 def test_event_of_a_blocked_organiser_has_no_pin(alice, bob):
     insert_event(bob, "Party")
     insert_block(alice, bob)
