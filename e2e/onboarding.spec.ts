@@ -65,3 +65,17 @@ test('a failed age check blocks the account', async ({page}) => {
 
   await expect(page.getByText("We couldn't confirm your age")).toBeVisible();
 });
+
+test('a refused step says so beside the button in a low window', async ({
+  page,
+}) => {
+  const account = await createAccount();
+  await finishAgeCheck(account);
+  await page.setViewportSize({width: 320, height: 480});
+  await openApp(page, account);
+  await page.getByLabel('Display name').fill('Sam');
+
+  await getButton(page, 'Continue').click();
+
+  await expect(page.getByText('Something above needs')).toBeInViewport();
+});

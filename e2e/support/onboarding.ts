@@ -15,9 +15,9 @@ export const fillBasics = async (
   birthYear = 1990,
 ) => {
   await page.getByLabel('Display name').fill(name);
-  await page.getByPlaceholder('Day').fill('1');
-  await page.getByPlaceholder('Month').fill('1');
-  await page.getByPlaceholder('Year').fill(String(birthYear));
+  await page.getByLabel('Day', {exact: true}).fill('1');
+  await page.getByLabel('Month', {exact: true}).fill('1');
+  await page.getByLabel('Year', {exact: true}).fill(String(birthYear));
   await getButton(page, /^Home city/).click();
   await page.getByLabel('Search for a city').fill('berl');
   await getButton(page, /^Berlin/)

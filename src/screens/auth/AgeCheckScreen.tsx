@@ -50,7 +50,7 @@ const AgeCheckScreen = () => {
         layout="fixed"
         title={t('ageCheck.title')}
         onBack={closeProvider}
-        footer={<WaitingIndicator />}>
+        footer={<WaitingIndicator hasStarted />}>
         <WebPage url={handOff.data.url} title={t('ageCheck.title')} />
       </Screen>
     );
@@ -80,7 +80,7 @@ const AgeCheckScreen = () => {
       {...header}
       footer={
         <>
-          <WaitingIndicator />
+          <WaitingIndicator hasStarted={false} />
           <Button label={t('ageCheck.start')} {...startProps} />
         </>
       }>

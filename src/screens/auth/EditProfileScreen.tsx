@@ -8,6 +8,8 @@ import {showToast} from '../../components/feedback/toast';
 import {Screen} from '../../components/layout/Screen';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useGoBack} from '../../hooks/useGoBack';
+import {usePlatform} from '../../services/context';
+import {ErrorSummary} from './components/ErrorSummary';
 import {KinksField} from './components/KinksField';
 import {PhotosField} from './components/PhotosField';
 import {BasicFields, BioField} from './components/ProfileFields';
@@ -23,6 +25,7 @@ const validationSchema = basicsSchema.concat(bioSchema);
 const EditProfileScreen = () => {
   const {t} = useTranslation(['auth', 'common']);
   const me = useMe();
+  const {device} = usePlatform();
   const goBack = useGoBack();
   const updateProfile = useUpdateProfile();
   const [isUploading, setIsUploading] = useState(false);
@@ -33,6 +36,7 @@ const EditProfileScreen = () => {
     onSubmit: async values =>
       updateProfile.mutate(toProfileFields(values), {
         onSuccess: () => {
+          device.triggerHaptic?.('success');
           allowLeaving();
           showToast(t('profile.saved'));
           goBack();
@@ -43,10 +47,6 @@ const EditProfileScreen = () => {
   const losesVerification =
     me.verificationRank > 0 &&
     !formik.values.photos.some(photo => me.photoKeys.includes(photo.key));
-  // The field with the error may be scrolled out of view.
-  const firstError = Object.values(formik.errors).find(
-    error => typeof error === 'string',
-  );
 
   return (
     <FormikProvider value={formik}>
@@ -54,9 +54,7 @@ const EditProfileScreen = () => {
         title={t('profile.editTitle')}
         footer={
           <>
-            {formik.submitCount > 0 && firstError && (
-              <Notice tone="danger" body={firstError} />
-            )}
+            <ErrorSummary />
             <Button
               label={t('common:actions.save')}
               isLoading={updateProfile.isPending || isUploading}

@@ -1,6 +1,8 @@
 import {FormikProvider, useFormik} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Animated, {FadeIn} from 'react-native-reanimated';
 import {object} from 'yup';
 import {useCompleteProfile, useMe} from '../../api/me';
 import {Button} from '../../components/buttons/Button';
@@ -11,7 +13,10 @@ import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/Text';
 import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {getCurrentLanguage} from '../../i18n';
+import {usePlatform} from '../../services/context';
+import {spacing} from '../../theme';
 import {AccountMenu} from './components/AccountMenu';
+import {ErrorSummary} from './components/ErrorSummary';
 import {LanguageField} from './components/LanguageField';
 import {PhotosField} from './components/PhotosField';
 import {
@@ -36,10 +41,12 @@ const STEP_SCHEMAS = {
 };
 type Step = keyof typeof STEP_SCHEMAS;
 const STEPS = Object.keys(STEP_SCHEMAS) as Step[];
+const STEP_TRANSITION = FadeIn.duration(250);
 
 const OnboardingScreen = () => {
   const {t} = useTranslation(['auth', 'common']);
   const me = useMe();
+  const {device} = usePlatform();
   const completeProfile = useCompleteProfile();
   const [step, setStep] = useState<Step>('basics');
   const [isUploading, setIsUploading] = useState(false);
@@ -54,24 +61,31 @@ const OnboardingScreen = () => {
       sensitiveDataConsent: false,
     },
     validationSchema: STEP_SCHEMAS[step],
-    onSubmit: async (values, {resetForm}) => {
+    onSubmit: async values => {
       if (nextStep) {
-        // Keeps the values and hides the next step's errors until it is submitted.
-        resetForm({values});
-        setStep(nextStep);
+        openStep(nextStep);
       } else if (values.privacyPreset) {
-        completeProfile.mutate({
-          ...toProfileFields(values),
-          language: getCurrentLanguage(),
-          privacyPreset: values.privacyPreset,
-          rulesAccepted: true,
-          sensitiveDataConsent: true,
-        });
+        completeProfile.mutate(
+          {
+            ...toProfileFields(values),
+            language: getCurrentLanguage(),
+            privacyPreset: values.privacyPreset,
+            rulesAccepted: true,
+            sensitiveDataConsent: true,
+          },
+          {onSuccess: () => device.triggerHaptic?.('success')},
+        );
       }
     },
   });
 
-  const goToPreviousStep = previousStep && (() => setStep(previousStep));
+  const openStep = (newStep: Step): void => {
+    // Keeps the values and hides the errors until `newStep` is submitted.
+    formik.resetForm({values: formik.values});
+    setStep(newStep);
+  };
+
+  const goToPreviousStep = previousStep && (() => openStep(previousStep));
   useAndroidBack(goToPreviousStep);
 
   const {kinkIds} = formik.values;
@@ -99,43 +113,50 @@ const OnboardingScreen = () => {
         }
         actions={<AccountMenu />}
         footer={
-          <Button
-            label={submitLabels[step]}
-            isLoading={completeProfile.isPending || isUploading}
-            onPress={formik.submitForm}
-          />
+          <>
+            <ErrorSummary />
+            <Button
+              label={submitLabels[step]}
+              isLoading={completeProfile.isPending || isUploading}
+              onPress={formik.submitForm}
+            />
+          </>
         }>
         <StepProgress
           label={stepLabel}
           completedCount={stepIndex + 1}
           stepCount={STEPS.length}
         />
-        <Intro
-          title={t(`setup.${step}.title`)}
-          body={t(`setup.${step}.body`)}
-        />
-        {step === 'basics' && (
-          <>
-            <BasicFields />
-            <LanguageField />
-          </>
-        )}
-        {step === 'photos' && (
-          <>
-            <PhotosField onUploadingChange={setIsUploading} />
-            <BioField />
-          </>
-        )}
-        {step === 'kinks' && (
-          <KinkPicker
-            selectedIds={kinkIds}
-            onChange={ids => formik.setFieldValue('kinkIds', ids)}
+        <Animated.View entering={STEP_TRANSITION} style={styles.step}>
+          <Intro
+            title={t(`setup.${step}.title`)}
+            body={t(`setup.${step}.body`)}
           />
-        )}
-        {step === 'privacy' && <PrivacyStep />}
+          {step === 'basics' && (
+            <>
+              <BasicFields />
+              <LanguageField />
+            </>
+          )}
+          {step === 'photos' && (
+            <>
+              <PhotosField onUploadingChange={setIsUploading} />
+              <BioField />
+            </>
+          )}
+          {step === 'kinks' && (
+            <KinkPicker
+              selectedIds={kinkIds}
+              onChange={ids => formik.setFieldValue('kinkIds', ids)}
+            />
+          )}
+          {step === 'privacy' && <PrivacyStep />}
+        </Animated.View>
       </Screen>
     </FormikProvider>
   );
 };
+
+const styles = StyleSheet.create({step: {gap: spacing.lg}});
 
 export default OnboardingScreen;

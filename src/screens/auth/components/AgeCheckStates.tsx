@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Building from 'lucide-react-native/icons/building';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import {useTranslation} from 'react-i18next';
@@ -9,6 +10,7 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useSignOut} from '../../../api/auth';
 import {Button} from '../../../components/buttons/Button';
 import {EmptyState} from '../../../components/feedback/EmptyState';
+import {Icon} from '../../../components/Icon';
 import {IconTile} from '../../../components/layout/IconTile';
 import {Intro} from '../../../components/layout/Intro';
 import {ListRow} from '../../../components/layout/ListRow';
@@ -42,13 +44,21 @@ export const AgeCheckIntro = () => {
   );
 };
 
-export const WaitingIndicator = () => {
+export const WaitingIndicator = ({hasStarted}: {hasStarted: boolean}) => {
   const {t} = useTranslation('auth');
   const {colors} = useTheme();
   return (
     <Row gap="sm" style={styles.waiting}>
-      <ActivityIndicator aria-hidden color={colors.brand} />
-      <Text variant="caption" weight="semibold" color="textMuted">
+      {hasStarted ? (
+        <ActivityIndicator aria-hidden color={colors.brand} />
+      ) : (
+        <Icon icon={Hourglass} size={16} color="textMuted" />
+      )}
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="textMuted"
+        style={styles.waitingLabel}>
         {t('ageCheck.waiting')}
       </Text>
     </Row>
@@ -86,4 +96,5 @@ export const AgeCheckFailure = () => {
 const styles = StyleSheet.create({
   intro: {paddingTop: spacing.xl},
   waiting: {justifyContent: 'center', paddingVertical: spacing.xs},
+  waitingLabel: {flexShrink: 1},
 });

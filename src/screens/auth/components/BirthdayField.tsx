@@ -1,7 +1,7 @@
 import {useField} from 'formik';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TextInput} from 'react-native';
+import {StyleSheet, type TextInput} from 'react-native';
 import {Field} from '../../../components/inputs/Field';
 import {TextField} from '../../../components/inputs/TextField';
 import {Column, Row} from '../../../components/layout/Stack';
@@ -23,13 +23,14 @@ export const BirthdayField = () => {
     <Field label={t('profile.birthday')} error={touched ? error : undefined}>
       <Row gap="sm">
         {PARTS.map(({name, length}, index) => (
-          <Column key={name} isFlexible>
+          <Column key={name} isFlexible style={name === 'year' && styles.year}>
             <TextField
               ref={input => {
                 inputs.current[index] = input;
               }}
               label={t(`profile.${name}`)}
               isLabelHidden
+              placeholder={t(`profile.datePlaceholders.${name}`)}
               value={value[name]}
               inputMode="numeric"
               hint={t(`profile.${name}`)}
@@ -48,3 +49,5 @@ export const BirthdayField = () => {
     </Field>
   );
 };
+
+const styles = StyleSheet.create({year: {flex: 1.5}});

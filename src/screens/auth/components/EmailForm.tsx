@@ -13,15 +13,21 @@ const validationSchema = object({email: emailSchema});
 
 interface EmailFormProps {
   label: string;
+  initialEmail?: string;
   delivery: CodeDelivery;
   /** Called when a code is on its way, or the member already has one. */
   onContinue: (email: string) => void;
 }
 
-export const EmailForm = ({label, delivery, onContinue}: EmailFormProps) => {
+export const EmailForm = ({
+  label,
+  initialEmail = '',
+  delivery,
+  onContinue,
+}: EmailFormProps) => {
   const {t} = useTranslation(['auth', 'common']);
   const formik = useFormik({
-    initialValues: {email: ''},
+    initialValues: {email: initialEmail},
     validationSchema,
     onSubmit: async ({email}) =>
       delivery.sendCode(email.trim(), () => onContinue(email.trim())),

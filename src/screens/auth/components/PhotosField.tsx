@@ -34,13 +34,14 @@ const PhotoTile = ({photo, index, onMakeMain, onRemove}: PhotoTileProps) => {
     <View style={styles.tile}>
       <Touchable
         aria-label={t('profile.makeMainPhoto', {number})}
+        haptic="selection"
         onPress={onMakeMain}
         style={StyleSheet.absoluteFill}>
         <MediaImage media={photo} style={StyleSheet.absoluteFill} />
       </Touchable>
       {index === 0 && (
         <View style={styles.mainTag}>
-          <Text variant="small" color="onMedia">
+          <Text variant="small" color="onMedia" maxFontSizeMultiplier={1.3}>
             {t('profile.mainPhoto')}
           </Text>
         </View>
