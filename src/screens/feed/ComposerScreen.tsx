@@ -36,6 +36,7 @@ const ComposerScreen = ({route}: ScreenProps<'Composer'>) => {
   const goBack = useGoBack();
   const composer = useComposer('post', getDefaultTarget(route.params));
   const {draft, updateDraft} = composer;
+  const hasAttachments = draft.attachments.length > 0;
 
   const closeKeepingDraft = () => {
     if (composer.hasContent) {
@@ -78,6 +79,7 @@ const ComposerScreen = ({route}: ScreenProps<'Composer'>) => {
           {composer.errorMessage && (
             <Notice tone="danger" body={composer.errorMessage} />
           )}
+          <DraftLength length={composer.textLength} />
           <ComposerToolbar composer={composer} />
         </>
       }>
@@ -92,20 +94,17 @@ const ComposerScreen = ({route}: ScreenProps<'Composer'>) => {
           />
         </Column>
       </Row>
-      <Column gap="xs">
-        <ThemedTextInput
-          autoFocus
-          multiline
-          readOnly={composer.isPublishing}
-          aria-label={t('composer.placeholder')}
-          placeholder={t('composer.placeholder')}
-          value={draft.text}
-          onChangeText={text => updateDraft({text})}
-          style={styles.input}
-        />
-        <DraftLength length={composer.textLength} />
-      </Column>
-      {draft.attachments.length > 0 && <AttachmentStrip composer={composer} />}
+      <ThemedTextInput
+        autoFocus
+        multiline
+        readOnly={composer.isPublishing}
+        aria-label={t('composer.placeholder')}
+        placeholder={t('composer.placeholder')}
+        value={draft.text}
+        onChangeText={text => updateDraft({text})}
+        style={[styles.input, !hasAttachments && styles.tallInput]}
+      />
+      {hasAttachments && <AttachmentStrip composer={composer} />}
       <Notice icon={ShieldCheck} body={t('composer.rules')} />
     </Screen>
   );
@@ -114,12 +113,13 @@ const ComposerScreen = ({route}: ScreenProps<'Composer'>) => {
 const styles = StyleSheet.create({
   audience: {alignItems: 'flex-start'},
   input: {
-    minHeight: 120,
+    minHeight: 48,
     padding: 0,
     textAlignVertical: 'top',
     fontSize: 17,
     lineHeight: 24,
   },
+  tallInput: {minHeight: 144},
 });
 
 export default ComposerScreen;

@@ -53,7 +53,7 @@ const FeedScreen = () => {
           <NotificationBell />
         </>
       }>
-      <FeedList key={filter} filter={filter} header={header} />
+      <FeedList filter={filter} header={header} />
     </Screen>
   );
 };

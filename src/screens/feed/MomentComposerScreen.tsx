@@ -1,3 +1,6 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import VideoCamera from 'lucide-react-native/icons/video';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/buttons/Button';
@@ -5,7 +8,7 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {Notice} from '../../components/feedback/Notice';
 import {TextField} from '../../components/inputs/TextField';
 import {Screen} from '../../components/layout/Screen';
-import {Column, Row} from '../../components/layout/Stack';
+import {Row} from '../../components/layout/Stack';
 import {UploadTile} from '../../components/media/UploadTile';
 import {useMediaPicker} from '../../components/media/useMediaPicker';
 import {Text} from '../../components/Text';
@@ -39,18 +42,21 @@ const MomentCapture = ({composer}: {composer: Composer}) => {
       footer={
         <>
           <Button
+            icon={Camera}
             label={t('media:picker.takePhoto')}
             onPress={picker.openCamera}
           />
           {picker.openVideoRecorder && (
             <Button
               variant="secondary"
+              icon={VideoCamera}
               label={t('media:picker.recordVideo')}
               onPress={picker.openVideoRecorder}
             />
           )}
           <Button
             variant="secondary"
+            icon={Images}
             label={t('media:picker.library')}
             onPress={picker.openLibrary}
           />
@@ -91,7 +97,7 @@ const MomentComposerScreen = () => {
             value={draft.text}
             onChangeText={text => updateDraft({text})}
           />
-          {!composer.canPublish && <DraftLength length={composer.textLength} />}
+          <DraftLength length={composer.textLength} />
           <Button
             label={t('moments.submit')}
             isDisabled={!composer.canPublish}
@@ -107,24 +113,24 @@ const MomentComposerScreen = () => {
         onRetry={() => composer.retryUpload(media)}
         style={[styles.preview, getPreviewSize(media)]}
       />
-      <Row gap="md">
+      <Row gap="sm" style={styles.audience}>
         <AudiencePicker
           kind="moment"
           target={draft.target}
           isReadOnly={composer.isPublishing}
           onChange={target => updateDraft({target})}
         />
-        <Column isFlexible>
-          <Text variant="caption" color="textMuted">
-            {t(`readers.${draft.target.audience}`)}
-          </Text>
-        </Column>
+        <Text variant="caption" color="textMuted" style={styles.readers}>
+          {t(`readers.${draft.target.audience}`)}
+        </Text>
       </Row>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
+  audience: {flexWrap: 'wrap'},
+  readers: {flexShrink: 1},
   preview: {
     width: '100%',
     alignSelf: 'center',

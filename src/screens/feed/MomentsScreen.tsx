@@ -7,12 +7,12 @@ import {useMoments} from '../../api/moments';
 import type {Moment} from '../../api/schema';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
+import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {Screen} from '../../components/layout/Screen';
 import {useGoBack} from '../../hooks/useGoBack';
 import type {ScreenProps} from '../../navigation/types';
-import {ThemeContext, themes} from '../../theme';
+import {radii, ThemeContext, themes} from '../../theme';
 import {MomentSlide} from './components/MomentSlide';
-import {PostsSkeleton} from './components/PostsSkeleton';
 import {useMomentSequence} from './hooks/useMomentSequence';
 
 interface MomentViewerProps {
@@ -63,17 +63,25 @@ const MomentsScreen = ({route}: ScreenProps<'Moments'>) => {
     return <MomentViewer moments={query.data ?? []} userId={userId} />;
   }
   return (
-    <Screen variant="modal">
-      <QueryBoundary query={query} skeleton={<PostsSkeleton postCount={1} />}>
-        {() => (
-          <EmptyState
-            icon={Timer}
-            title={t('moments.goneTitle')}
-            body={t('moments.goneBody')}
-          />
-        )}
-      </QueryBoundary>
-    </Screen>
+    <ThemeContext value={themes.dark}>
+      <Screen variant="modal">
+        <QueryBoundary
+          query={query}
+          skeleton={
+            <Skeleton>
+              <SkeletonBlock height={480} radius={radii.card} />
+            </Skeleton>
+          }>
+          {() => (
+            <EmptyState
+              icon={Timer}
+              title={t('moments.goneTitle')}
+              body={t('moments.goneBody')}
+            />
+          )}
+        </QueryBoundary>
+      </Screen>
+    </ThemeContext>
   );
 };
 

@@ -1,12 +1,16 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
+import Animated, {LinearTransition} from 'react-native-reanimated';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {Row} from '../../../components/layout/Stack';
 import {UploadTile} from '../../../components/media/UploadTile';
+import {Text} from '../../../components/Text';
 import {spacing} from '../../../theme';
 import type {Composer} from '../hooks/useComposer';
+
+const REORDER_TRANSITION = LinearTransition.duration(200);
 
 export const AttachmentStrip = ({composer}: {composer: Composer}) => {
   const {t} = useTranslation('feed');
@@ -26,7 +30,7 @@ export const AttachmentStrip = ({composer}: {composer: Composer}) => {
       style={styles.strip}
       contentContainerStyle={styles.content}>
       {attachments.map((media, index) => (
-        <View key={media.id}>
+        <Animated.View key={media.id} layout={REORDER_TRANSITION}>
           <UploadTile
             media={media}
             upload={composer.uploads[media.id]}
@@ -43,6 +47,13 @@ export const AttachmentStrip = ({composer}: {composer: Composer}) => {
                 isDisabled={index === 0 || composer.isPublishing}
                 onPress={() => moveAttachment(index, index - 1)}
               />
+              <Text
+                aria-hidden
+                variant="caption"
+                weight="bold"
+                color="textMuted">
+                {index + 1}
+              </Text>
               <IconButton
                 icon={ChevronRight}
                 label={t('composer.moveLater', {number: index + 1})}
@@ -54,7 +65,7 @@ export const AttachmentStrip = ({composer}: {composer: Composer}) => {
               />
             </Row>
           )}
-        </View>
+        </Animated.View>
       ))}
     </ScrollView>
   );

@@ -6,10 +6,15 @@ import {useTranslation} from 'react-i18next';
 import {usePostAudiences} from '../../../api/posts';
 import type {PostKind} from '../../../api/schema';
 import {Chip} from '../../../components/buttons/Chip';
-import {OptionSheet} from '../../../components/sheets/OptionSheet';
+import {RadioList} from '../../../components/inputs/RadioList';
+import {Section} from '../../../components/layout/Section';
+import {BottomSheet} from '../../../components/sheets/BottomSheet';
 import {useSheet} from '../../../components/sheets/useSheet';
+import {Text} from '../../../components/Text';
 import type {DraftAudience} from '../../../store/draftsSlice';
 
+const GENERAL_AUDIENCES = ['friends', 'public'] as const;
+const GROUP_AUDIENCES = ['club', 'event'] as const;
 const AUDIENCE_ICONS = {
   public: Globe,
   friends: UserRoundCheck,
@@ -29,18 +34,19 @@ const useAudienceOptions = (kind: PostKind) => {
     target,
     value: getTargetKey(target),
     icon: AUDIENCE_ICONS[target.audience],
-    description: t(`readers.${target.audience}`),
   });
-  return [
-    buildOption(t('audiences.friends'), {audience: 'friends'}),
-    buildOption(t('audiences.public'), {audience: 'public'}),
-    ...clubs.map(({id, name}) =>
+  return {
+    general: GENERAL_AUDIENCES.map(audience => ({
+      ...buildOption(t(`audiences.${audience}`), {audience}),
+      description: t(`readers.${audience}`),
+    })),
+    club: clubs.map(({id, name}) =>
       buildOption(name, {audience: 'club', clubId: id}),
     ),
-    ...events.map(({id, name}) =>
+    event: events.map(({id, name}) =>
       buildOption(name, {audience: 'event', eventId: id}),
     ),
-  ];
+  };
 };
 
 interface AudiencePickerProps {
@@ -59,8 +65,16 @@ export const AudiencePicker = ({
   const {t} = useTranslation('feed');
   const [sheetProps, openSheet] = useSheet();
   const options = useAudienceOptions(kind);
-  const findOption = (key: string) => options.find(({value}) => value === key);
+  const findOption = (key: string) =>
+    Object.values(options)
+      .flat()
+      .find(({value}) => value === key);
   const selectedKey = getTargetKey(target);
+
+  const selectOption = (key: string) => {
+    onChange(findOption(key)?.target ?? target);
+    sheetProps.onClose();
+  };
 
   return (
     <>
@@ -71,13 +85,29 @@ export const AudiencePicker = ({
         label={findOption(selectedKey)?.label ?? t('composer.audienceTitle')}
         onPress={isReadOnly ? undefined : openSheet}
       />
-      <OptionSheet
-        {...sheetProps}
-        title={t('composer.audienceTitle')}
-        options={options}
-        value={selectedKey}
-        onChange={key => onChange(findOption(key)?.target ?? target)}
-      />
+      <BottomSheet {...sheetProps} title={t('composer.audienceTitle')}>
+        <RadioList
+          label={t('composer.audienceTitle')}
+          options={options.general}
+          value={selectedKey}
+          onChange={selectOption}
+        />
+        {GROUP_AUDIENCES.filter(audience => options[audience].length > 0).map(
+          audience => (
+            <Section key={audience} title={t(`audiences.${audience}`)}>
+              <Text variant="caption" color="textMuted">
+                {t(`readers.${audience}`)}
+              </Text>
+              <RadioList
+                label={t(`audiences.${audience}`)}
+                options={options[audience]}
+                value={selectedKey}
+                onChange={selectOption}
+              />
+            </Section>
+          ),
+        )}
+      </BottomSheet>
     </>
   );
 };

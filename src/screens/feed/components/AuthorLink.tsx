@@ -32,7 +32,7 @@ export const AuthorLink = ({post, color}: AuthorLinkProps) => {
       <Avatar user={author} />
       <Column isFlexible>
         <UserName user={author} color={color} />
-        <Text variant="caption" color={color ?? 'textMuted'} numberOfLines={1}>
+        <Text variant="caption" color={color ?? 'textMuted'} numberOfLines={2}>
           {joinDetails(formatElapsedTime(post.createdAt), audienceName)}
         </Text>
       </Column>

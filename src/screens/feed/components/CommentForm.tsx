@@ -9,6 +9,7 @@ import {PillInput} from '../../../components/inputs/PillInput';
 import {Row} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
+import {usePlatform} from '../../../services/context';
 import {countCharacters} from '../../../utils/validation';
 
 const MAX_COMMENT_LENGTH = 1000;
@@ -23,6 +24,7 @@ interface CommentFormProps {
 
 export const CommentForm = ({postId, inputRef, onSent}: CommentFormProps) => {
   const {t} = useTranslation(['feed', 'common']);
+  const {device} = usePlatform();
   const creation = useCreateComment(postId);
   // An edit gets a new clientId; a retry of the same text keeps it.
   const [comment, setComment] = useState(() => createComment(''));
@@ -36,6 +38,7 @@ export const CommentForm = ({postId, inputRef, onSent}: CommentFormProps) => {
         setComment(current =>
           current === comment ? createComment('') : current,
         );
+        device.triggerHaptic?.('success');
         onSent(id);
       },
     });

@@ -92,7 +92,7 @@ export const CommentRow = ({comment, postAuthorId}: CommentRowProps) => {
       </Touchable>
       <Column isFlexible gap="xs">
         <Column>
-          <Row gap="sm">
+          <Row style={styles.byline}>
             <UserName user={author} variant="caption" />
             <Text variant="caption" color="textMuted">
               {formatElapsedTime(comment.createdAt)}
@@ -114,5 +114,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  byline: {flexWrap: 'wrap', columnGap: spacing.sm},
   avatar: {marginRight: spacing.md},
 });

@@ -62,7 +62,7 @@ export const CountButton = ({
 
 const styles = StyleSheet.create({
   button: {
-    minWidth: 60,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

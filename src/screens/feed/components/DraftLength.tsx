@@ -3,9 +3,15 @@ import {Text} from '../../../components/Text';
 import {joinDetails} from '../../../utils/format';
 import {MAX_POST_LENGTH} from '../hooks/useComposer';
 
+const MIN_SHOWN_LENGTH = MAX_POST_LENGTH - 200;
+
+/** Appears when the text nears its limit. */
 export const DraftLength = ({length}: {length: number}) => {
   const {t} = useTranslation();
   const isTooLong = length > MAX_POST_LENGTH;
+  if (length < MIN_SHOWN_LENGTH) {
+    return null;
+  }
   return (
     <Text
       role={isTooLong ? 'alert' : undefined}

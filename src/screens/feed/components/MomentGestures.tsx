@@ -7,7 +7,9 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import {withTiming, type SharedValue} from 'react-native-reanimated';
 import {useLatestCallback} from '../../../components/media/useLatestCallback';
+import {usePlatform} from '../../../services/context';
 import type {MomentSequence} from '../hooks/useMomentSequence';
 
 const SWIPE_SLOP = 12;
@@ -19,6 +21,8 @@ const isSwipe = ({dx, dy}: PanResponderGestureState): boolean =>
 
 interface MomentGesturesProps {
   sequence: MomentSequence;
+  /** Follows a downward swipe. */
+  dragOffset: SharedValue<number>;
   onHoldChange: (isHeld: boolean) => void;
   onClose: () => void;
 }
@@ -26,18 +30,28 @@ interface MomentGesturesProps {
 /** Tap steps, hold pauses, a sideways swipe changes author and a downward one closes. */
 export const MomentGestures = ({
   sequence,
+  dragOffset,
   onHoldChange,
   onClose,
 }: MomentGesturesProps) => {
   const {t} = useTranslation('media');
+  const {device} = usePlatform();
+
+  const endDrag = () => {
+    dragOffset.set(withTiming(0));
+    onHoldChange(false);
+  };
 
   const finishSwipe = useLatestCallback(
     ({dx, dy}: PanResponderGestureState) => {
+      endDrag();
       if (dy > Math.max(Math.abs(dx), SWIPE_DISTANCE)) {
         onClose();
       } else if (dx < -SWIPE_DISTANCE) {
+        device.triggerHaptic?.('selection');
         sequence.showNextAuthor();
       } else if (dx > SWIPE_DISTANCE) {
+        device.triggerHaptic?.('selection');
         sequence.showPreviousAuthor();
       }
     },
@@ -46,6 +60,11 @@ export const MomentGestures = ({
   const [swipeResponder] = useState(() =>
     PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_, gesture) => isSwipe(gesture),
+      onPanResponderMove: (_, {dy}) => {
+        dragOffset.set(Math.max(dy, 0));
+        onHoldChange(true);
+      },
+      onPanResponderTerminate: endDrag,
       onPanResponderRelease: (_, gesture) => finishSwipe(gesture),
     }),
   );

@@ -4,7 +4,13 @@ import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
+import Animated, {
+  FadeIn,
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useMarkMomentViewed} from '../../../api/moments';
 import type {Moment} from '../../../api/schema';
@@ -13,7 +19,7 @@ import {Column, Row} from '../../../components/layout/Stack';
 import {MediaImage} from '../../../components/media/MediaImage';
 import {MediaVideo} from '../../../components/media/MediaVideo';
 import {Text} from '../../../components/Text';
-import {radii, spacing, themes} from '../../../theme';
+import {spacing} from '../../../theme';
 import {useMomentProgress} from '../hooks/useMomentProgress';
 import type {MomentSequence} from '../hooks/useMomentSequence';
 import {AuthorLink} from './AuthorLink';
@@ -22,6 +28,8 @@ import {ModerationNotice} from './ModerationNotice';
 import {MomentGestures} from './MomentGestures';
 import {MomentProgressBars} from './MomentProgressBars';
 import {PostMenu} from './PostMenu';
+
+const SLIDE_TRANSITION = FadeIn.duration(200);
 
 interface MomentSlideProps {
   moment: Moment;
@@ -43,6 +51,14 @@ export const MomentSlide = ({moment, sequence, onClose}: MomentSlideProps) => {
     isPaused,
     onEnd: sequence.showNext,
   });
+
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [
+      {translateY: dragOffset.get() / 2},
+      {scale: interpolate(dragOffset.get(), [0, 400], [1, 0.8], 'clamp')},
+    ],
+  }));
 
   useEffect(() => markViewed(moment.id), [markViewed, moment.id]);
 
@@ -77,33 +93,36 @@ export const MomentSlide = ({moment, sequence, onClose}: MomentSlideProps) => {
         </Row>
         <ModerationNotice content={moment} />
       </Column>
-      <View style={styles.stage}>
-        {media?.kind === 'video' && (
-          <MediaVideo
-            media={media}
-            resizeMode="contain"
-            isPaused={isPaused}
-            onProgress={positionMs =>
-              progress.set(positionMs / (media.durationMs ?? Infinity))
-            }
-            onEnd={sequence.showNext}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-        {media && media.kind !== 'video' && (
-          <MediaImage
-            media={media}
-            variant="display"
-            resizeMode="contain"
-            style={StyleSheet.absoluteFill}
-          />
-        )}
+      <Animated.View entering={SLIDE_TRANSITION} style={styles.stage}>
+        <Animated.View style={[StyleSheet.absoluteFill, dragStyle]}>
+          {media?.kind === 'video' && (
+            <MediaVideo
+              media={media}
+              resizeMode="contain"
+              isPaused={isPaused}
+              onProgress={positionMs =>
+                progress.set(positionMs / (media.durationMs ?? Infinity))
+              }
+              onEnd={sequence.showNext}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          {media && media.kind !== 'video' && (
+            <MediaImage
+              media={media}
+              variant="display"
+              resizeMode="contain"
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
         <MomentGestures
           sequence={sequence}
+          dragOffset={dragOffset}
           onHoldChange={setIsHeld}
           onClose={onClose}
         />
-      </View>
+      </Animated.View>
       <Row gap="lg" style={[styles.gutter, styles.footer]}>
         <ScrollView style={styles.caption}>
           <Text color="onMedia" weight="semibold">
@@ -119,12 +138,7 @@ export const MomentSlide = ({moment, sequence, onClose}: MomentSlideProps) => {
 const styles = StyleSheet.create({
   gutter: {paddingHorizontal: spacing.lg},
   header: {marginRight: -spacing.md},
-  stage: {
-    flex: 1,
-    overflow: 'hidden',
-    borderRadius: radii.card,
-    backgroundColor: themes.dark.colors.mediaBackdrop,
-  },
+  stage: {flex: 1, overflow: 'hidden'},
   footer: {paddingBottom: spacing.md, paddingRight: 0},
   caption: {flex: 1, maxHeight: 126},
 });

@@ -5,11 +5,43 @@ import {FlatList, View} from 'react-native';
 import {useMe} from '../../../api/me';
 import {useMoments} from '../../../api/moments';
 import {Touchable} from '../../../components/buttons/Touchable';
+import {SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {Icon} from '../../../components/Icon';
+import {Row} from '../../../components/layout/Stack';
 import {Avatar, type AvatarUser} from '../../../components/people/Avatar';
 import {Text} from '../../../components/Text';
 import {createStyles, radii, spacing} from '../../../theme';
+import {useFontScale} from '../../../theme/fontScale';
 import {groupMoments, type MomentGroup} from '../momentGroups';
+
+const ITEM_WIDTH = 80;
+const AVATAR_SIZE = 58;
+const MAX_NAME_SCALE = 1.3;
+const SKELETON_RING_COUNT = 3;
+
+const useItemWidth = (): number =>
+  ITEM_WIDTH * Math.min(useFontScale(), MAX_NAME_SCALE);
+
+const RingsSkeleton = () => {
+  const styles = useStyles();
+  const width = useItemWidth();
+  return (
+    <Row aria-hidden style={styles.skeleton}>
+      {Array.from({length: SKELETON_RING_COUNT}, (_, index) => (
+        <View key={index} style={[styles.item, {width}]}>
+          <View style={styles.ring}>
+            <SkeletonBlock
+              width={AVATAR_SIZE}
+              height={AVATAR_SIZE}
+              radius={radii.pill}
+            />
+          </View>
+          <SkeletonBlock width={40} height={10} />
+        </View>
+      ))}
+    </Row>
+  );
+};
 
 interface RingProps {
   user: AvatarUser;
@@ -22,17 +54,21 @@ interface RingProps {
 
 const Ring = ({user, group, name, label, onPress}: RingProps) => {
   const styles = useStyles();
+  const width = useItemWidth();
   const ringStyle = group?.isViewed ? styles.viewedRing : styles.unviewedRing;
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.item}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.item, {width}]}>
       <View style={[styles.ring, group && ringStyle]}>
-        <Avatar user={user} size={58} />
+        <Avatar user={user} size={AVATAR_SIZE} />
       </View>
       <Text
         variant="caption"
         color="textMuted"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_NAME_SCALE}
         style={styles.name}>
         {name}
       </Text>
@@ -97,6 +133,7 @@ export const MomentsRail = () => {
           }
         />
       )}
+      ListFooterComponent={query.isLoading ? RingsSkeleton : null}
       onEndReached={() =>
         query.hasNextPage && query.fetchNextPage({cancelRefetch: false})
       }
@@ -107,7 +144,8 @@ export const MomentsRail = () => {
 
 const useStyles = createStyles(({colors}) => ({
   rail: {paddingHorizontal: spacing.md, paddingVertical: spacing.xs},
-  item: {width: 80, alignItems: 'center', gap: spacing.xs},
+  item: {alignItems: 'center', gap: spacing.xs},
+  skeleton: {alignItems: 'flex-start'},
   ring: {
     padding: 2,
     borderWidth: 2,
@@ -120,7 +158,8 @@ const useStyles = createStyles(({colors}) => ({
   addBadge: {
     position: 'absolute',
     top: 40,
-    right: 5,
+    left: '50%',
+    marginLeft: 7,
     width: 28,
     height: 28,
     alignItems: 'center',

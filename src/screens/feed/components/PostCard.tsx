@@ -78,7 +78,7 @@ export const PostCard = memo(
             <PhotoGrid items={media} />
           )}
         </Column>
-        <Row gap="sm" style={styles.actions}>
+        <Row gap="lg" style={styles.actions}>
           {!isRemoved && (
             <>
               <LikeButton post={post} />

@@ -1,15 +1,17 @@
 import {useIsFocused} from '@react-navigation/native';
+import VolumeX from 'lucide-react-native/icons/volume-x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import type {MediaObject} from '../../../api/schema';
 import {Touchable} from '../../../components/buttons/Touchable';
+import {Icon} from '../../../components/Icon';
 import {MediaImage} from '../../../components/media/MediaImage';
 import {MediaVideo} from '../../../components/media/MediaVideo';
 import {MediaViewer} from '../../../components/media/MediaViewer';
 import {PlayBadge} from '../../../components/media/PlayBadge';
-import {radii} from '../../../theme';
+import {createStyles, radii, spacing} from '../../../theme';
 import {getAspectRatio} from '../../../utils/media';
 
 const MIN_ASPECT_RATIO = 4 / 5;
@@ -22,6 +24,7 @@ interface PostVideoProps {
 /** Plays once, muted, while active. Pressing it opens the viewer with sound. */
 export const PostVideo = ({media, isActive}: PostVideoProps) => {
   const {t} = useTranslation('media');
+  const styles = useStyles();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
@@ -38,13 +41,18 @@ export const PostVideo = ({media, isActive}: PostVideoProps) => {
         style={[styles.frame, {aspectRatio}]}>
         <MediaImage media={media} style={StyleSheet.absoluteFill} />
         {isPlaying ? (
-          <MediaVideo
-            media={media}
-            resizeMode="cover"
-            isMuted
-            onEnd={() => setHasEnded(true)}
-            style={StyleSheet.absoluteFill}
-          />
+          <>
+            <MediaVideo
+              media={media}
+              resizeMode="cover"
+              isMuted
+              onEnd={() => setHasEnded(true)}
+              style={StyleSheet.absoluteFill}
+            />
+            <View style={styles.mutedBadge}>
+              <Icon icon={VolumeX} size={16} color="onMedia" />
+            </View>
+          </>
         ) : (
           <PlayBadge durationMs={media.durationMs} />
         )}
@@ -60,6 +68,14 @@ export const PostVideo = ({media, isActive}: PostVideoProps) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({colors}) => ({
   frame: {overflow: 'hidden', borderRadius: radii.control},
-});
+  mutedBadge: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    padding: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.scrim,
+  },
+}));

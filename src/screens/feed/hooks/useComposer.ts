@@ -7,6 +7,7 @@ import type {PostKind} from '../../../api/schema';
 import {showToast} from '../../../components/feedback/toast';
 import {useUploads} from '../../../components/media/useUploads';
 import {useGoBack} from '../../../hooks/useGoBack';
+import {usePlatform} from '../../../services/context';
 import type {DraftAudience} from '../../../store/draftsSlice';
 import {countCharacters} from '../../../utils/validation';
 import {useDraft} from './useDraft';
@@ -17,6 +18,7 @@ const MAX_REPLACED_ID_COUNT = 20;
 /** Uploads a draft's attachments as they are added, and publishes the draft. */
 export const useComposer = (kind: PostKind, defaultTarget: DraftAudience) => {
   const {t} = useTranslation('feed');
+  const {device} = usePlatform();
   const goBack = useGoBack();
   const draftKey = defaultTarget.clubId ?? defaultTarget.eventId ?? kind;
   const editor = useDraft(draftKey, defaultTarget);
@@ -59,8 +61,10 @@ export const useComposer = (kind: PostKind, defaultTarget: DraftAudience) => {
       if (editor.getLatestDraft().clientId === publishedClientId) {
         editor.discardDraft();
       }
+      device.triggerHaptic?.('success');
       showToast(t(kind === 'moment' ? 'moments.posted' : 'composer.posted'));
     },
+    onError: () => device.triggerHaptic?.('error'),
     meta: {isErrorShownInline: true},
   });
 

@@ -58,3 +58,20 @@ test('showNewPosts adds the new posts', async () => {
   );
   expect(feed.current.hasNewPosts).toBe(false);
 });
+
+test('another filter starts with nothing withheld', async () => {
+  mockRoute('get', '/feed', buildPage([OLD_POST]));
+  const {result, rerender} = renderHook(useStableFeed, {
+    initialProps: 'all',
+    wrapper: createWrapper(),
+  });
+  await waitFor(() => expect(result.current.query.data).toEqual([OLD_POST]));
+  act(() => result.current.trackScrollOffset(20));
+  mockRoute('get', '/feed', buildPage([NEW_POST, OLD_POST]));
+
+  rerender('friends');
+
+  await waitFor(() =>
+    expect(result.current.query.data).toEqual([NEW_POST, OLD_POST]),
+  );
+});

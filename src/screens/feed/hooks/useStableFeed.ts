@@ -23,6 +23,12 @@ export const useStableFeed = (filter: FeedFilter) => {
   const isFocused = useIsFocused();
   const polledPost = useNewestFeedPost(filter, isFocused).data;
   const [pinnedTime, setPinnedTime] = useState<string>();
+  const [pinnedFilter, setPinnedFilter] = useState(filter);
+
+  if (filter !== pinnedFilter) {
+    setPinnedFilter(filter);
+    setPinnedTime(undefined);
+  }
 
   const posts = useMemo(
     () => omitNewerPosts(feed.data, pinnedTime),
