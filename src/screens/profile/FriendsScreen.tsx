@@ -58,6 +58,7 @@ const FriendsScreen = ({route, navigation}: ScreenProps<'Friends'>) => {
           )
         }
         renderActions={user => <ConnectionActions list={list} user={user} />}
+        hasTextActions={list !== 'friends'}
         emptyState={
           <EmptyState
             illustration="people"

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useMe} from '../../api/me';
 import type {MemberProfile} from '../../api/schema';
 import {useMemberProfile} from '../../api/users';
@@ -8,6 +9,7 @@ import {CoverSkeleton} from '../../components/feedback/Skeleton';
 import {Screen} from '../../components/layout/Screen';
 import {Section} from '../../components/layout/Section';
 import type {ScreenProps} from '../../navigation/types';
+import {spacing} from '../../theme';
 import {UserClubsSection} from '../clubs/components/UserClubsSection';
 import {PostList} from '../feed/components/PostList';
 import {UserTripsSection} from '../trips/components/UserTripsSection';
@@ -36,7 +38,9 @@ const ProfileContent = ({profile, isOwn}: ProfileContentProps) => {
           {!isOwn && <RelationshipSection profile={profile} />}
           <UserTripsSection userId={profile.id} />
           <UserClubsSection userId={profile.id} />
-          <Section variant="heading" title={t('member.posts')} />
+          <View style={styles.postsHeading}>
+            <Section variant="heading" title={t('member.posts')} />
+          </View>
         </ProfileOverview>
       }
     />
@@ -76,5 +80,9 @@ const ProfileScreen = ({route, navigation}: ScreenProps<'Profile'>) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  postsHeading: {marginTop: spacing.md, marginBottom: -spacing.md},
+});
 
 export default ProfileScreen;

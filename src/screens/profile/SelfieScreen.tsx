@@ -37,6 +37,7 @@ const useLocalSelfie = () => {
 
 const SelfieScreen = () => {
   const {t} = useTranslation('profile');
+  const {device} = usePlatform();
   const goBack = useGoBack();
   const poseQuery = useSelfiePose();
   const submission = useSubmitSelfie();
@@ -50,7 +51,10 @@ const SelfieScreen = () => {
 
   const sendSelfie = (media: LocalMedia) =>
     submission.mutate(async () => (await startUpload(media)).mediaKey, {
-      onSuccess: goBack,
+      onSuccess: () => {
+        device.triggerHaptic?.('success');
+        goBack();
+      },
     });
 
   const footer = selfie ? (

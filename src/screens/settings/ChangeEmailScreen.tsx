@@ -1,10 +1,15 @@
+import Mail from 'lucide-react-native/icons/mail';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useChangeEmail, useRequestEmailChange} from '../../api/account';
 import {useMe} from '../../api/me';
 import {showToast} from '../../components/feedback/toast';
+import {Card} from '../../components/layout/Card';
+import {IconTile} from '../../components/layout/IconTile';
+import {ListRow} from '../../components/layout/ListRow';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/Text';
+import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useGoBack} from '../../hooks/useGoBack';
 import {CodeForm} from '../auth/components/CodeForm';
 import {EmailForm} from '../auth/components/EmailForm';
@@ -16,7 +21,20 @@ const ChangeEmailScreen = () => {
   const goBack = useGoBack();
   const delivery = useCodeDelivery(useRequestEmailChange());
   const changeEmail = useChangeEmail();
-  const [newEmail, setNewEmail] = useState<string>();
+  const [newEmail, setNewEmail] = useState('');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const returnToAddress = isCodeSent
+    ? () => {
+        changeEmail.reset();
+        setIsCodeSent(false);
+      }
+    : undefined;
+  useAndroidBack(returnToAddress);
+
+  const openCodeEntry = (email: string) => {
+    setNewEmail(email);
+    setIsCodeSent(true);
+  };
 
   const finishChange = () => {
     showToast(t('email.changed'));
@@ -24,8 +42,8 @@ const ChangeEmailScreen = () => {
   };
 
   return (
-    <Screen title={t('email.title')}>
-      {newEmail ? (
+    <Screen title={t('email.title')} onBack={returnToAddress}>
+      {isCodeSent ? (
         <CodeForm
           email={newEmail}
           submitLabel={t('email.confirm')}
@@ -35,11 +53,19 @@ const ChangeEmailScreen = () => {
         />
       ) : (
         <>
-          <Text color="textMuted">{t('email.current', {email: me.email})}</Text>
+          <Card>
+            <ListRow
+              leading={<IconTile icon={Mail} />}
+              title={t('email.current')}
+              subtitle={me.email}
+            />
+          </Card>
+          <Text color="textMuted">{t('email.hint')}</Text>
           <EmailForm
             label={t('email.new')}
             delivery={delivery}
-            onContinue={setNewEmail}
+            initialEmail={newEmail}
+            onContinue={openCodeEntry}
           />
         </>
       )}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useMe, useUpdateProfile} from '../../api/me';
 import {RadioList} from '../../components/inputs/RadioList';
 import {Screen} from '../../components/layout/Screen';
+import {Text} from '../../components/Text';
 import {LANGUAGE_OPTIONS} from '../../i18n';
 
 const LanguageScreen = () => {
@@ -16,6 +17,9 @@ const LanguageScreen = () => {
         value={(isPending && variables.language) || me.language}
         onChange={language => updateProfile({language})}
       />
+      <Text variant="caption" color="textMuted">
+        {t('languageHint')}
+      </Text>
     </Screen>
   );
 };

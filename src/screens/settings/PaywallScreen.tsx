@@ -6,6 +6,7 @@ import {Notice} from '../../components/feedback/Notice';
 import {useGoBack} from '../../hooks/useGoBack';
 import {useServices} from '../../services/context';
 import {formatDate} from '../../utils/format';
+import {MemberEmblem} from './components/MemberEmblem';
 import {PaywallLayout} from './components/PaywallLayout';
 import {PurchaseOffer} from './components/PurchaseOffer';
 
@@ -20,7 +21,11 @@ const PaywallScreen = () => {
 
   if (isMember && memberUntil) {
     return (
-      <PaywallLayout title={t('member.title')} footer={doneButton}>
+      <PaywallLayout
+        title={t('member.title')}
+        subtitle={t('member.thanks')}
+        emblem={<MemberEmblem />}
+        footer={doneButton}>
         <Notice
           icon={BadgeCheck}
           body={t('member.until', {

@@ -14,6 +14,7 @@ import {Row} from '../../../components/layout/Stack';
 import {Avatar} from '../../../components/people/Avatar';
 import {ActionSheet} from '../../../components/sheets/ActionSheet';
 import {useSheet} from '../../../components/sheets/useSheet';
+import {useIsCompactLayout} from '../../../hooks/useIsCompactLayout';
 import {spacing} from '../../../theme';
 import {formatDate} from '../../../utils/format';
 
@@ -21,6 +22,7 @@ export const BlockedRow = ({member}: {member: BlockedMember}) => {
   const {t} = useTranslation('profile');
   const {navigate} = useNavigation();
   const {mutate: unblockUser, isPending} = useUnblockUser();
+  const isCompactLayout = useIsCompactLayout();
   const [sheetProps, openSheet] = useSheet();
   const {userId, displayName, conversationId} = member;
   const name = displayName ?? t('blocked.unavailable');
@@ -37,6 +39,16 @@ export const BlockedRow = ({member}: {member: BlockedMember}) => {
     }
   };
 
+  const unblockButton = (
+    <Button
+      label={t('blocked.unblock')}
+      variant="secondary"
+      isCompact
+      isLoading={isPending}
+      onPress={confirmUnblock}
+    />
+  );
+
   return (
     <View style={styles.row}>
       <ListRow
@@ -47,13 +59,7 @@ export const BlockedRow = ({member}: {member: BlockedMember}) => {
         })}
         trailing={
           <Row>
-            <Button
-              label={t('blocked.unblock')}
-              variant="secondary"
-              isCompact
-              isLoading={isPending}
-              onPress={confirmUnblock}
-            />
+            {!isCompactLayout && unblockButton}
             <IconButton
               icon={Ellipsis}
               color="textMuted"
@@ -63,6 +69,9 @@ export const BlockedRow = ({member}: {member: BlockedMember}) => {
           </Row>
         }
       />
+      {isCompactLayout && (
+        <Row style={styles.stackedAction}>{unblockButton}</Row>
+      )}
       <ActionSheet
         {...sheetProps}
         title={name}
@@ -87,4 +96,5 @@ export const BlockedRow = ({member}: {member: BlockedMember}) => {
 
 const styles = StyleSheet.create({
   row: {paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: 2},
+  stackedAction: {paddingLeft: 60, paddingBottom: spacing.md},
 });

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import X from 'lucide-react-native/icons/x';
@@ -7,6 +8,8 @@ import type {UserSummary} from '../../../api/schema';
 import {Button} from '../../../components/buttons/Button';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {Row} from '../../../components/layout/Stack';
+import {useHasLargeText} from '../../../hooks/useHasLargeText';
+import {useIsCompactLayout} from '../../../hooks/useIsCompactLayout';
 import {useOpenChat} from '../../../hooks/useOpenChat';
 import {useRelationshipActions} from '../hooks/useRelationshipActions';
 
@@ -20,6 +23,8 @@ export const ConnectionActions = ({list, user}: ConnectionActionsProps) => {
   const {t} = useTranslation(['profile', 'common']);
   const buildAction = useRelationshipActions(user);
   const {openChat} = useOpenChat();
+  const isCompactLayout = useIsCompactLayout();
+  const hasLargeText = useHasLargeText();
   const secondaryProps = {variant: 'secondary', isCompact: true} as const;
 
   switch (list) {
@@ -43,11 +48,19 @@ export const ConnectionActions = ({list, user}: ConnectionActionsProps) => {
     case 'incoming-requests':
       return (
         <>
-          <Button
-            {...buildAction('acceptRequest')}
-            haptic="success"
-            isCompact
-          />
+          {isCompactLayout && !hasLargeText ? (
+            <IconButton
+              {...buildAction('acceptRequest')}
+              icon={Check}
+              variant="primary"
+            />
+          ) : (
+            <Button
+              {...buildAction('acceptRequest')}
+              haptic="success"
+              isCompact
+            />
+          )}
           <IconButton
             {...buildAction('declineRequest')}
             icon={X}

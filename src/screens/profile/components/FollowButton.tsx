@@ -1,4 +1,3 @@
-import {StyleSheet} from 'react-native';
 import type {MemberProfile} from '../../../api/schema';
 import {Button} from '../../../components/buttons/Button';
 import {useRelationshipActions} from '../hooks/useRelationshipActions';
@@ -17,9 +16,6 @@ export const FollowButton = ({profile}: {profile: MemberProfile}) => {
       variant={isFollowing ? 'secondary' : 'tinted'}
       haptic="selection"
       isCompact
-      style={styles.button}
     />
   );
 };
-
-const styles = StyleSheet.create({button: {maxWidth: '40%'}});

@@ -19,7 +19,9 @@ const GESTURE_ICONS: Partial<Record<SelfiePose, IconComponent>> = {
   open_palm: Hand,
   fist: HandFist,
   point_up: Pointer,
+  hand_on_head: Hand,
   touch_ear: Ear,
+  touch_chin: Pointer,
 };
 
 interface PoseCardProps {
@@ -60,7 +62,7 @@ export const PoseCard = ({pose, selfie}: PoseCardProps) => {
 };
 
 const useStyles = createStyles(({colors}) => ({
-  picture: {height: 300},
+  picture: {height: 240},
   illustration: {justifyContent: 'center', backgroundColor: colors.accentTint},
   instruction: {padding: spacing.lg},
 }));

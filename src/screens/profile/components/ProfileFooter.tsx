@@ -9,6 +9,7 @@ import type {FriendshipState, MemberProfile} from '../../../api/schema';
 import {Button, type ButtonProps} from '../../../components/buttons/Button';
 import {Row} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
+import {useHasLargeText} from '../../../hooks/useHasLargeText';
 import {useOpenChat} from '../../../hooks/useOpenChat';
 import {useRelationshipActions} from '../hooks/useRelationshipActions';
 
@@ -16,6 +17,7 @@ export const ProfileFooter = ({profile}: {profile: MemberProfile}) => {
   const {t} = useTranslation('profile');
   const {openChat, isPending} = useOpenChat();
   const buildAction = useRelationshipActions(profile);
+  const hasLargeText = useHasLargeText();
   const {friendship, canMessage, messageRefusal} = profile;
   const isFriendshipPrimary =
     friendship === 'incoming' || (friendship === 'none' && !canMessage);
@@ -45,7 +47,7 @@ export const ProfileFooter = ({profile}: {profile: MemberProfile}) => {
       <Row gap="sm" style={styles.buttons}>
         {canMessage && (
           <Button
-            icon={MessageCircle}
+            icon={hasLargeText ? undefined : MessageCircle}
             label={t('member.message')}
             variant={isFriendshipPrimary ? 'secondary' : 'primary'}
             isLoading={isPending}
@@ -55,6 +57,7 @@ export const ProfileFooter = ({profile}: {profile: MemberProfile}) => {
         )}
         <Button
           {...friendshipButtons[friendship]}
+          icon={hasLargeText ? undefined : friendshipButtons[friendship].icon}
           variant={isFriendshipPrimary ? 'primary' : 'secondary'}
           haptic="impact"
           style={styles.button}
@@ -65,6 +68,6 @@ export const ProfileFooter = ({profile}: {profile: MemberProfile}) => {
 };
 
 const styles = StyleSheet.create({
-  buttons: {alignItems: 'stretch'},
-  button: {flex: 1},
+  buttons: {alignItems: 'stretch', flexWrap: 'wrap'},
+  button: {flexGrow: 1, minWidth: '45%', maxWidth: '100%'},
 });

@@ -33,7 +33,7 @@ const ProfileHeading = ({profile}: ProfileProps) => {
       t('member.distance', {distance: formatDistance(distanceKm)}),
   );
   return (
-    <Column isFlexible>
+    <Column style={styles.heading}>
       <Row gap="sm">
         <Text role="heading" variant="display" style={styles.name}>
           {age ? t('member.nameWithAge', {name, age}) : name}
@@ -109,7 +109,7 @@ export const ProfileOverview = ({
   <View>
     <PhotoPager photos={profile.photos} />
     <CoverPanel>
-      <Row gap="md">
+      <Row gap="md" style={styles.headingRow}>
         <ProfileHeading profile={profile} />
         {action}
       </Row>
@@ -123,4 +123,9 @@ export const ProfileOverview = ({
   </View>
 );
 
-const styles = StyleSheet.create({name: {flexShrink: 1}});
+const styles = StyleSheet.create({
+  // The action moves to its own line before the name has to wrap.
+  headingRow: {flexWrap: 'wrap'},
+  heading: {flexGrow: 1, flexShrink: 1},
+  name: {flexShrink: 1},
+});

@@ -7,8 +7,9 @@ import type {UserSummary} from '../../../api/schema';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {SearchField} from '../../../components/inputs/SearchField';
 import {PagedList} from '../../../components/layout/PagedList';
-import {Column} from '../../../components/layout/Stack';
+import {Column, Row} from '../../../components/layout/Stack';
 import {UserRow} from '../../../components/people/UserRow';
+import {useHasLargeText} from '../../../hooks/useHasLargeText';
 import {spacing} from '../../../theme';
 import {getPublicRankName} from '../ranks';
 
@@ -19,6 +20,8 @@ interface SearchablePeopleListProps {
   /** A control below the search field. */
   filter?: ReactNode;
   renderActions?: (user: UserSummary) => ReactNode;
+  /** Actions with a text label move below the name when text is large. */
+  hasTextActions?: boolean;
   /** Shown while the search field is empty. */
   emptyState: ReactElement;
 }
@@ -29,18 +32,29 @@ export const SearchablePeopleList = ({
   onSearchTextChange,
   filter,
   renderActions,
+  hasTextActions = false,
   emptyState,
 }: SearchablePeopleListProps) => {
   const {t} = useTranslation('profile');
+  const hasLargeText = useHasLargeText();
 
   const renderUser = (user: UserSummary) => {
     const rankName = getPublicRankName(user.verificationRank);
+    const actions = renderActions?.(user);
+    const isStacked = hasLargeText && hasTextActions;
     return (
-      <UserRow
-        user={user}
-        subtitle={t(`verification.ranks.${rankName}.title`)}
-        trailing={renderActions?.(user)}
-      />
+      <>
+        <UserRow
+          user={user}
+          subtitle={t(`verification.ranks.${rankName}.title`)}
+          trailing={!isStacked && actions}
+        />
+        {isStacked && (
+          <Row gap="sm" style={styles.stackedActions}>
+            {actions}
+          </Row>
+        )}
+      </>
     );
   };
 
@@ -79,5 +93,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
+  },
+  stackedActions: {
+    paddingLeft: 76,
+    paddingRight: spacing.lg,
+    paddingBottom: spacing.lg,
   },
 });

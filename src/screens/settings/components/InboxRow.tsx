@@ -1,34 +1,36 @@
 import {useNavigation} from '@react-navigation/native';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {InboxItem} from '../../../api/schema';
 import {Touchable} from '../../../components/buttons/Touchable';
+import {Icon} from '../../../components/Icon';
 import {IconTile} from '../../../components/layout/IconTile';
 import {Column} from '../../../components/layout/Stack';
 import {Avatar} from '../../../components/people/Avatar';
 import {Text} from '../../../components/Text';
 import {createStyles, radii, spacing} from '../../../theme';
 import {formatElapsedTime} from '../../../utils/format';
-import {CATEGORY_ICONS} from '../categoryIcons';
+import {KIND_ICONS} from '../kindIcons';
 import {getTargetAction} from '../notificationTargets';
 
 export const InboxRow = ({item}: {item: InboxItem}) => {
   const {t} = useTranslation('notifications');
   const styles = useStyles();
   const navigation = useNavigation();
-  const {actor, category, kind, subject, isRead} = item;
+  const {actor, kind, subject, isRead} = item;
   return (
     <Touchable
       onPress={() => navigation.dispatch(getTargetAction(item))}
       style={styles.row}>
       {actor ? (
-        <Avatar user={actor} size={48} />
+        <View>
+          <Avatar user={actor} size={48} />
+          <View style={styles.kindBadge}>
+            <Icon icon={KIND_ICONS[kind]} size={12} color="onAccent" />
+          </View>
+        </View>
       ) : (
-        <IconTile
-          icon={category ? CATEGORY_ICONS[category] : ShieldCheck}
-          size={48}
-        />
+        <IconTile icon={KIND_ICONS[kind]} size={48} />
       )}
       <Column isFlexible>
         <Text weight={isRead ? 'regular' : 'semibold'}>
@@ -52,6 +54,16 @@ const useStyles = createStyles(({colors}) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
+  },
+  kindBadge: {
+    position: 'absolute',
+    right: -5,
+    bottom: -5,
+    padding: spacing.xs,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
   },
   unreadDot: {
     width: 10,

@@ -12,6 +12,7 @@ import {Column} from '../../../components/layout/Stack';
 import {LogoMark} from '../../../components/Logo';
 import {Text} from '../../../components/Text';
 import {createStyles, spacing} from '../../../theme';
+import {useFontScale} from '../../../theme/fontScale';
 
 /** In a lower window the offer comes first, so that its price needs no scrolling. */
 const MIN_HEIGHT_FOR_BENEFITS_FIRST = 760;
@@ -24,12 +25,17 @@ const BENEFITS = [
 
 interface PaywallLayoutProps {
   title: string;
+  subtitle?: string;
+  /** Replaces the logo. */
+  emblem?: ReactNode;
   footer: ReactNode;
   children: ReactNode;
 }
 
 export const PaywallLayout = ({
   title,
+  subtitle,
+  emblem,
   footer,
   children,
 }: PaywallLayoutProps) => {
@@ -37,7 +43,8 @@ export const PaywallLayout = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOfferFirst =
-    useWindowDimensions().height < MIN_HEIGHT_FOR_BENEFITS_FIRST;
+    useWindowDimensions().height / useFontScale() <
+    MIN_HEIGHT_FOR_BENEFITS_FIRST;
   return (
     <Screen
       variant="overlay"
@@ -46,17 +53,18 @@ export const PaywallLayout = ({
       title={t('name')}
       footer={footer}>
       <Column gap="md" style={[styles.header, {paddingTop: insets.top + 56}]}>
-        <LogoMark width={84} color="onMedia" />
+        {emblem ?? <LogoMark width={84} color="onMedia" />}
         <Text
           role="heading"
           variant="display"
           color="onMedia"
           align="center"
+          maxFontSizeMultiplier={1.3}
           style={styles.title}>
           {title}
         </Text>
         <Text color="onNavyMuted" align="center">
-          {t('alwaysFree')}
+          {subtitle ?? t('alwaysFree')}
         </Text>
       </Column>
       <Column gap="lg" style={styles.content}>
@@ -83,6 +91,6 @@ const useStyles = createStyles(({colors}) => ({
     padding: spacing.xl,
     backgroundColor: colors.navy,
   },
-  title: {maxWidth: 280},
+  title: {maxWidth: 300},
   content: {padding: spacing.lg},
 }));

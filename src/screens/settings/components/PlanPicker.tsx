@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ChoiceCard} from '../../../components/inputs/ChoiceCard';
+import {Column, Row} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
 import type {Plan, Product} from '../../../services/providers';
 import {spacing} from '../../../theme';
@@ -38,8 +39,8 @@ export const PlanPicker = ({
       ? Math.floor((1 - pricePerMonth / monthlyPrice) * 100)
       : 0;
     return {
-      name:
-        percent > 0 ? t('plans.yearlySaving', {percent}) : t('plans.yearly'),
+      name: t('plans.yearly'),
+      saving: percent > 0 ? t('plans.saving', {percent}) : undefined,
       price: format(price),
       note: t('plans.perMonth', {price: format(pricePerMonth)}),
     };
@@ -48,24 +49,28 @@ export const PlanPicker = ({
   return (
     <View role="radiogroup" aria-label={t('plans.label')} style={styles.plans}>
       {products.map(product => {
-        const {name, price, note} = describeProduct(product);
-        const isSelected = product.plan === selectedPlan;
+        const {name, price, note, saving} = describeProduct(product);
         return (
           <ChoiceCard
             key={product.plan}
-            isSelected={isSelected}
-            onSelect={() => onSelect(product.plan)}
-            style={styles.plan}>
-            <Text
-              variant="overline"
-              style={styles.name}
-              color={isSelected ? 'accent' : 'textMuted'}>
-              {name}
-            </Text>
-            <Text variant="title">{price}</Text>
-            <Text variant="caption" color="textMuted">
-              {note}
-            </Text>
+            isSelected={product.plan === selectedPlan}
+            onSelect={() => onSelect(product.plan)}>
+            <Row style={styles.plan}>
+              <Column style={styles.description}>
+                <Text weight="bold">{name}</Text>
+                <Text variant="caption" color="textMuted">
+                  {note}
+                </Text>
+              </Column>
+              <Column style={styles.offer}>
+                <Text variant="title">{price}</Text>
+                {saving ? (
+                  <Text variant="overline" color="accent">
+                    {saving}
+                  </Text>
+                ) : null}
+              </Column>
+            </Row>
           </ChoiceCard>
         );
       })}
@@ -74,8 +79,8 @@ export const PlanPicker = ({
 };
 
 const styles = StyleSheet.create({
-  plans: {flexDirection: 'row', gap: spacing.md},
-  plan: {flex: 1},
-  // Keeps the prices level when only one name wraps.
-  name: {flexGrow: 1},
+  plans: {gap: spacing.sm},
+  plan: {flexWrap: 'wrap', columnGap: spacing.md},
+  description: {flexGrow: 1, flexShrink: 1},
+  offer: {alignItems: 'flex-end'},
 });

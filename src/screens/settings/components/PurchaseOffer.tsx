@@ -10,6 +10,7 @@ import {Notice} from '../../../components/feedback/Notice';
 import {QueryBoundary} from '../../../components/feedback/QueryBoundary';
 import {SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {Text} from '../../../components/Text';
+import {usePlatform} from '../../../services/context';
 import type {Billing, Plan} from '../../../services/providers';
 import {radii} from '../../../theme';
 import {PaywallLayout} from './PaywallLayout';
@@ -25,6 +26,7 @@ const OUTCOME_MESSAGES = {
 
 export const PurchaseOffer = ({billing}: {billing: Billing}) => {
   const {t} = useTranslation(['membership', 'common']);
+  const {device} = usePlatform();
   const navigation = useNavigation();
   const productsQuery = useProducts(billing);
   const [chosenPlan, setChosenPlan] = useState<Plan>();
@@ -40,6 +42,11 @@ export const PurchaseOffer = ({billing}: {billing: Billing}) => {
       request === 'restore'
         ? billing.restorePurchases().then(() => 'restored' as const)
         : billing.purchasePlan(request),
+    onSuccess: result => {
+      if (result === 'purchased') {
+        device.triggerHaptic?.('success');
+      }
+    },
     meta: {isErrorShownInline: true},
   });
 
