@@ -42,7 +42,7 @@ test('composer', async ({page}) => {
   await page.route('**/posts', route => route.abort());
   await getButton(page, 'Post').click();
   await page.getByText('Your draft is saved').waitFor();
-  await captureScreen(page, 'feed-composer-failed');
+  await captureScreen(page, 'feed-composer-failed', {expectedError: /\/posts/});
   await getButton(page, 'Friends').click();
   await captureScreen(page, 'feed-audience');
 });
@@ -73,14 +73,62 @@ test('empty and offline feed', async ({page, context}) => {
   await page.getByText('Follow people or join a club').waitFor();
   await preloadLanguages(page);
   await context.setOffline(true);
-  await captureScreen(page, 'feed-empty-offline');
+  await captureScreen(page, 'feed-empty-offline', {
+    expectedError: /ERR_INTERNET_DISCONNECTED/,
+  });
+});
+
+test('feed that is loading', async ({page}) => {
+  // The requests never receive a response.
+  await page.route(`${apiUrl}/{feed,moments}*`, () => {});
+  await openAsRobin(page);
+  await getButton(page, 'Add a moment').waitFor();
+  await captureScreen(page, 'feed-loading');
+});
+
+test('long post under review, and newer posts', async ({page}) => {
+  const author = await createMember('Maximiliane von Hohenzollern');
+  const post = await author.request('POST', '/posts', {
+    clientId: 'long',
+    text: 'Notes from my first bootblacking class. '.repeat(12),
+    audience: 'friends',
+  });
+  await page.route(`${apiUrl}/feed?*`, route => {
+    const isPoll = route.request().url().endsWith('limit=1');
+    const changes = isPoll
+      ? {createdAt: new Date().toISOString()}
+      : {isUnderReview: true};
+    return route.fulfill({
+      json: {items: [{...post, ...changes}], nextCursor: null},
+    });
+  });
+  await openApp(page, author);
+  await getButton(page, 'New posts').waitFor();
+  await captureScreen(page, 'feed-new-posts');
+});
+
+test('composer without text and with too much', async ({page}) => {
+  await openAsRobin(page, '/new-post');
+  await page.getByRole('textbox').waitFor();
+  await captureScreen(page, 'feed-composer-empty');
+  await page
+    .getByRole('textbox')
+    .fill('One more thing about boots. '.repeat(72));
+  await captureScreen(page, 'feed-composer-too-long');
+});
+
+test('expired moment', async ({page}) => {
+  const member = await createMember('Newcomer');
+  await openApp(page, member, `/moments/${member.id}`);
+  await page.getByText('This moment has passed').waitFor();
+  await captureScreen(page, 'feed-moment-expired');
 });
 
 test('feed that failed to load', async ({page}) => {
   await page.route('**/feed?*', route => route.abort());
   await openAsRobin(page);
   await getButton(page, 'Try again').waitFor();
-  await captureScreen(page, 'feed-error');
+  await captureScreen(page, 'feed-error', {expectedError: /\/feed/});
 });
 
 test('video post', async ({page}) => {

@@ -27,6 +27,9 @@ test('camera', async ({page}) => {
 
   await getButton(page, 'Take a photo').click();
   await getButton(page, 'Switch camera').waitFor();
+  await page.waitForFunction(
+    () => document.querySelector('video')?.currentTime,
+  );
   await captureScreen(page, 'media-camera');
 
   await pressShutter(page);
@@ -60,7 +63,9 @@ test('cropping and uploading a cover', async ({page}) => {
   await page.route('**/media', route => route.abort(), {times: 1});
   await getButton(page, 'Done').click();
   await getButton(page, /Upload failed/).waitFor();
-  await captureScreen(page, 'media-upload-failed');
+  await captureScreen(page, 'media-upload-failed', {
+    expectedError: /ERR_FAILED/,
+  });
 
   await page.route('**/media', () => {});
   await getButton(page, /Upload failed/).click();

@@ -1,6 +1,6 @@
 import {test} from '@playwright/test';
 import notificationTexts from '../../src/i18n/locales/en/notifications.json';
-import {openApp} from '../support/browser';
+import {getButton, openApp} from '../support/browser';
 import {connectSeededMember, createMember} from '../support/members';
 import {apiUrl} from '../support/stack';
 import {captureScreen} from './capture';
@@ -75,4 +75,15 @@ test('end of the profile form', async ({page}) => {
   );
   await page.getByText('Leather', {exact: true}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-edit-profile-end');
+});
+
+test('kinks in the profile form', async ({page}) => {
+  await openApp(
+    page,
+    await connectSeededMember('free@example.com'),
+    '/me/edit',
+  );
+  await getButton(page, 'Edit').click();
+  await page.getByRole('checkbox', {name: 'Leather'}).waitFor();
+  await captureScreen(page, 'settings-edit-kinks');
 });
