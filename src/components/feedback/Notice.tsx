@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {createStyles, radii, spacing} from '../../theme';
+import {useHasLargeText} from '../../theme/fontScale';
 import {Button} from '../buttons/Button';
 import {Icon, type IconComponent} from '../Icon';
 import {Column, Row} from '../layout/Stack';
@@ -17,6 +18,7 @@ interface NoticeProps {
 /** An inline explanation or error. */
 export const Notice = ({body, tone = 'info', icon, action}: NoticeProps) => {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isDanger = tone === 'danger';
   const color = isDanger ? 'danger' : 'textMuted';
   useAnnouncement(isDanger ? body : undefined);
@@ -31,8 +33,16 @@ export const Notice = ({body, tone = 'info', icon, action}: NoticeProps) => {
         <Text variant="caption" weight="medium" color={color}>
           {body}
         </Text>
+        {action && hasLargeText && (
+          <Button
+            variant="link"
+            isCompact
+            {...action}
+            style={styles.stackedAction}
+          />
+        )}
       </Column>
-      {action && (
+      {action && !hasLargeText && (
         <Button variant="link" isCompact {...action} style={styles.action} />
       )}
     </Row>
@@ -45,5 +55,6 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: radii.control,
     backgroundColor: colors.fill,
   },
+  stackedAction: {alignSelf: 'flex-start'},
   action: {maxWidth: '40%', marginVertical: -spacing.md},
 }));

@@ -11,6 +11,8 @@ interface TextFieldProps extends FieldProps, TextInputProps {
   icon?: IconComponent;
   /** Shows a counter. Longer text stays in the field, for validation to refuse. */
   maxCharacters?: number;
+  /** Marks the box when a surrounding Field shows the error. */
+  isInvalid?: boolean;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -22,6 +24,7 @@ export const TextField = ({
   error,
   icon,
   maxCharacters,
+  isInvalid = false,
   trailing,
   onFocus,
   onBlur,
@@ -34,7 +37,10 @@ export const TextField = ({
 
   return (
     <Field {...{label, isLabelHidden, hint, error, counter}}>
-      <FieldBox icon={icon} isFocused={isFocused} hasError={Boolean(error)}>
+      <FieldBox
+        icon={icon}
+        isFocused={isFocused}
+        hasError={isInvalid || Boolean(error)}>
         <ThemedTextInput
           aria-label={label}
           aria-invalid={Boolean(error)}

@@ -2,10 +2,10 @@ import {FormikProvider, useFormik} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import Animated, {FadeIn} from 'react-native-reanimated';
 import {object} from 'yup';
 import {useCompleteProfile, useMe} from '../../api/me';
 import {Button} from '../../components/buttons/Button';
+import {Entrance} from '../../components/feedback/Entrance';
 import {StepProgress} from '../../components/feedback/StepProgress';
 import {KinkPicker} from '../../components/kinks/KinkPicker';
 import {Intro} from '../../components/layout/Intro';
@@ -41,7 +41,6 @@ const STEP_SCHEMAS = {
 };
 type Step = keyof typeof STEP_SCHEMAS;
 const STEPS = Object.keys(STEP_SCHEMAS) as Step[];
-const STEP_TRANSITION = FadeIn.duration(250);
 
 const OnboardingScreen = () => {
   const {t} = useTranslation(['auth', 'common']);
@@ -127,7 +126,7 @@ const OnboardingScreen = () => {
           completedCount={stepIndex + 1}
           stepCount={STEPS.length}
         />
-        <Animated.View entering={STEP_TRANSITION} style={styles.step}>
+        <Entrance effect="slide" style={styles.step}>
           <Intro
             title={t(`setup.${step}.title`)}
             body={t(`setup.${step}.body`)}
@@ -151,7 +150,7 @@ const OnboardingScreen = () => {
             />
           )}
           {step === 'privacy' && <PrivacyStep />}
-        </Animated.View>
+        </Entrance>
       </Screen>
     </FormikProvider>
   );

@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {useMe} from '../../api/me';
 import {IconButton} from '../../components/buttons/IconButton';
 import {confirmAction} from '../../components/feedback/confirm';
@@ -97,6 +97,8 @@ const ComposerScreen = ({route}: ScreenProps<'Composer'>) => {
       <ThemedTextInput
         autoFocus
         multiline
+        // Makes a browser grow the field with its text, as a phone does.
+        numberOfLines={Platform.OS === 'web' ? 1 : undefined}
         readOnly={composer.isPublishing}
         aria-label={t('composer.placeholder')}
         placeholder={t('composer.placeholder')}
@@ -119,7 +121,7 @@ const styles = StyleSheet.create({
     fontSize: 17,
     lineHeight: 24,
   },
-  tallInput: {minHeight: 144},
+  tallInput: {flexGrow: 1},
 });
 
 export default ComposerScreen;

@@ -2,6 +2,7 @@ import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type TextInput} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useComments} from '../../api/comments';
 import {usePost} from '../../api/posts';
 import type {CommentDetail} from '../../api/schema';
@@ -21,6 +22,7 @@ const PostScreen = ({route}: ScreenProps<'Post'>) => {
   const {postId} = route.params;
   const {t} = useTranslation('feed');
   const goBack = useGoBack();
+  const isMotionReduced = useReducedMotion();
   const postQuery = usePost(postId);
   const commentsQuery = useComments(postId);
   const inputRef = useRef<TextInput>(null);
@@ -34,11 +36,11 @@ const PostScreen = ({route}: ScreenProps<'Post'>) => {
       listRef.current?.scrollToItem({
         item: sentComment,
         viewPosition: 0.5,
-        animated: true,
+        animated: !isMotionReduced,
       });
       setSentCommentId(undefined);
     }
-  }, [sentComment]);
+  }, [sentComment, isMotionReduced]);
 
   return (
     <Screen

@@ -30,6 +30,7 @@ export const BirthdayField = () => {
               }}
               label={t(`profile.${name}`)}
               isLabelHidden
+              isInvalid={touched && Boolean(error)}
               placeholder={t(`profile.datePlaceholders.${name}`)}
               value={value[name]}
               inputMode="numeric"

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {Column, Row} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
-import {joinDetails} from '../../../utils/format';
 import {MAX_POST_LENGTH} from '../hooks/useComposer';
 
 const MIN_SHOWN_LENGTH = MAX_POST_LENGTH - 200;
@@ -13,15 +13,17 @@ export const DraftLength = ({length}: {length: number}) => {
     return null;
   }
   return (
-    <Text
-      role={isTooLong ? 'alert' : undefined}
-      variant="caption"
-      color={isTooLong ? 'danger' : 'textMuted'}
-      align="right">
-      {joinDetails(
-        isTooLong && t('validation.tooLong', {max: MAX_POST_LENGTH}),
-        `${length}/${MAX_POST_LENGTH}`,
-      )}
-    </Text>
+    <Row gap="md">
+      <Column isFlexible>
+        {isTooLong && (
+          <Text role="alert" variant="caption" color="danger">
+            {t('validation.tooLong', {max: MAX_POST_LENGTH})}
+          </Text>
+        )}
+      </Column>
+      <Text variant="caption" color={isTooLong ? 'danger' : 'textMuted'}>
+        {length}/{MAX_POST_LENGTH}
+      </Text>
+    </Row>
   );
 };

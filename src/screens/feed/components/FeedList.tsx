@@ -3,14 +3,15 @@ import type {FlashListRef} from '@shopify/flash-list';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {getErrorMessage} from '../../../api/errors';
 import type {FeedFilter, PostDetail} from '../../../api/schema';
 import {Button} from '../../../components/buttons/Button';
 import {EmptyState} from '../../../components/feedback/EmptyState';
+import {Entrance} from '../../../components/feedback/Entrance';
 import {ConnectionBanner} from '../../../components/feedback/OfflineBanner';
 import {useIsOnline} from '../../../hooks/useIsOnline';
-import {spacing} from '../../../theme';
+import {radii, spacing} from '../../../theme';
 import {useStableFeed} from '../hooks/useStableFeed';
 import {PostCardList} from './PostCardList';
 
@@ -67,19 +68,26 @@ export const FeedList = ({filter, header}: FeedListProps) => {
         }
       />
       {feed.hasNewPosts && (
-        <View style={styles.pill}>
+        <Entrance effect="zoom" style={styles.pill}>
           <Button
             isCompact
+            haptic="selection"
             icon={ArrowUp}
             label={t('newPosts')}
             onPress={jumpToNewPosts}
           />
-        </View>
+        </Entrance>
       )}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  pill: {position: 'absolute', top: spacing.md, alignSelf: 'center'},
+  pill: {
+    position: 'absolute',
+    top: spacing.md,
+    alignSelf: 'center',
+    borderRadius: radii.pill,
+    boxShadow: '0 4px 14px rgba(8, 12, 20, 0.3)',
+  },
 });

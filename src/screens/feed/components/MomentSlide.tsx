@@ -6,7 +6,6 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import Animated, {
-  FadeIn,
   interpolate,
   useAnimatedStyle,
   useSharedValue,
@@ -15,6 +14,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useMarkMomentViewed} from '../../../api/moments';
 import type {Moment} from '../../../api/schema';
 import {IconButton} from '../../../components/buttons/IconButton';
+import {Entrance} from '../../../components/feedback/Entrance';
 import {Column, Row} from '../../../components/layout/Stack';
 import {MediaImage} from '../../../components/media/MediaImage';
 import {MediaVideo} from '../../../components/media/MediaVideo';
@@ -28,8 +28,6 @@ import {ModerationNotice} from './ModerationNotice';
 import {MomentGestures} from './MomentGestures';
 import {MomentProgressBars} from './MomentProgressBars';
 import {PostMenu} from './PostMenu';
-
-const SLIDE_TRANSITION = FadeIn.duration(200);
 
 interface MomentSlideProps {
   moment: Moment;
@@ -93,7 +91,7 @@ export const MomentSlide = ({moment, sequence, onClose}: MomentSlideProps) => {
         </Row>
         <ModerationNotice content={moment} />
       </Column>
-      <Animated.View entering={SLIDE_TRANSITION} style={styles.stage}>
+      <Entrance effect="fade" style={styles.stage}>
         <Animated.View style={[StyleSheet.absoluteFill, dragStyle]}>
           {media?.kind === 'video' && (
             <MediaVideo
@@ -122,7 +120,7 @@ export const MomentSlide = ({moment, sequence, onClose}: MomentSlideProps) => {
           onHoldChange={setIsHeld}
           onClose={onClose}
         />
-      </Animated.View>
+      </Entrance>
       <Row gap="lg" style={[styles.gutter, styles.footer]}>
         <ScrollView style={styles.caption}>
           <Text color="onMedia" weight="semibold">

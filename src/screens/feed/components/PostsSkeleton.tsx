@@ -21,4 +21,4 @@ export const PostsSkeleton = ({postCount = 2}: {postCount?: number}) => (
   </Skeleton>
 );
 
-const styles = StyleSheet.create({post: {padding: spacing.lg}});
+const styles = StyleSheet.create({post: {paddingBottom: spacing.lg}});

@@ -8,9 +8,9 @@ import type {UserSummary} from '../../../api/schema';
 import {Button} from '../../../components/buttons/Button';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {Row} from '../../../components/layout/Stack';
-import {useHasLargeText} from '../../../hooks/useHasLargeText';
 import {useIsCompactLayout} from '../../../hooks/useIsCompactLayout';
 import {useOpenChat} from '../../../hooks/useOpenChat';
+import {useHasLargeText} from '../../../theme/fontScale';
 import {useRelationshipActions} from '../hooks/useRelationshipActions';
 
 interface ConnectionActionsProps {

@@ -9,8 +9,8 @@ import type {FriendshipState, MemberProfile} from '../../../api/schema';
 import {Button, type ButtonProps} from '../../../components/buttons/Button';
 import {Row} from '../../../components/layout/Stack';
 import {Text} from '../../../components/Text';
-import {useHasLargeText} from '../../../hooks/useHasLargeText';
 import {useOpenChat} from '../../../hooks/useOpenChat';
+import {useHasLargeText} from '../../../theme/fontScale';
 import {useRelationshipActions} from '../hooks/useRelationshipActions';
 
 export const ProfileFooter = ({profile}: {profile: MemberProfile}) => {

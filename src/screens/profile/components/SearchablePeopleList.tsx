@@ -9,8 +9,8 @@ import {SearchField} from '../../../components/inputs/SearchField';
 import {PagedList} from '../../../components/layout/PagedList';
 import {Column, Row} from '../../../components/layout/Stack';
 import {UserRow} from '../../../components/people/UserRow';
-import {useHasLargeText} from '../../../hooks/useHasLargeText';
 import {spacing} from '../../../theme';
+import {useHasLargeText} from '../../../theme/fontScale';
 import {getPublicRankName} from '../ranks';
 
 interface SearchablePeopleListProps {

@@ -1,11 +1,9 @@
 import {View} from 'react-native';
-import Animated, {ZoomIn} from 'react-native-reanimated';
 import {useMe} from '../../../api/me';
+import {Entrance} from '../../../components/feedback/Entrance';
 import {Avatar} from '../../../components/people/Avatar';
 import {MemberBadge} from '../../../components/people/UserName';
 import {createStyles, radii} from '../../../theme';
-
-const BADGE_TRANSITION = ZoomIn.delay(150).duration(250);
 
 /** The member's own avatar with the badge that a membership adds. */
 export const MemberEmblem = () => {
@@ -14,9 +12,9 @@ export const MemberEmblem = () => {
   return (
     <View>
       <Avatar user={{displayName, photo: photos[0]}} size={96} />
-      <Animated.View entering={BADGE_TRANSITION} style={styles.badge}>
+      <Entrance effect="zoom" delayMs={150} style={styles.badge}>
         <MemberBadge size={34} />
-      </Animated.View>
+      </Entrance>
     </View>
   );
 };
