@@ -21,9 +21,12 @@ from clasp.trips.policy import DESTINATION_RADIUS_KM
 from clasp.users.models import User
 
 # How many rows the cell scan may read for each row of the page before the filters' indexes take
-# over. The name index is the cheapest to use; without a filter there is no index to take over.
-NAME_SCAN_FACTOR = 30
+# over. The name index is the cheapest to use, and few members match a long name query.
+LONG_NAME_QUERY_LENGTH = 4
+LONG_NAME_SCAN_FACTOR = 10
+SHORT_NAME_SCAN_FACTOR = 30
 FILTER_SCAN_FACTOR = 100
+# Without a filter, the alternative sorts every member within the radius.
 UNFILTERED_SCAN_FACTOR = 1000
 
 PeopleRows = Sequence[Row[UUID, float]]
@@ -41,9 +44,11 @@ def get_page_parameters(viewer: User, paging: PageRequest) -> dict[str, Any]:
     }
 
 
-def get_scan_factor(filter_names: FilterNames, is_in_cluster: bool) -> int:
-    if "query" in filter_names:
-        return NAME_SCAN_FACTOR
+def get_scan_factor(filter_names: FilterNames, query: str, is_in_cluster: bool) -> int:
+    if len(query) >= LONG_NAME_QUERY_LENGTH:
+        return LONG_NAME_SCAN_FACTOR
+    if query:
+        return SHORT_NAME_SCAN_FACTOR
     return FILTER_SCAN_FACTOR if filter_names or is_in_cluster else UNFILTERED_SCAN_FACTOR
 
 
@@ -52,9 +57,10 @@ def find_residents(
 ) -> PeopleRows:
     """Scan the nearest cells; if that leaves the page incomplete, start from the filters."""
     row_limit = parameters["row_limit"]
+    scan_factor = get_scan_factor(filter_names, parameters.get("query", ""), is_in_cluster)
     rows = session.execute(
         statements.select_by_cell_scan(filter_names, is_in_cluster=is_in_cluster),
-        parameters | {"scan_limit": row_limit * get_scan_factor(filter_names, is_in_cluster)},
+        parameters | {"scan_limit": row_limit * scan_factor},
     ).all()
     matches = [row for row in rows if row.id is not None]
     has_reached_radius = len(matches) < len(rows)
