@@ -20,12 +20,9 @@ APPLY_SETTINGS = select(
 
 
 @contextmanager
-@contextmanager
 def plan_for_filter_values(session: Session) -> Iterator[None]:
-    """Apply `PLANNER_SETTINGS` to the block, for a statement that filters all members.
-
-    They last for one transaction, which the autocommit session of a GET request lacks otherwise.
-    """
+    """Apply PLANNER_SETTINGS to the statements in the block, which filter all members."""
+    # The settings last for a transaction, and the session of a GET request opens none.
     connection = cast(psycopg.Connection, session.connection().connection.driver_connection)
     with connection.transaction():
         session.execute(APPLY_SETTINGS)
