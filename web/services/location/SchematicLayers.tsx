@@ -8,7 +8,7 @@ import type {
 } from '../../../src/services/location';
 import {createBounds} from '../../../src/utils/geo';
 import {createCityLabels} from './cityLabels';
-import {createDistanceRings} from './distanceRings';
+import {createRingLayers, listDistanceRings} from './distanceRings';
 import {createUrbanArea} from './urbanArea';
 import {GRID_PANE} from './useLeafletMap';
 
@@ -57,14 +57,17 @@ export const SchematicLayers = ({
     () => addLayers(map, cities?.map(createUrbanArea) ?? []),
     [map, cities],
   );
-  useEffect(
-    () => addLayers(map, origin ? createDistanceRings(map, origin) : []),
-    [map, origin, bounds],
-  );
-  useEffect(
-    () => addLayers(map, createCityLabels(map, cities ?? [], markers)),
-    [map, cities, markers, bounds],
-  );
+  useEffect(() => {
+    const rings = origin ? listDistanceRings(map, origin) : [];
+    const ringLabelPositions = rings.map(ring => ring.labelPosition);
+    return addLayers(map, [
+      ...rings.flatMap(createRingLayers),
+      ...createCityLabels(map, cities ?? [], [
+        ...markers,
+        ...ringLabelPositions,
+      ]),
+    ]);
+  }, [map, origin, cities, markers, bounds]);
 
   return (
     <svg aria-hidden className="map-filters">

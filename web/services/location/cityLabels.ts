@@ -1,6 +1,6 @@
 import L from 'leaflet';
 import type {CityLabel} from '../../../src/api/schema';
-import type {MapMarker} from '../../../src/services/location';
+import type {Coordinates, MapMarker} from '../../../src/services/location';
 import {createTextLayer} from './textLayer';
 
 const MAJOR_CITY_POPULATION = 400_000;
@@ -12,10 +12,13 @@ const MARKER_SIZE = L.point(40, 42);
 /** In pixels downwards, in order of preference. */
 const LABEL_OFFSETS = [0, 10, -10, 20, -20, 30, -30];
 
+/** A marker, or a centred label of another layer. */
+type Obstacle = Coordinates & Partial<Pick<MapMarker, 'anchor'>>;
+
 const createBox = (center: L.Point, size: L.Point): L.Bounds =>
   L.bounds(center.subtract(size.divideBy(2)), center.add(size.divideBy(2)));
 
-const getMarkerBox = (map: L.Map, marker: MapMarker): L.Bounds => {
+const getMarkerBox = (map: L.Map, marker: Obstacle): L.Bounds => {
   const offsetY = marker.anchor === 'bottom' ? -MARKER_SIZE.y / 2 : 0;
   const center = map.latLngToContainerPoint(marker).add([0, offsetY]);
   return createBox(center, MARKER_SIZE);
@@ -28,7 +31,7 @@ const getMarkerBox = (map: L.Map, marker: MapMarker): L.Bounds => {
 export const createCityLabels = (
   map: L.Map,
   cities: CityLabel[],
-  markers: MapMarker[],
+  markers: Obstacle[],
 ): L.Layer[] => {
   const mapBox = L.bounds(
     [0, 0],

@@ -7,22 +7,37 @@ const RING_RADII_KM = [1, 2, 5, 10, 25, 50];
 const MIN_RING_RADIUS_PX = 80;
 const MAX_RING_RADIUS_PX = 700;
 
-/** Labelled circles around `origin`, of the radii that are legible at this zoom. */
-export const createDistanceRings = (
+interface DistanceRing {
+  origin: Coordinates;
+  radiusKm: number;
+  labelPosition: L.LatLng;
+}
+
+/** The rings around `origin` whose radii are legible at this zoom. */
+export const listDistanceRings = (
   map: L.Map,
   origin: Coordinates,
-): L.Layer[] =>
+): DistanceRing[] =>
   RING_RADII_KM.flatMap(radiusKm => {
-    const radius = radiusKm * 1000;
     const northernLat = L.latLng(origin)
-      .toBounds(2 * radius)
+      .toBounds(2 * radiusKm * 1000)
       .getNorth();
-    const top = L.latLng(northernLat, origin.lng);
-    const radiusPx = map.project(top).distanceTo(map.project(origin));
+    const labelPosition = L.latLng(northernLat, origin.lng);
+    const radiusPx = map.project(labelPosition).distanceTo(map.project(origin));
     return radiusPx < MIN_RING_RADIUS_PX || radiusPx > MAX_RING_RADIUS_PX
       ? []
-      : [
-          L.circle(origin, {radius, className: 'map-ring', interactive: false}),
-          createTextLayer(formatDistance(radiusKm), top, 'distance'),
-        ];
+      : {origin, radiusKm, labelPosition};
   });
+
+export const createRingLayers = ({
+  origin,
+  radiusKm,
+  labelPosition,
+}: DistanceRing): L.Layer[] => [
+  L.circle(origin, {
+    radius: radiusKm * 1000,
+    className: 'map-ring',
+    interactive: false,
+  }),
+  createTextLayer(formatDistance(radiusKm), labelPosition, 'distance'),
+];

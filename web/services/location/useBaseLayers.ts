@@ -40,10 +40,12 @@ export const useBaseLayers = (map: L.Map | undefined): void => {
     if (!map) {
       return;
     }
-    const layers = L.layerGroup([], {attribution: OUTLINE_ATTRIBUTION});
+    // Tiles cover the outlines and replace the city labels.
+    const attribution = TILE_URL ? TILE_ATTRIBUTION : OUTLINE_ATTRIBUTION;
+    const layers = L.layerGroup([], {attribution});
     layers.addTo(map);
     if (TILE_URL) {
-      layers.addLayer(L.tileLayer(TILE_URL, {attribution: TILE_ATTRIBUTION}));
+      layers.addLayer(L.tileLayer(TILE_URL));
     }
     loadCountryRings().then(
       rings =>
