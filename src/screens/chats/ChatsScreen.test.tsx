@@ -98,6 +98,18 @@ test('a chat is deleted after confirmation', async () => {
   await waitFor(() => expect(requests).toHaveLength(1));
 });
 
+test('deleting a chat discards its draft', async () => {
+  store.dispatch(updateMessageDraft({conversationId: 'Piet', text: 'Hello'}));
+  await renderChats();
+  mockRoute('delete', '/conversations/Piet');
+
+  await userEvent.longPress(screen.getByText('Piet'));
+  await userEvent.press(await screen.findByText('Delete chat'));
+  await userEvent.press(await screen.findByRole('button', {name: 'Delete'}));
+
+  await waitFor(() => expect(store.getState().sendQueue.drafts).toEqual({}));
+});
+
 test('a row shows the unsent draft', async () => {
   await renderChats();
 

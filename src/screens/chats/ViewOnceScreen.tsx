@@ -49,7 +49,7 @@ const MediaContent = ({file, isVideo}: OpenedMedia) => {
   );
 };
 
-const ViewOnceScreen = ({route}: ScreenProps<'ViewOnce'>) => {
+const ViewOnceScreen = ({navigation, route}: ScreenProps<'ViewOnce'>) => {
   const {t} = useTranslation(['chats', 'common']);
   const styles = useStyles();
   const {colors} = useTheme();
@@ -60,6 +60,9 @@ const ViewOnceScreen = ({route}: ScreenProps<'ViewOnce'>) => {
   const {media, error} = useDisappearingMedia(conversationId, messageId);
   const [reportProps, openReport] = useSheet();
 
+  // After a reload in the browser, the thread is not below the viewer.
+  const returnToThread = () => navigation.popTo('Thread', {conversationId});
+
   if (error) {
     return (
       <Screen variant="modal">
@@ -67,7 +70,10 @@ const ViewOnceScreen = ({route}: ScreenProps<'ViewOnce'>) => {
           icon={TimerOff}
           title={t('common:notFoundTitle')}
           body={getErrorMessage(error)}
-          action={{label: t('disappearing.backToChat'), onPress: goBack}}
+          action={{
+            label: t('disappearing.backToChat'),
+            onPress: returnToThread,
+          }}
         />
       </Screen>
     );

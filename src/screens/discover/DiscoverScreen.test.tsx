@@ -126,6 +126,25 @@ test('an empty grid offers to remove the radius', async () => {
   expect(store.getState().discover.filters.radiusKm).toBeNull();
 });
 
+test('an empty grid without a radius offers an invitation', async () => {
+  store.dispatch(updateFilters({radiusKm: null}));
+  const {platform} = renderPeople({}, []);
+
+  await pressButton('Invite friends');
+
+  expect(platform.device.shareLink).toHaveBeenCalled();
+});
+
+test('a map without layers asks for one', async () => {
+  renderMap();
+
+  for (const name of ['People', 'Events', 'Venues']) {
+    await userEvent.press(screen.getByRole('checkbox', {name}));
+  }
+
+  expect(await screen.findByText(/what the map shows/)).toBeOnTheScreen();
+});
+
 test('a cluster opens its members', async () => {
   const {onNavigate} = renderMap();
 

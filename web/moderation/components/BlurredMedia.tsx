@@ -11,20 +11,29 @@ import {Row} from '../../../src/components/layout/Stack';
 import {MediaImage} from '../../../src/components/media/MediaImage';
 import {VideoPlayer} from '../../../src/components/media/VideoPlayer';
 import {Text} from '../../../src/components/Text';
-import {createStyles, radii, spacing} from '../../../src/theme';
+import {createStyles, radii, spacing, useTheme} from '../../../src/theme';
 import {RevealContext} from './DetailPane';
 
 const TILE_HEIGHT = 240;
+const AUDIO_STYLE = {maxWidth: '100%'};
 
 const MediaTile = ({media}: {media: MediaObject}) => {
-  const {t} = useTranslation('console');
+  const {t} = useTranslation(['console', 'chats']);
   const styles = useStyles();
+  const {scheme} = useTheme();
   const {isRevealed, toggleReveal} = useContext(RevealContext);
   const aspectRatio = (media.width ?? 1) / (media.height ?? 1);
   const tileStyle = [styles.tile, {width: TILE_HEIGHT * aspectRatio}];
 
   if (media.kind === 'audio') {
-    return <audio controls src={resolveApiUrl(media.url ?? '')} />;
+    return (
+      <audio
+        controls
+        aria-label={t('chats:kinds.voice')}
+        src={resolveApiUrl(media.url ?? '')}
+        style={{...AUDIO_STYLE, colorScheme: scheme}}
+      />
+    );
   }
   if (media.kind === 'video' && isRevealed) {
     return (

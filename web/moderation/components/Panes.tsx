@@ -15,6 +15,7 @@ import type {PagedQuery} from '../../../src/api/paging';
 import {Button} from '../../../src/components/buttons/Button';
 import {EmptyState} from '../../../src/components/feedback/EmptyState';
 import {PagedList} from '../../../src/components/layout/PagedList';
+import {Text} from '../../../src/components/Text';
 import {useIsWideLayout} from '../../../src/hooks/useIsWideLayout';
 import {createStyles, spacing} from '../../../src/theme';
 import {useShortcuts} from '../useShortcuts';
@@ -105,7 +106,13 @@ export const Panes = <Item extends {id: string}>({
               style={styles.backButton}
             />
           )}
-          {selectedItem && <Detail key={selectedItem.id} item={selectedItem} />}
+          {selectedItem ? (
+            <Detail key={selectedItem.id} item={selectedItem} />
+          ) : (
+            <Text color="textMuted" style={styles.noSelection}>
+              {t('noSelection')}
+            </Text>
+          )}
         </View>
       )}
     </View>
@@ -121,5 +128,6 @@ const useStyles = createStyles(({colors}) => ({
     borderRightColor: colors.border,
   },
   detail: {flex: 1, backgroundColor: colors.canvas},
+  noSelection: {margin: 'auto'},
   backButton: {alignSelf: 'flex-start', marginLeft: spacing.md},
 }));

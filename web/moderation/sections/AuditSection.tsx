@@ -1,5 +1,7 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import {useTranslation} from 'react-i18next';
 import type {AuditEntry} from '../../../src/api/schema';
+import {EmptyState} from '../../../src/components/feedback/EmptyState';
 import {i18n} from '../../../src/i18n';
 import {TARGET_ICONS} from '../../../src/screens/moderation/icons';
 import {useAuditLog} from '../api';
@@ -33,10 +35,20 @@ const AuditPane = ({item}: {item: AuditEntry}) => {
   );
 };
 
-export const AuditSection = () => (
-  <Panes
-    query={useAuditLog()}
-    getRowContent={getRowContent}
-    Detail={AuditPane}
-  />
-);
+export const AuditSection = () => {
+  const {t} = useTranslation('console');
+  return (
+    <Panes
+      query={useAuditLog()}
+      getRowContent={getRowContent}
+      Detail={AuditPane}
+      emptyState={
+        <EmptyState
+          icon={ScrollText}
+          title={t('audit.emptyTitle')}
+          body={t('audit.emptyBody')}
+        />
+      }
+    />
+  );
+};

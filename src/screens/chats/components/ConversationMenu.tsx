@@ -13,6 +13,7 @@ import {ActionSheet} from '../../../components/sheets/ActionSheet';
 import {useAppDispatch} from '../../../store/hooks';
 import {discardUnsentMessages} from '../../../store/sendQueueSlice';
 import {useConfirmBlock} from '../../profile/hooks/useConfirmBlock';
+import {useMessageDraft} from '../hooks/useMessageDraft';
 import {getPeerName} from '../labels';
 
 interface ConversationMenuProps {
@@ -33,11 +34,13 @@ export const ConversationMenu = ({
   const dispatch = useAppDispatch();
   const confirmBlock = useConfirmBlock();
   const {id, peer, isMuted} = conversation;
+  const {discardDraft} = useMessageDraft(id);
   const muteConversation = useMuteConversation(id);
   const deleteConversation = useDeleteConversation(id);
 
   const finishRemoval = () => {
     dispatch(discardUnsentMessages(id));
+    discardDraft();
     onRemoved?.();
   };
 

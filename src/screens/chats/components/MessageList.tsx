@@ -2,6 +2,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, FlatList, ScrollView, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import type {Thread} from '../../../api/chatCache';
 import {useLoadOlderMessages} from '../../../api/messages';
 import type {ChatConversation} from '../../../api/schema';
@@ -39,6 +40,7 @@ export const MessageList = ({conversation, threadQuery}: MessageListProps) => {
   const {t} = useTranslation(['chats', 'common']);
   const styles = useStyles();
   const {colors} = useTheme();
+  const isMotionReduced = useReducedMotion();
   const thread = threadQuery.data;
   const rows = useThreadRows(conversation, thread?.messages);
   const olderMessages = useLoadOlderMessages(conversation.id);
@@ -51,7 +53,11 @@ export const MessageList = ({conversation, threadQuery}: MessageListProps) => {
   );
   useThreadPresence(conversation, thread?.messages.at(-1));
 
-  const scrollToNewest = () => listRef.current?.scrollToOffset({offset: 0});
+  const scrollToNewest = useCallback(
+    () =>
+      listRef.current?.scrollToOffset({offset: 0, animated: !isMotionReduced}),
+    [isMotionReduced],
+  );
   const newestMessage = rows[0]?.message;
   const newestQueuedId =
     newestMessage && isQueued(newestMessage) && newestMessage.clientId;
@@ -59,7 +65,7 @@ export const MessageList = ({conversation, threadQuery}: MessageListProps) => {
     if (newestQueuedId) {
       scrollToNewest();
     }
-  }, [newestQueuedId]);
+  }, [newestQueuedId, scrollToNewest]);
 
   const showMenu = useCallback(
     (message: ThreadMessage) => {

@@ -46,5 +46,6 @@ const useStyles = createStyles(({colors}) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.raised,
+    boxShadow: '0 2px 8px rgba(8, 12, 20, 0.16)',
   },
 }));

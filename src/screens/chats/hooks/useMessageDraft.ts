@@ -41,6 +41,11 @@ export const useMessageDraft = (conversationId: string) => {
     files.deleteFile(removed.id);
   };
 
+  const discardDraft = () => {
+    dispatch(clearMessageDraft(conversationId));
+    attachments.forEach(({id}) => files.deleteFile(id));
+  };
+
   /** Each attachment becomes a message, and the text follows them. */
   const sendDraft = () => {
     for (const localMedia of attachments) {
@@ -61,6 +66,7 @@ export const useMessageDraft = (conversationId: string) => {
     isTooLong: countGraphemes(body) > MAX_MESSAGE_LENGTH,
     updateDraft,
     removeAttachment,
+    discardDraft,
     sendDraft,
   };
 };

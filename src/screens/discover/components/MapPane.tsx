@@ -29,6 +29,9 @@ const DiscoverMap = ({origin}: Pick<OriginProps, 'origin'>) => {
   const {t} = useTranslation(['discover', 'common']);
   const styles = useStyles();
   const {MapView} = usePlatform().location;
+  const hasLayers = useAppSelector(state =>
+    LAYERS.some(layer => state.discover.mapLayers[layer]),
+  );
   const [region, setRegion] = useState({lat, lng, spanKm: INITIAL_SPAN_KM});
   const [bounds, setBounds] = useState<Bounds | null>(null);
   const [mapHeight, setMapHeight] = useState(DEFAULT_MAP_HEIGHT);
@@ -60,7 +63,7 @@ const DiscoverMap = ({origin}: Pick<OriginProps, 'origin'>) => {
       );
     }
     return isSettled && markers.length === 0 ? (
-      <Notice body={t('map.nothingHere')} />
+      <Notice body={t(hasLayers ? 'map.nothingHere' : 'map.noLayers')} />
     ) : (
       <Notice icon={ShieldCheck} body={t('map.privacy')} />
     );

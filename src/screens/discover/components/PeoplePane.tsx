@@ -10,6 +10,7 @@ import {confirmAction} from '../../../components/feedback/confirm';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {Notice} from '../../../components/feedback/Notice';
 import {useKinkName} from '../../../hooks/useKinkName';
+import {useShareLink} from '../../../hooks/useShareLink';
 import {DEFAULT_FILTERS, updateFilters} from '../../../store/discoverSlice';
 import {useAppDispatch} from '../../../store/hooks';
 import {spacing} from '../../../theme';
@@ -29,6 +30,7 @@ const NobodyFound = ({onOpenOrigin}: Pick<OriginProps, 'onOpenOrigin'>) => {
   const {t} = useTranslation('discover');
   const dispatch = useAppDispatch();
   const {filters} = usePeopleFilters();
+  const shareLink = useShareLink();
   const {radiusKm} = filters;
   const isFiltered = countFilters(filters) > 0;
   const clearFilters = {
@@ -39,14 +41,24 @@ const NobodyFound = ({onOpenOrigin}: Pick<OriginProps, 'onOpenOrigin'>) => {
     label: t('empty.searchAnywhere'),
     onPress: () => dispatch(updateFilters({radiusKm: null})),
   };
-  const unfilteredAction = radiusKm ? removeRadius : undefined;
 
+  // Without a filter or a radius, no other search can find more.
+  if (!isFiltered && !radiusKm) {
+    return (
+      <EmptyState
+        illustration="people"
+        title={t('empty.title')}
+        body={t('empty.inviteBody')}
+        action={{label: t('empty.invite'), onPress: () => shareLink('/')}}
+      />
+    );
+  }
   return (
     <EmptyState
       illustration="people"
       title={t(isFiltered ? 'empty.filteredTitle' : 'empty.title')}
       body={t(isFiltered ? 'empty.filteredBody' : 'empty.body')}
-      action={isFiltered ? clearFilters : unfilteredAction}
+      action={isFiltered ? clearFilters : removeRadius}
       secondaryAction={{label: t('empty.changeOrigin'), onPress: onOpenOrigin}}
     />
   );

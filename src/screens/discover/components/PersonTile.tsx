@@ -4,12 +4,12 @@ import {memo, useId} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import {splitGraphemes} from 'unicode-segmenter/grapheme';
 import type {PersonCard} from '../../../api/schema';
 import {Touchable} from '../../../components/buttons/Touchable';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/layout/Stack';
 import {MediaImage} from '../../../components/media/MediaImage';
-import {Avatar} from '../../../components/people/Avatar';
 import {MemberBadge} from '../../../components/people/UserName';
 import {Text} from '../../../components/Text';
 import {radii, spacing, themes} from '../../../theme';
@@ -47,6 +47,7 @@ export const PersonTile = memo(
     const {t} = useTranslation(['discover', 'common']);
     const navigation = useNavigation();
     const {displayName, age, distanceKm, lastActive, photo} = person;
+    const [initial] = splitGraphemes(displayName);
     const ageSuffix = age ? `, ${age}` : '';
     const distance =
       typeof distanceKm === 'number' && formatDistance(distanceKm);
@@ -67,9 +68,14 @@ export const PersonTile = memo(
         {photo ? (
           <MediaImage media={photo} style={StyleSheet.absoluteFill} />
         ) : (
-          <View style={styles.placeholder}>
-            <Avatar user={person} size={56} />
-          </View>
+          <Text
+            aria-hidden
+            weight="bold"
+            color="onNavyMuted"
+            allowFontScaling={false}
+            style={styles.initial}>
+            {initial?.toUpperCase()}
+          </Text>
         )}
         <CaptionScrim />
         {person.isMember && (
@@ -116,10 +122,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: darkColors.raised,
   },
-  placeholder: {
+  initial: {
     position: 'absolute',
     top: '22%',
     alignSelf: 'center',
+    fontSize: 40,
+    lineHeight: 52,
   },
   name: {flexShrink: 1},
   age: {flexShrink: 0},
