@@ -4,9 +4,11 @@ import {
   attachFile,
   getBubble,
   getComposer,
+  listMessages,
   openThreadOnBothDevices,
   sendDisappearingFile,
   sendText,
+  sendVoiceNote,
 } from './support/chats';
 import {createMember, type Member} from './support/members';
 
@@ -31,11 +33,6 @@ const test = base.extend<Pair>({
   },
   alicePage: async ({page}, provideFixture) => provideFixture(page),
 });
-
-const listMessages = async (member: Member) => {
-  const [{id}] = (await member.request('GET', '/conversations')).items;
-  return (await member.request('GET', `/conversations/${id}/messages`)).items;
-};
 
 test('acceptance check 7: the friends policy refuses a message from a non-friend', async ({
   bob,
@@ -168,9 +165,7 @@ test('a voice note recorded in one browser plays in another', async ({
   alicePage,
   bobPage,
 }) => {
-  await getButton(alicePage, 'Record a voice note').click();
-  await expect(alicePage.getByRole('timer')).toHaveText(/^0:0[3-9]/);
-  await getButton(alicePage, 'Send').click();
+  await sendVoiceNote(alicePage);
 
   await getButton(bobPage, 'Play voice note').click();
 
@@ -190,6 +185,20 @@ test('a long press on a received message opens its report', async ({
   await getButton(bobPage, 'Report message').click();
 
   await expect(bobPage.getByRole('radio', {name: /Spam/})).toBeVisible();
+});
+
+test('a reloaded viewer leads back to its thread', async ({
+  alicePage,
+  bobPage,
+}) => {
+  await sendDisappearingFile(alicePage);
+  await getBubble(bobPage, 'Tap to view once').click();
+  await bobPage.getByLabel('Disappearing photo').waitFor();
+  await bobPage.reload();
+
+  await getButton(bobPage, 'Back to the chat').click();
+
+  await expect(getComposer(bobPage)).toBeVisible();
 });
 
 test('the viewer reports the disappearing photo on screen', async ({

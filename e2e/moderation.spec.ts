@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {expect, test} from '@playwright/test';
+import {expect, test, type Locator, type Page} from '@playwright/test';
 import {getButton, openApp, openSecondDevice} from './support/browser';
+import {sendVideo, sendVoiceNote} from './support/chats';
 import {
   createFriendship,
   createMember,
@@ -10,6 +11,7 @@ import {
 import {
   applySanction,
   createPublicPost,
+  createReportedMessage,
   listOpenCases,
   sendReport,
 } from './support/reports';
@@ -211,4 +213,38 @@ test('a moderator corrects a suggested venue and lists it', async ({page}) => {
     state: 'listed',
     address: 'Rua Nova 1',
   });
+});
+
+const openMessageCase = async (
+  page: Page,
+  sendMessage: (page: Page) => Promise<void>,
+) => {
+  const name = createName('Sender');
+  await createReportedMessage(page, await createMember(name), sendMessage);
+  await page.setViewportSize(DESKTOP);
+  await openApp(page, await createModerator('Moderator'), '/moderation');
+  await page.getByRole('button', {name}).click();
+};
+
+const getPlaybackTime = (player: Locator) =>
+  player.evaluate((element: HTMLMediaElement) => element.currentTime);
+
+test('a reported video plays once it is revealed', async ({page}) => {
+  await openMessageCase(page, sendVideo);
+
+  await getButton(page, 'Show').click();
+  await page.getByRole('button', {name: /^Play/}).click();
+
+  await expect
+    .poll(() => getPlaybackTime(page.locator('video')))
+    .toBeGreaterThan(0);
+});
+
+test('a reported voice note plays', async ({page}) => {
+  await openMessageCase(page, sendVoiceNote);
+  const player = page.getByLabel('Voice note');
+
+  await player.press('Space');
+
+  await expect.poll(() => getPlaybackTime(player)).toBeGreaterThan(0);
 });

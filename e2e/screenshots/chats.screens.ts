@@ -7,16 +7,24 @@ import {
   openThreadOnBothDevices,
   sendDisappearingFile,
   sendText,
+  sendVideo,
 } from '../support/chats';
 import {pressShutter} from '../support/media';
 import {connectSeededMember, createMember} from '../support/members';
 import {apiUrl} from '../support/stack';
 import {captureScreen, preloadLanguages} from './capture';
 
+const NETWORK_FAILURE = {expectedError: /net::ERR_/};
+
 test('chats with history', async ({page}) => {
   await openApp(page, await connectSeededMember('free@example.com'), '/chats');
   await page.getByText('Antwerp it is').waitFor();
   await captureScreen(page, 'chats-list');
+
+  await page.getByLabel('Search', {exact: true}).fill('zzz');
+  await page.getByText('Nobody by that name').waitFor();
+  await captureScreen(page, 'chats-no-match');
+  await page.getByLabel('Search', {exact: true}).clear();
 
   await getButton(page, 'New chat').click();
   await page.getByRole('button', {name: /^Fleur/}).waitFor();
@@ -44,13 +52,17 @@ test('chats with history', async ({page}) => {
   await preloadLanguages(page);
   await page.context().setOffline(true);
   await sendText(page, 'Ten it is');
-  await captureScreen(page, 'chats-offline');
+  await captureScreen(page, 'chats-offline', NETWORK_FAILURE);
 });
 
 test('chats of a new member', async ({page}) => {
   await openApp(page, await createMember('Kim'), '/chats');
   await page.getByText('No chats yet').waitFor();
   await captureScreen(page, 'chats-empty');
+
+  await getButton(page, 'Start a chat').click();
+  await page.getByText('Your friends appear here').waitFor();
+  await captureScreen(page, 'chats-new-empty');
 });
 
 test('chats between strangers', async ({page, browser}) => {
@@ -70,7 +82,12 @@ test('chats between strangers', async ({page, browser}) => {
   await getBubble(samPage, 'Tap to view once').click();
   await samPage.getByLabel('Disappearing photo').waitFor();
   await captureScreen(samPage, 'chats-view-once');
-  await getButton(samPage, 'Close').click();
+  await samPage.reload();
+  await getButton(samPage, 'Back to the chat').waitFor();
+  await captureScreen(samPage, 'chats-view-once-expired', {
+    expectedError: /status of 410/,
+  });
+  await getButton(samPage, 'Back to the chat').click();
 
   await sendText(samPage, 'Lovely picture');
   await samPage.getByText('Tap to try again').waitFor();
@@ -80,6 +97,40 @@ test('chats between strangers', async ({page, browser}) => {
   await page.getByText('Unavailable member').waitFor();
   await captureScreen(page, 'chats-unavailable');
   await samPage.context().close();
+});
+
+test('a long chat', async ({page, browser}) => {
+  const kim = await createMember('Kim');
+  const peer = await createMember('Maximiliane von Hohenstein');
+  const peerPage = await openThreadOnBothDevices(page, browser, [kim, peer]);
+  await sendVideo(peerPage);
+  await page.getByRole('img', {name: 'Video'}).waitFor({timeout: 60_000});
+
+  // The indicator ends a few seconds after the last keystroke.
+  const typingTimer = setInterval(() => getComposer(peerPage).press('a'), 1000);
+  await page.getByText('typing…').waitFor();
+  await captureScreen(page, 'chats-typing');
+  clearInterval(typingTimer);
+
+  for (let number = 1; number <= 20; number++) {
+    await sendText(peerPage, `Packing list, item ${number}`);
+  }
+  await getBubble(page, 'item 20').hover();
+  await page.mouse.wheel(0, -400);
+  await getButton(page, 'Go to the latest message').waitFor();
+  await sendText(peerPage, 'That is all');
+  await getBubble(page, 'That is all').waitFor();
+  await captureScreen(page, 'chats-scrolled');
+  await peerPage.context().close();
+
+  await getButton(page, 'Go to the latest message').click();
+  await getComposer(page).fill('Thanks, I will bring the rest');
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Mute notifications').click();
+  await getButton(page, 'Back').click();
+  await page.getByLabel(/^Chats/).click();
+  await page.getByText('Draft:').waitFor();
+  await captureScreen(page, 'chats-draft');
 });
 
 test('chat with a member who deletes their account', async ({
@@ -121,10 +172,10 @@ test('chats without the server', async ({page}) => {
   await page.getByText('Tap to view once').waitFor();
   await sendText(page, 'Ten it is');
   await page.getByText('Connecting').waitFor();
-  await captureScreen(page, 'chats-unreachable');
+  await captureScreen(page, 'chats-unreachable', NETWORK_FAILURE);
 
   await page.goto('/chats');
   await getBubble(page, 'Antwerp it is').click();
   await getButton(page, 'Try again').waitFor();
-  await captureScreen(page, 'chats-thread-error');
+  await captureScreen(page, 'chats-thread-error', NETWORK_FAILURE);
 });

@@ -1,7 +1,9 @@
 import {test, type Page} from '@playwright/test';
 import {getButton, openApp} from '../support/browser';
-import {connectSeededMember} from '../support/members';
+import {connectSeededMember, createMember} from '../support/members';
 import {captureScreen, preloadLanguages} from './capture';
+
+const NETWORK_FAILURE = {expectedError: /net::ERR_/};
 
 const openDiscover = async (
   page: Page,
@@ -39,6 +41,27 @@ test('paid filters and the empty grid', async ({page}) => {
   await captureScreen(page, 'discover-people-empty');
 });
 
+test('an area without members', async ({page}) => {
+  const home = {city: 'Tromsø', homeLat: 69.65, homeLng: 18.96};
+  const member = await createMember('Kim', {
+    ...home,
+    privacyPreset: 'discreet',
+  });
+  await openApp(page, member, '/discover');
+  await page.getByText('Nobody here yet').waitFor();
+  await captureScreen(page, 'discover-people-none');
+
+  await page.getByRole('tab', {name: 'Map'}).click();
+  await page.getByText('Nothing in this area').waitFor();
+  await captureScreen(page, 'discover-map-empty');
+
+  await page.getByRole('tab', {name: 'Venues'}).click();
+  await getButton(page, 'Search').click();
+  await page.getByLabel('Search by name or city').fill('Tromsø');
+  await page.getByText('No places found').waitFor();
+  await captureScreen(page, 'discover-venues-empty');
+});
+
 test('search origin', async ({page}) => {
   await openDiscover(page, 'people');
   await getButton(page, /^Berlin/).click();
@@ -63,12 +86,12 @@ test('name search, offline and error', async ({page, context}) => {
   await page.route('**/discover/users*', route => route.abort());
   await page.getByLabel('Search by name').fill('mar');
   await getButton(page, 'Try again').waitFor();
-  await captureScreen(page, 'discover-people-error');
+  await captureScreen(page, 'discover-people-error', NETWORK_FAILURE);
 
   await preloadLanguages(page);
   await context.setOffline(true);
   await page.getByLabel('Search by name').fill('mara');
-  await captureScreen(page, 'discover-people-offline');
+  await captureScreen(page, 'discover-people-offline', NETWORK_FAILURE);
 });
 
 test('map', async ({page}) => {
@@ -125,4 +148,10 @@ test('venue suggestion', async ({page}) => {
   await getButton(page, /^Hamburg Germany/).click();
   await page.locator('.map-country').waitFor();
   await captureScreen(page, 'discover-pin-picker');
+
+  await getButton(page, 'Use this spot').click();
+  await page.getByLabel('Name').fill('Zum Anker');
+  await getButton(page, 'Send suggestion').click();
+  await page.getByText('Thanks for the suggestion').waitFor();
+  await captureScreen(page, 'discover-venue-suggested');
 });

@@ -1,7 +1,12 @@
-import {test, type Page} from '@playwright/test';
+import {expect, test, type Page} from '@playwright/test';
 import {getButton, openApp} from '../support/browser';
+import {sendVoiceNote} from '../support/chats';
 import {connectSeededMember, createMember} from '../support/members';
-import {applySanction, createPublicPost} from '../support/reports';
+import {
+  applySanction,
+  createPublicPost,
+  createReportedMessage,
+} from '../support/reports';
 import {captureScreen} from './capture';
 
 const waitForText = (page: Page, text: string | RegExp) =>
@@ -26,6 +31,16 @@ test('report sheet', async ({page}) => {
   await openTab(page, 'Your reports');
   await waitForText(page, 'In review');
   await captureScreen(page, 'moderation-own-reports');
+});
+
+test('standing of a new member', async ({page}) => {
+  await openApp(page, await createMember('Kim'), '/standing');
+  await openTab(page, 'Your reports');
+  await waitForText(page, 'No reports');
+  await captureScreen(page, 'moderation-own-reports-empty');
+  await page.goto('/moderation');
+  await waitForText(page, 'Only moderators');
+  await captureScreen(page, 'console-refused');
 });
 
 test('sanctions', async ({page}) => {
@@ -96,4 +111,24 @@ test('console', async ({page}) => {
   await page.keyboard.press('e');
   await getButton(page, 'Save').waitFor();
   await captureScreen(page, 'console-venue-edit');
+});
+
+test('console with a voice note and an empty list', async ({page}) => {
+  await page.setViewportSize({width: 1280, height: 800});
+  await createReportedMessage(page, await createMember('Wim'), sendVoiceNote);
+  const moderator = await connectSeededMember('moderator@example.com');
+  await openApp(page, moderator, '/moderation');
+  const row = page.getByRole('button', {name: /Message · Wim/});
+  await getButton(page, /Post · Tom/).hover();
+  // The newest case is last, and the list renders only the rows in view.
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await row.click({timeout: 1000});
+  }).toPass();
+  await page.getByLabel('Voice note').waitFor();
+  await captureScreen(page, 'console-voice-note');
+  await openTab(page, 'Members');
+  await page.getByLabel('Name or exact e-mail').fill('zzz');
+  await waitForText(page, 'Nobody found');
+  await captureScreen(page, 'console-empty');
 });

@@ -1,6 +1,6 @@
 import {expect, type Browser, type Page} from '@playwright/test';
 import {getButton, openApp, openSecondDevice} from './browser';
-import {chooseFiles} from './media';
+import {chooseFiles, createVideoFile} from './media';
 import {getDemoImagePath, type Member} from './members';
 
 export const getComposer = (page: Page) =>
@@ -33,10 +33,10 @@ export const sendText = async (page: Page, text: string) => {
 
 export const attachFile = async (
   page: Page,
-  filePath = getDemoImagePath('party-1'),
+  file: Parameters<typeof chooseFiles>[2] = getDemoImagePath('party-1'),
 ) => {
   await getButton(page, 'Attach').click();
-  await chooseFiles(page, 'Library', filePath);
+  await chooseFiles(page, 'Library', file);
   await expect(page.getByRole('switch', {name: 'View once'})).toBeVisible();
 };
 
@@ -44,4 +44,21 @@ export const sendDisappearingFile = async (page: Page, filePath?: string) => {
   await attachFile(page, filePath);
   await page.getByRole('switch', {name: 'View once'}).click();
   await getButton(page, 'Send').click();
+};
+
+export const sendVoiceNote = async (page: Page) => {
+  await getButton(page, 'Record a voice note').click();
+  await expect(page.getByRole('timer')).toHaveText(/^0:0[3-9]/);
+  await getButton(page, 'Send').click();
+};
+
+export const sendVideo = async (page: Page) => {
+  await attachFile(page, createVideoFile());
+  await getButton(page, 'Send').click();
+};
+
+/** Returns the messages of the member's latest conversation, newest first. */
+export const listMessages = async (member: Member) => {
+  const [{id}] = (await member.request('GET', '/conversations')).items;
+  return (await member.request('GET', `/conversations/${id}/messages`)).items;
 };

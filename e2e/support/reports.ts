@@ -1,5 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import type {Member} from './members';
+import {expect, type Page} from '@playwright/test';
+import {openApp} from './browser';
+import {listMessages} from './chats';
+import {createMember, type Member} from './members';
 
 export const createPublicPost = (author: Member, text: string, fields = {}) =>
   author.request('POST', '/posts', {
@@ -33,4 +36,23 @@ export const applySanction = async (
     reason: 'spam',
     ...decision,
   });
+};
+
+/** Sends a message as `author` with `sendMessage`, and has its recipient report it. */
+export const createReportedMessage = async (
+  page: Page,
+  author: Member,
+  sendMessage: (page: Page) => Promise<void>,
+) => {
+  const recipient = await createMember('Recipient');
+  const {id} = await author.request('POST', '/conversations', {
+    userId: recipient.id,
+  });
+  await openApp(page, author, `/chats/${id}`);
+  await sendMessage(page);
+  await expect(page.getByRole('img', {name: 'Sent'})).toBeVisible({
+    timeout: 60_000,
+  });
+  const [message] = await listMessages(recipient);
+  await sendReport(recipient, 'message', message.id);
 };
