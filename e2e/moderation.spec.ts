@@ -248,3 +248,26 @@ test('a reported voice note plays', async ({page}) => {
 
   await expect.poll(() => getPlaybackTime(player)).toBeGreaterThan(0);
 });
+
+test('the suggester of a removed venue reads the reason', async ({page}) => {
+  const name = createName('Boot bar');
+  const member = await createMember('Suggester');
+  const {id} = await member.request('POST', '/venues', {
+    kind: 'bar',
+    name,
+    lat: 38.7,
+    lng: -9.1,
+  });
+  await page.setViewportSize(DESKTOP);
+  await openApp(page, await createModerator('Moderator'), '/moderation');
+  await page.getByRole('tab', {name: 'Venues'}).click();
+  await page.getByRole('button', {name}).click();
+
+  await getButton(page, 'Remove').click();
+  await page.getByRole('radio', {name: /Spam or scam/}).click();
+  await getButton(page, 'Remove').click();
+  await page.getByText('Decision saved').waitFor();
+  await openApp(page, member, `/venues/${id}`);
+
+  await expect(page.getByText(/moderator: Spam or scam/)).toBeVisible();
+});

@@ -131,3 +131,9 @@ test('a waitlisted member sees their position', async () => {
 
   expect(screen.getByText(/number 4 on the waitlist/)).toBeOnTheScreen();
 });
+
+test('more than two friends are counted apart from the other guests', async () => {
+  await renderEvent({goingCount: 8, friendCount: 3});
+
+  expect(screen.getByText('Including 3 friends')).toBeOnTheScreen();
+});

@@ -5,6 +5,7 @@ import {i18n} from '../../i18n';
 import {formatDate} from '../../utils/format';
 
 const LOCAL_DISTANCE_KM = 50;
+export const NAMED_FRIEND_COUNT = 2;
 
 type EventTimes = Pick<EventSummary, 'startAt' | 'endAt' | 'timeZone'>;
 
@@ -85,7 +86,7 @@ export const formatGuests = (
   totalCount: number,
 ): string => {
   const names = event.friendsGoing
-    .slice(0, 2)
+    .slice(0, NAMED_FRIEND_COUNT)
     .map(friend => friend.displayName);
   const [first, second] = names;
   const count = totalCount - names.length;

@@ -12,6 +12,7 @@ import {ListRow} from '../../../components/layout/ListRow';
 import {Column, Row} from '../../../components/layout/Stack';
 import {AvatarStack} from '../../../components/people/Avatar';
 import {Text} from '../../../components/Text';
+import {useHasLargeText} from '../../../theme/fontScale';
 import {joinDetails} from '../../../utils/format';
 import {MAX_TITLE_FONT_SCALE} from '../../events/components/CoverScrollView';
 import {RemovalNotice} from '../../moderation/components/RemovalNotice';
@@ -22,6 +23,7 @@ const PREVIEW_MEMBER_COUNT = 4;
 export const ClubHeader = ({club}: {club: ClubDetail}) => {
   const {t} = useTranslation('clubs');
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const {data: members = []} = useClubMembers(club.id);
   const previewUsers = members
     .slice(0, PREVIEW_MEMBER_COUNT)
@@ -45,7 +47,9 @@ export const ClubHeader = ({club}: {club: ClubDetail}) => {
           <Column isFlexible>
             <Text color="textMuted">{describeClub(club)}</Text>
           </Column>
-          <AvatarStack users={previewUsers} />
+          {previewUsers.length > 1 && !hasLargeText && (
+            <AvatarStack users={previewUsers} />
+          )}
         </Row>
       </Column>
       {club.description ? <Text>{club.description}</Text> : null}

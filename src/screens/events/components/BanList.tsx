@@ -1,9 +1,11 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useEventBans, useLiftEventBan} from '../../../api/eventManagement';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {PagedList} from '../../../components/layout/PagedList';
 import {UserRow} from '../../../components/people/UserRow';
+import {spacing} from '../../../theme';
 import {LiftBanButton} from './LiftBanButton';
 
 export const BanList = ({eventId}: {eventId: string}) => {
@@ -13,6 +15,7 @@ export const BanList = ({eventId}: {eventId: string}) => {
     <PagedList
       query={useEventBans(eventId)}
       keyExtractor={user => user.id}
+      contentContainerStyle={styles.list}
       emptyState={
         <EmptyState
           icon={ShieldCheck}
@@ -34,3 +37,5 @@ export const BanList = ({eventId}: {eventId: string}) => {
     />
   );
 };
+
+const styles = StyleSheet.create({list: {paddingTop: spacing.sm}});

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Icon, type IconComponent} from '../../../components/Icon';
-import {useTheme, type ColorName} from '../../../theme';
+import {themes, type ColorName} from '../../../theme';
 
 interface CoverPlaceholderProps {
   icon: IconComponent;
@@ -9,7 +9,9 @@ interface CoverPlaceholderProps {
   variant: 'thumbnail' | 'display';
 }
 
-const RING_SIZES = [120, 230, 360, 510, 680];
+// Like a photo, it is the same in both schemes, and dark enough for a white status bar.
+const {colors} = themes.light;
+const RING_SIZES = [120, 230, 360];
 
 /** Fills its parent with an icon and, at display size, rings around it. */
 export const CoverPlaceholder = ({
@@ -18,7 +20,6 @@ export const CoverPlaceholder = ({
   background,
   variant,
 }: CoverPlaceholderProps) => {
-  const {colors} = useTheme();
   const isThumbnail = variant === 'thumbnail';
   return (
     <View style={[styles.cover, {backgroundColor: colors[background]}]}>
@@ -32,12 +33,13 @@ export const CoverPlaceholder = ({
                 width: size,
                 height: size,
                 borderRadius: size / 2,
-                backgroundColor: colors.onMedia,
               },
             ]}
           />
         ))}
-      <Icon icon={icon} size={isThumbnail ? 24 : 56} color={color} />
+      <View>
+        <Icon icon={icon} size={isThumbnail ? 24 : 56} color={color} />
+      </View>
     </View>
   );
 };
@@ -49,5 +51,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
-  ring: {position: 'absolute', opacity: 0.05},
+  ring: {position: 'absolute', opacity: 0.06, backgroundColor: colors.onMedia},
 });

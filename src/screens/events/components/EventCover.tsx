@@ -28,7 +28,7 @@ export const EventCover = ({event, variant}: EventCoverProps) =>
   ) : (
     <CoverPlaceholder
       icon={EVENT_TYPE_ICONS[event.type]}
-      color="onAccent"
+      color="onMedia"
       background={event.type}
       variant={variant}
     />

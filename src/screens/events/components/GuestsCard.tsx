@@ -14,7 +14,12 @@ import {AvatarStack} from '../../../components/people/Avatar';
 import {Text} from '../../../components/Text';
 import {useIsCompactLayout} from '../../../hooks/useIsCompactLayout';
 import {joinDetails} from '../../../utils/format';
-import {formatGuestCount, formatGuests, isEventOpen} from '../eventText';
+import {
+  formatGuestCount,
+  formatGuests,
+  isEventOpen,
+  NAMED_FRIEND_COUNT,
+} from '../eventText';
 
 export const GuestsCard = ({event}: {event: EventDetail}) => {
   const {t} = useTranslation(['events', 'common']);
@@ -33,9 +38,14 @@ export const GuestsCard = ({event}: {event: EventDetail}) => {
           event.waitlistCount > 0 &&
             t('guests.waitlisted', {count: event.waitlistCount}),
         );
+  // Below the total, "and 1 other" would read as the number of all other guests.
+  const formatFriends = () =>
+    friendCount > NAMED_FRIEND_COUNT
+      ? t('guests.friends', {count: friendCount})
+      : formatGuests(event, friendCount);
   const details = [
     friendCount > 0
-      ? formatGuests(event, friendCount)
+      ? formatFriends()
       : interestedCount > 0 && t('guests.interested', {count: interestedCount}),
     capacity !== null && isEventOpen(event) && formatAvailability(capacity),
   ]
@@ -47,7 +57,10 @@ export const GuestsCard = ({event}: {event: EventDetail}) => {
       onPress={() => navigation.navigate('EventGuests', {eventId: event.id})}>
       <Row gap="md">
         {friendCount > 0 ? (
-          <AvatarStack users={event.friendsGoing.slice(0, 2)} size={34} />
+          <AvatarStack
+            users={event.friendsGoing.slice(0, NAMED_FRIEND_COUNT)}
+            size={34}
+          />
         ) : (
           <IconTile icon={Users} />
         )}
