@@ -13,12 +13,14 @@ import {
   receiveEvent,
   setConnected,
 } from '../../../test/fakes/socket';
+import {installFakeTimers} from '../../../test/timers';
 import {chatKeys} from '../../api/chatCache';
 import {queryClient} from '../../api/queryClient';
 import {store} from '../../store';
 import * as textBubbleModule from './components/bubbles/TextBubble';
 
 jest.mock('socket.io-client', () => require('../../../test/fakes/socket'));
+installFakeTimers();
 
 const buildMessages = (first: number, last: number) =>
   Array.from({length: last - first + 1}, (_, index) =>

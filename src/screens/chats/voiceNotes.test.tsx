@@ -1,10 +1,12 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {buildMessage, renderThread} from '../../../test/chats';
 import {buildMedia} from '../../../test/fixtures';
+import {installFakeTimers} from '../../../test/timers';
 import {store} from '../../store';
 import {MAX_RECORDING_MS} from './hooks/useVoiceRecorder';
 
 jest.mock('socket.io-client', () => require('../../../test/fakes/socket'));
+installFakeTimers();
 
 const pressButton = async (name: string) =>
   userEvent.press((await screen.findAllByRole('button', {name}))[0]);
