@@ -69,7 +69,10 @@ test('sanctions', async ({page}) => {
   });
   await page.goto('/');
   await waitForText(page, 'Suspension');
-  await captureScreen(page, 'moderation-suspended');
+  // The cached profile opens the feed until the server refuses its requests.
+  await captureScreen(page, 'moderation-suspended', {
+    expectedError: /status of 403/,
+  });
 });
 
 test('public pages', async ({page}) => {
