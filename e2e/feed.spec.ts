@@ -280,6 +280,18 @@ test.describe('an open moment', () => {
     await expect(page.getByText('Golden hour')).toBeVisible();
   });
 
+  test('stays open after a swipe that is taken back', async ({page}) => {
+    await getButton(page, 'Pause').click();
+
+    await page.mouse.move(200, 300);
+    await page.mouse.down();
+    await page.mouse.move(200, 500, {steps: 8});
+    await page.mouse.move(200, 310, {steps: 8});
+    await page.mouse.up();
+
+    await expect(getButton(page, 'Play')).toBeVisible();
+  });
+
   test('closes on a downward swipe', async ({page}) => {
     await getButton(page, 'Pause').click();
 

@@ -79,3 +79,14 @@ test('a refused step says so beside the button in a low window', async ({
 
   await expect(page.getByText('Something above needs')).toBeInViewport();
 });
+
+test('a field error follows a change of language', async ({page}) => {
+  await page.goto('/');
+  await getButton(page, 'Send me a code').click();
+  await page.getByText('Enter a valid e-mail address.').waitFor();
+
+  await getButton(page, 'English').click();
+  await page.getByRole('radio', {name: 'Deutsch'}).click();
+
+  await expect(page.getByRole('alert')).toContainText('E-Mail-Adresse');
+});

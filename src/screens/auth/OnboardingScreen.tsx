@@ -32,6 +32,7 @@ import {
   toProfileValues,
   type ProfileValues,
 } from './profileForm';
+import {useTranslatedErrors} from './useTranslatedErrors';
 
 const STEP_SCHEMAS = {
   basics: basicsSchema,
@@ -77,6 +78,7 @@ const OnboardingScreen = () => {
       }
     },
   });
+  useTranslatedErrors(formik);
 
   const openStep = (newStep: Step): void => {
     // Keeps the values and hides the errors until `newStep` is submitted.

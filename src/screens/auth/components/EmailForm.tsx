@@ -8,6 +8,7 @@ import {FormTextField} from '../../../components/inputs/TextField';
 import {Column} from '../../../components/layout/Stack';
 import {emailSchema} from '../../../utils/validation';
 import type {CodeDelivery} from '../useCodeDelivery';
+import {useTranslatedErrors} from '../useTranslatedErrors';
 
 const validationSchema = object({email: emailSchema});
 
@@ -32,6 +33,8 @@ export const EmailForm = ({
     onSubmit: async ({email}) =>
       delivery.sendCode(email.trim(), () => onContinue(email.trim())),
   });
+  useTranslatedErrors(formik);
+
   const changeEmail = (email: string) => {
     delivery.clearError();
     formik.setFieldValue('email', email);

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   PanResponder,
@@ -36,6 +36,8 @@ export const MomentGestures = ({
 }: MomentGesturesProps) => {
   const {t} = useTranslation('media');
   const {device} = usePlatform();
+  // A browser reports a click after a mouse swipe that ends where it began.
+  const hasSwiped = useRef(false);
 
   const endDrag = () => {
     dragOffset.set(withTiming(0));
@@ -61,6 +63,7 @@ export const MomentGestures = ({
     PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_, gesture) => isSwipe(gesture),
       onPanResponderMove: (_, {dy}) => {
+        hasSwiped.current = true;
         dragOffset.set(Math.max(dy, 0));
         onHoldChange(true);
       },
@@ -71,6 +74,9 @@ export const MomentGestures = ({
 
   const holdProps = {
     delayLongPress: HOLD_DELAY_MS,
+    onPressIn: () => {
+      hasSwiped.current = false;
+    },
     onLongPress: () => onHoldChange(true),
     onPressOut: () => onHoldChange(false),
   };
@@ -83,14 +89,14 @@ export const MomentGestures = ({
         {...holdProps}
         role="button"
         aria-label={t('viewer.previous')}
-        onPress={sequence.showPrevious}
+        onPress={() => !hasSwiped.current && sequence.showPrevious()}
         style={styles.previousZone}
       />
       <Pressable
         {...holdProps}
         role="button"
         aria-label={t('viewer.next')}
-        onPress={sequence.showNext}
+        onPress={() => !hasSwiped.current && sequence.showNext()}
         style={styles.nextZone}
       />
     </View>

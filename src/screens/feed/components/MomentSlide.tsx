@@ -137,6 +137,6 @@ const styles = StyleSheet.create({
   gutter: {paddingHorizontal: spacing.lg},
   header: {marginRight: -spacing.md},
   stage: {flex: 1, overflow: 'hidden'},
-  footer: {paddingBottom: spacing.md, paddingRight: 0},
+  footer: {paddingBottom: spacing.md, paddingRight: spacing.sm},
   caption: {flex: 1, maxHeight: 126},
 });

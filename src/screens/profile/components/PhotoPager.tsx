@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {MediaObject} from '../../../api/schema';
 import {Touchable} from '../../../components/buttons/Touchable';
 import {Icon} from '../../../components/Icon';
@@ -71,10 +71,14 @@ export const PhotoPager = ({photos}: PhotoPagerProps) => {
               total: photos.length,
             })}
             onPress={() => setViewedIndex(index)}>
+            {/* Avatars have cached the thumbnail, so it shows at once. */}
+            {index === 0 && (
+              <MediaImage media={photo} style={StyleSheet.absoluteFill} />
+            )}
             <MediaImage
               media={photo}
               variant="display"
-              style={[styles.photo, {width, height}]}
+              style={[index === 0 && styles.transparent, {width, height}]}
             />
           </Touchable>
         ))}
@@ -108,7 +112,7 @@ const useStyles = createStyles(({colors}) => ({
     paddingTop: spacing.lg,
     backgroundColor: colors.navy,
   },
-  photo: {backgroundColor: colors.fill},
+  transparent: {backgroundColor: 'transparent'},
   dots: {
     position: 'absolute',
     bottom: radii.sheet + spacing.sm,

@@ -41,10 +41,10 @@ export const PoseCard = ({pose, selfie}: PoseCardProps) => {
         <LocalMediaPreview
           media={selfie}
           resizeMode="contain"
-          style={styles.picture}
+          style={styles.selfie}
         />
       ) : (
-        <Row gap="lg" style={[styles.picture, styles.illustration]}>
+        <Row gap="lg" style={styles.illustration}>
           <Icon icon={ScanFace} size={112} color="accent" />
           {gestureIcon && <Icon icon={gestureIcon} size={72} color="brand" />}
         </Row>
@@ -62,7 +62,11 @@ export const PoseCard = ({pose, selfie}: PoseCardProps) => {
 };
 
 const useStyles = createStyles(({colors}) => ({
-  picture: {height: 240},
-  illustration: {justifyContent: 'center', backgroundColor: colors.accentTint},
+  selfie: {height: 320},
+  illustration: {
+    height: 240,
+    justifyContent: 'center',
+    backgroundColor: colors.accentTint,
+  },
   instruction: {padding: spacing.lg},
 }));

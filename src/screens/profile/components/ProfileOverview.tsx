@@ -35,7 +35,11 @@ const ProfileHeading = ({profile}: ProfileProps) => {
   return (
     <Column style={styles.heading}>
       <Row gap="sm">
-        <Text role="heading" variant="display" style={styles.name}>
+        <Text
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={1.5}
+          style={styles.name}>
           {age ? t('member.nameWithAge', {name, age}) : name}
         </Text>
         {profile.isMember && <MemberBadge size={22} />}
@@ -127,5 +131,5 @@ const styles = StyleSheet.create({
   // The action moves to its own line before the name has to wrap.
   headingRow: {flexWrap: 'wrap'},
   heading: {flexGrow: 1, flexShrink: 1},
-  name: {flexShrink: 1},
+  name: {flexShrink: 1, minWidth: 0},
 });

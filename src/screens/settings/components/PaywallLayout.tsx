@@ -91,6 +91,6 @@ const useStyles = createStyles(({colors}) => ({
     padding: spacing.xl,
     backgroundColor: colors.navy,
   },
-  title: {maxWidth: 300},
+  title: {maxWidth: 280},
   content: {padding: spacing.lg},
 }));

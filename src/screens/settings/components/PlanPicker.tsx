@@ -55,17 +55,22 @@ export const PlanPicker = ({
             key={product.plan}
             isSelected={product.plan === selectedPlan}
             onSelect={() => onSelect(product.plan)}>
-            <Row style={styles.plan}>
-              <Column style={styles.description}>
+            <Row gap="md">
+              <Column isFlexible>
                 <Text weight="bold">{name}</Text>
                 <Text variant="caption" color="textMuted">
                   {note}
                 </Text>
               </Column>
               <Column style={styles.offer}>
-                <Text variant="title">{price}</Text>
+                <Text variant="title" maxFontSizeMultiplier={1.5}>
+                  {price}
+                </Text>
                 {saving ? (
-                  <Text variant="overline" color="accent">
+                  <Text
+                    variant="overline"
+                    maxFontSizeMultiplier={1.5}
+                    color="accent">
                     {saving}
                   </Text>
                 ) : null}
@@ -80,7 +85,5 @@ export const PlanPicker = ({
 
 const styles = StyleSheet.create({
   plans: {gap: spacing.sm},
-  plan: {flexWrap: 'wrap', columnGap: spacing.md},
-  description: {flexGrow: 1, flexShrink: 1},
   offer: {alignItems: 'flex-end'},
 });
