@@ -26,7 +26,7 @@ const renderMe = async (me = {}) => {
 test('the header counts friends and clubs', async () => {
   await renderMe();
 
-  expect(screen.getByText('Berlin · 64 friends · 1 club')).toBeVisible();
+  expect(await screen.findByText('Berlin · 64 friends · 1 club')).toBeVisible();
 });
 
 test('the rank card names the next step', async () => {
