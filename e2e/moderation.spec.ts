@@ -271,3 +271,17 @@ test('the suggester of a removed venue reads the reason', async ({page}) => {
 
   await expect(page.getByText(/moderator: Spam or scam/)).toBeVisible();
 });
+
+test('narrowing the window keeps the note of a decision', async ({page}) => {
+  const post = await createPublicPost(await createMember('Author'), 'Advert');
+  await sendReport(await createMember('Reporter'), 'post', post.id);
+  await page.setViewportSize(DESKTOP);
+  await openApp(page, await createModerator('Moderator'), '/moderation');
+  await page.getByRole('button', {name: /^Dismiss/}).click();
+  await page.getByLabel(/^Note/).fill('Not an advert');
+
+  await page.setViewportSize({width: 600, height: 800});
+
+  await getButton(page, 'Back to the list').waitFor();
+  await expect(page.getByLabel(/^Note/)).toHaveValue('Not an advert');
+});

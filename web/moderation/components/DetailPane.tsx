@@ -82,7 +82,6 @@ const useStyles = createStyles(({colors}) => ({
   footerContent: {paddingHorizontal: spacing.xl, paddingVertical: spacing.md},
   footer: {
     flexGrow: 0,
-    maxHeight: '70%',
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,

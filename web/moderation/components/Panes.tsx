@@ -45,7 +45,8 @@ export const Panes = <Item extends {id: string}>({
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const listRef = useRef<FlashListRef<Item>>(null);
-  const [isDetailOpen, setIsDetailOpen] = useState(false);
+  // Open in a wide window, so that narrowing it does not discard a form.
+  const [isDetailOpen, setIsDetailOpen] = useState(isWide);
   const {selectedItem, selectedIndex, selectIndex} = useSelection(
     query.data ?? [],
   );

@@ -27,8 +27,9 @@ const CaptionScrim = () => {
     <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0.4} stopColor={color} stopOpacity={0} />
-          <Stop offset={1} stopColor={color} stopOpacity={0.8} />
+          <Stop offset={0.5} stopColor={color} stopOpacity={0} />
+          <Stop offset={0.75} stopColor={color} stopOpacity={0.6} />
+          <Stop offset={1} stopColor={color} stopOpacity={0.85} />
         </LinearGradient>
       </Defs>
       <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
