@@ -5,7 +5,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import {apiClient, fetchJson} from './client';
-import {useCreationRequest} from './creation';
+import {useSaveRequest} from './saveRequest';
 import {usePagedQuery} from './paging';
 import type {
   ClubCreation,
@@ -100,14 +100,9 @@ export const useClubAdminList = (clubId: string, list: 'requests' | 'bans') =>
 /** Creates a club, or edits the one with `clubId`. */
 export const useSaveClub = (clubId: string | undefined) => {
   const queryClient = useQueryClient();
-  const createClub = useCreationRequest<ClubDetail>('/clubs');
+  const saveClub = useSaveRequest<ClubDetail>('/clubs', 'patch', clubId);
   return useMutation({
-    mutationFn: async (body: ClubCreation) => {
-      const response = clubId
-        ? await apiClient.patch<ClubDetail>(`/clubs/${clubId}`, body)
-        : await createClub(body);
-      return response.data;
-    },
+    mutationFn: (body: ClubCreation) => saveClub(body),
     onSuccess: club => {
       queryClient.setQueryData(clubKeys.detail(club.id), club);
       invalidateClubData(queryClient);

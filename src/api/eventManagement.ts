@@ -1,6 +1,6 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {apiClient} from './client';
-import {useCreationRequest} from './creation';
+import {useSaveRequest} from './saveRequest';
 import {eventKeys, invalidateEvents} from './events';
 import {usePagedQuery} from './paging';
 import type {EventDetail, EventInput, UserSummary} from './schema';
@@ -40,13 +40,8 @@ const useInvalidatingMutation = <Variables = void>(
 
 /** Creates an event when `eventId` is undefined. */
 export const useSaveEvent = (eventId?: string) => {
-  const createEvent = useCreationRequest<EventDetail>('/events');
-  return useEventMutation(async (body: EventInput) => {
-    const response = eventId
-      ? await apiClient.put<EventDetail>(`/events/${eventId}`, body)
-      : await createEvent(body);
-    return response.data;
-  });
+  const saveEvent = useSaveRequest<EventDetail>('/events', 'put', eventId);
+  return useEventMutation((body: EventInput) => saveEvent(body));
 };
 
 export const useDuplicateEvent = (eventId: string) =>

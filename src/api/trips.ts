@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {apiClient, fetchJson} from './client';
-import {useCreationRequest} from './creation';
+import {useSaveRequest} from './saveRequest';
 import {OFFLINE_COPY_STALE_MS} from './events';
 import {buildPagedOptions, usePagedQuery, type PagedData} from './paging';
 import type {
@@ -107,14 +107,9 @@ export const useTripLocals = ({id, lat, lng, radiusKm}: OwnTrip) =>
 /** Creates a trip, or edits the one with `tripId`. */
 export const useSaveTrip = (tripId: string | undefined) => {
   const queryClient = useQueryClient();
-  const createTrip = useCreationRequest<OwnTrip>('/trips');
+  const saveTrip = useSaveRequest<OwnTrip>('/trips', 'patch', tripId);
   return useMutation({
-    mutationFn: async (body: TripCreation) => {
-      const response = tripId
-        ? await apiClient.patch<OwnTrip>(`/trips/${tripId}`, body)
-        : await createTrip(body);
-      return response.data;
-    },
+    mutationFn: (body: TripCreation) => saveTrip(body),
     onSuccess: trip => {
       queryClient.setQueryData(tripKeys.detail(trip.id), trip);
       queryClient.invalidateQueries({queryKey: tripKeys.all});
