@@ -1,6 +1,6 @@
 import {
   infiniteQueryOptions,
-  keepPreviousData,
+  onlineManager,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -31,6 +31,10 @@ interface PagedQueryOptions {
 const flattenPages = <Item>(data: PagedData<Item>): Item[] =>
   data.pages.flatMap(page => page.items);
 
+/** Offline, the new items never arrive, and the previous ones would pass for them. */
+const keepWhileOnline = <Data>(previousData: Data): Data | undefined =>
+  onlineManager.isOnline() ? previousData : undefined;
+
 export const buildPagedOptions = <Item>({
   queryKey,
   path,
@@ -47,7 +51,7 @@ export const buildPagedOptions = <Item>({
     getNextPageParam: page => page.nextCursor,
     select: flattenPages<Item>,
     enabled: isEnabled,
-    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
+    placeholderData: keepsPreviousItems ? keepWhileOnline : undefined,
     meta: {isPersisted},
   });
 

@@ -1,4 +1,5 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {onlineManager} from '@tanstack/react-query';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {buildPage, mockRoute} from '../../../test/api';
 import {buildClub} from '../../../test/clubFixtures';
 import {buildUserSummary} from '../../../test/fixtures';
@@ -35,6 +36,18 @@ test('the scope chip narrows the search', async () => {
       'international',
     ),
   );
+});
+
+test('offline, a new filter does not keep the unfiltered clubs', async () => {
+  const club = buildClub();
+  mockRoute('get', '/clubs', buildPage([club]));
+  renderScreen(() => <ClubsPane />);
+  await screen.findByText(club.name);
+  act(() => onlineManager.setOnline(false));
+
+  await press('checkbox', 'International');
+
+  expect(screen.queryByText(club.name)).toBeNull();
 });
 
 test('asking to join shows the pending request', async () => {
