@@ -13,5 +13,8 @@ def create_release_app() -> FastAPI:
     settings = Settings()
     app = create_app(settings, load_providers(settings))
     # Routes and statements live as long as the process; full collections need not visit them.
+    gc.collect()
     gc.freeze()
+    # The default, 700 allocations, starts several collections in every request.
+    gc.set_threshold(20_000)
     return app

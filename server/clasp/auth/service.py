@@ -12,6 +12,7 @@ from clasp.auth.models import AuthSession
 from clasp.auth.schemas import TokenPair, VerifyRequest
 from clasp.auth.tokens import create_token_pair, decode_token
 from clasp.clock import get_current_time
+from clasp.database import inline_constant
 from clasp.errors import UnauthorizedError
 from clasp.realtime.publisher import publish_access_change
 from clasp.runtime import get_runtime
@@ -21,11 +22,15 @@ AUTH_SESSION_LIFETIME = timedelta(days=60)
 REFRESH_REUSE_WINDOW = timedelta(seconds=60)
 ACTIVITY_RESOLUTION = timedelta(minutes=1)
 
+# With the status as a parameter, PostgreSQL would plan this statement anew for every request.
 SELECT_SESSION_USER = (
     select(User, UserActivity.last_active_at)
     .join(AuthSession, AuthSession.user_id == User.id)
     .outerjoin(UserActivity, UserActivity.user_id == User.id)
-    .where(AuthSession.id == bindparam("auth_session_id"), User.status != UserStatus.DELETED)
+    .where(
+        AuthSession.id == bindparam("auth_session_id"),
+        User.status != inline_constant(UserStatus.DELETED),
+    )
 )
 
 

@@ -38,7 +38,8 @@ class Event(Base):
     __table_args__ = (
         CheckConstraint("start_at < end_at", name="positive_duration"),
         CheckConstraint("club_id IS NOT NULL OR NOT is_club_only", name="club_only_has_club"),
-        Index(None, "start_at", "id"),
+        # end_at lets a scan for upcoming events skip the finished ones without reading their rows.
+        Index(None, "start_at", "id", "end_at"),
         UniqueConstraint("organiser_id", "client_id"),
     )
 

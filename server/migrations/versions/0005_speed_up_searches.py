@@ -1,4 +1,4 @@
-"""Store the normalized text of events and venues, and index three moderation lists."""
+"""Store the normalized text of events and venues, and index event and moderation lists."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -19,6 +19,8 @@ def upgrade() -> None:
     add_normalized_column("events", "city")
     add_normalized_column("venues", "name")
     add_normalized_column("venues", "city")
+    op.drop_index("ix_events_start_at_id", "events")
+    op.create_index("ix_events_start_at_id_end_at", "events", ["start_at", "id", "end_at"])
     op.create_index("ix_clubs_content_changed_at_id", "clubs", ["content_changed_at", "id"])
     op.create_index("ix_events_content_changed_at_id", "events", ["content_changed_at", "id"])
     op.create_index(
