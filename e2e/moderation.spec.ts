@@ -188,7 +188,7 @@ test('a suspended member appeals and regains access', async ({
   await expect(page.getByRole('tab', {name: 'Feed'})).toBeVisible();
 });
 
-test('a moderator corrects a suggested venue and lists it', async ({page}) => {
+const openSuggestedVenue = async (page: Page) => {
   const name = createName('Boot bar');
   const member = await createMember('Suggester');
   const {id} = await member.request('POST', '/venues', {
@@ -201,6 +201,11 @@ test('a moderator corrects a suggested venue and lists it', async ({page}) => {
   await openApp(page, await createModerator('Moderator'), '/moderation');
   await page.getByRole('tab', {name: 'Venues'}).click();
   await page.getByRole('button', {name}).click();
+  return {member, id};
+};
+
+test('a moderator corrects a suggested venue and lists it', async ({page}) => {
+  const {member, id} = await openSuggestedVenue(page);
 
   await getButton(page, 'Edit venue').click();
   await page.getByLabel('Street address').fill('Rua Nova 1');
@@ -250,18 +255,7 @@ test('a reported voice note plays', async ({page}) => {
 });
 
 test('the suggester of a removed venue reads the reason', async ({page}) => {
-  const name = createName('Boot bar');
-  const member = await createMember('Suggester');
-  const {id} = await member.request('POST', '/venues', {
-    kind: 'bar',
-    name,
-    lat: 38.7,
-    lng: -9.1,
-  });
-  await page.setViewportSize(DESKTOP);
-  await openApp(page, await createModerator('Moderator'), '/moderation');
-  await page.getByRole('tab', {name: 'Venues'}).click();
-  await page.getByRole('button', {name}).click();
+  const {member, id} = await openSuggestedVenue(page);
 
   await getButton(page, 'Remove').click();
   await page.getByRole('radio', {name: /Spam or scam/}).click();
