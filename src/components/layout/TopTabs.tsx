@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, useWindowDimensions} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {createStyles, sizes, spacing} from '../../theme';
 import {Touchable} from '../buttons/Touchable';
@@ -17,10 +17,12 @@ export const TopTabs = <Value extends string>({
 }: SelectionProps<Value>) => {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  const {width: windowWidth} = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
   const selectedOffset = value === null ? undefined : offsets[value];
 
+  // A narrower window can push the selected tab out of view too.
   useEffect(() => {
     if (selectedOffset !== undefined) {
       scrollRef.current?.scrollTo({
@@ -28,7 +30,7 @@ export const TopTabs = <Value extends string>({
         animated: !isMotionReduced,
       });
     }
-  }, [selectedOffset, isMotionReduced]);
+  }, [selectedOffset, windowWidth, isMotionReduced]);
 
   return (
     <ScrollView
