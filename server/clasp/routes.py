@@ -63,18 +63,19 @@ ADULT_ROUTERS = [
     kinks.adult_router,
     users.adult_router,
 ]
+# Routers are matched in order, so the most requested come first.
 VIEWER_ROUTERS = [
+    posts.router,
+    chat.router,
+    events.router,
+    discover.router,
+    profiles.router,
+    calendar.router,
+    notifications.router,
     account.router,
     blocking.router,
-    calendar.router,
-    chat.router,
     clubs.router,
-    discover.router,
-    events.router,
     galleries.router,
-    notifications.router,
-    posts.router,
-    profiles.router,
     relationships.router,
     reports.router,
     trips.router,
@@ -95,15 +96,14 @@ def create_api_router() -> APIRouter:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
     )
-    for router in PUBLIC_ROUTERS + SELF_GATED_ROUTERS:
-        api_router.include_router(router)
-    for routers, require_access in (
-        (ACCOUNT_ROUTERS, require_account),
-        (ADULT_ROUTERS, require_adult),
-        (VIEWER_ROUTERS, require_viewer),
+    for routers, dependencies in (
+        (VIEWER_ROUTERS, [Depends(require_viewer)]),
+        (PUBLIC_ROUTERS + SELF_GATED_ROUTERS, []),
+        (ACCOUNT_ROUTERS, [Depends(require_account)]),
+        (ADULT_ROUTERS, [Depends(require_adult)]),
     ):
         for router in routers:
-            api_router.include_router(router, dependencies=[Depends(require_access)])
+            api_router.include_router(router, dependencies=dependencies)
     for router in MODERATOR_ROUTERS:
         api_router.include_router(
             router, prefix="/moderation", dependencies=[Depends(require_moderator)]

@@ -60,9 +60,18 @@ async def require_adult(user: Account) -> User:
     return user
 
 
-async def require_viewer(user: Account) -> User:
+async def require_viewer(request: Request, user: Account) -> None:
     policy.check_community_access(user)
-    return user
+    request.state.viewer = user
+
+
+async def get_viewer(request: Request) -> User:
+    """Return the user whom the router's `require_viewer` admitted.
+
+    FastAPI would walk the dependencies of `require_viewer` again, although it caches their values.
+    """
+    viewer: User = request.state.viewer
+    return viewer
 
 
 async def require_detached_viewer(user: DetachedAccount) -> User:
@@ -76,6 +85,6 @@ async def require_moderator(user: Account) -> User:
 
 
 Adult = Annotated[User, Depends(require_adult)]
-Viewer = Annotated[User, Depends(require_viewer)]
+Viewer = Annotated[User, Depends(get_viewer)]
 DetachedViewer = Annotated[User, Depends(require_detached_viewer)]
 Moderator = Annotated[User, Depends(require_moderator)]

@@ -21,6 +21,7 @@ from clasp.chat.schemas import (
 from clasp.dependencies import RequestSession
 from clasp.pagination import Page, Paging
 from clasp.schemas import SearchQuery
+from clasp.threads import run_in_one_thread
 
 CHUNK_BYTES = 256 * 1024
 
@@ -38,6 +39,7 @@ def open_conversation(
 
 
 @router.get("/conversations")
+@run_in_one_thread
 def list_conversations(
     session: RequestSession, viewer: Viewer, page: Paging, query: SearchQuery = ""
 ) -> Page[ChatConversation]:
@@ -88,6 +90,7 @@ def mark_conversation_read(
 
 
 @router.get("/conversations/{conversationId}/messages")
+@run_in_one_thread
 def list_messages(
     session: RequestSession,
     viewer: Viewer,

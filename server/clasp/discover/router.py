@@ -19,6 +19,7 @@ from clasp.discover.schemas import (
 )
 from clasp.pagination import Page, Paging
 from clasp.rate_limits.service import RateLimit, consume_rate_limit
+from clasp.threads import run_in_one_thread
 from clasp.venues.schemas import VenueSummary
 
 router = APIRouter(prefix="/discover", tags=["discover"])
@@ -29,6 +30,7 @@ DISCOVER_LIMIT = RateLimit("discover", max_count=240, window=timedelta(minutes=1
 
 
 @router.get("/users")
+@run_in_one_thread
 def list_discovered_users(
     session: RequestSession,
     viewer: Viewer,
@@ -40,6 +42,7 @@ def list_discovered_users(
 
 
 @router.get("/clusters")
+@run_in_one_thread
 def list_people_clusters(
     session: RequestSession, viewer: Viewer, search: Annotated[ClusterSearch, Query()]
 ) -> Page[PeopleCluster]:

@@ -22,6 +22,7 @@ from clasp.events.schemas import (
 )
 from clasp.events.summaries import load_event_detail
 from clasp.pagination import Page, Paging
+from clasp.threads import run_in_one_thread
 from clasp.users.dependencies import UserId
 from clasp.users.schemas import UserSummary
 
@@ -31,6 +32,7 @@ Filters = Annotated[EventFilters, Query()]
 
 
 @router.get("")
+@run_in_one_thread
 def list_events(
     session: RequestSession, viewer: Viewer, filters: Filters, page: Paging
 ) -> Page[EventSummary]:
@@ -49,6 +51,7 @@ def create_event(session: RequestSession, viewer: Viewer, body: EventCreation) -
 
 
 @router.get("/{eventId}")
+@run_in_one_thread
 def get_event(session: RequestSession, viewer: Viewer, event_id: EventId) -> EventDetail:
     return load_event_detail(session, viewer.id, event_id)
 

@@ -18,6 +18,7 @@ from clasp.posts.schemas import (
     PostCreation,
     PostDetail,
 )
+from clasp.threads import run_in_one_thread
 from clasp.users.dependencies import UserId
 
 router = APIRouter(tags=["posts"])
@@ -28,6 +29,7 @@ MomentId = Annotated[UUID, Path(alias="momentId")]
 
 
 @router.get("/feed")
+@run_in_one_thread
 def list_feed_posts(
     session: RequestSession,
     viewer: Viewer,

@@ -4,12 +4,14 @@ from clasp.auth.dependencies import Viewer
 from clasp.dependencies import RequestSession
 from clasp.profiles import counts, service
 from clasp.profiles.schemas import MemberProfile, OwnCounts, PreviewAudience, ProfilePreview
+from clasp.threads import run_in_one_thread
 from clasp.users.dependencies import UserId
 
 router = APIRouter(tags=["profiles"])
 
 
 @router.get("/users/{userId}")
+@run_in_one_thread
 def get_member_profile(session: RequestSession, viewer: Viewer, user_id: UserId) -> MemberProfile:
     return service.get_member_profile(session, viewer, user_id)
 
