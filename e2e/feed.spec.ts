@@ -125,15 +125,31 @@ test('a draft edited after its response was lost is posted once, with the edit',
   await expect(getPosts(page)).toHaveText([/Second wording/]);
 });
 
-test('the saved feed is shown after a restart without a connection', async ({
-  page,
-  context,
-}) => {
+const openAndSaveFeed = async (page: Page) => {
   await createPost(viewer, 'Saved post');
   await openApp(page, viewer);
   await page.waitForFunction(() =>
     localStorage.getItem('clasp.queries')?.includes('Saved post'),
   );
+};
+
+test('a restart paints the saved feed before any request returns', async ({
+  page,
+}) => {
+  await openAndSaveFeed(page);
+  // A handler that never answers leaves every request pending.
+  await page.route(`${apiUrl}/**`, () => {});
+
+  await page.reload();
+
+  await expect(getPosts(page)).toHaveText([/Saved post/]);
+});
+
+test('the saved feed is shown after a restart without a connection', async ({
+  page,
+  context,
+}) => {
+  await openAndSaveFeed(page);
   await page.route(`${apiUrl}/**`, route => route.abort());
 
   await page.reload();
