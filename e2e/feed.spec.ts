@@ -142,7 +142,8 @@ test('a restart paints the saved feed before any request returns', async ({
 
   await page.reload();
 
-  await expect(getPosts(page)).toHaveText([/Saved post/]);
+  // Shorter than the app's request timeout.
+  await expect(getPosts(page)).toHaveText([/Saved post/], {timeout: 10_000});
 });
 
 test('the saved feed is shown after a restart without a connection', async ({

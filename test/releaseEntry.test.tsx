@@ -1,6 +1,11 @@
 import './nativeLibraries';
 import notifee, {EventType} from '@notifee/react-native';
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {AppRegistry} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import {nativeTokenStore} from '../src/services/native/tokenStore';
@@ -81,7 +86,8 @@ test.each([
 
   fireEvent.press(await screen.findByRole('tab', {name}));
 
-  expect(await screen.findByText(expectedText)).toBeVisible();
+  // Discover's tiles fade in.
+  await waitFor(() => expect(screen.getByText(expectedText)).toBeVisible());
 });
 
 test('a notification pressed before start-up opens the inbox', async () => {
