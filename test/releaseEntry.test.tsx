@@ -1,11 +1,6 @@
 import './nativeLibraries';
 import notifee, {EventType} from '@notifee/react-native';
-import {
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 import {AppRegistry} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import {nativeTokenStore} from '../src/services/native/tokenStore';
@@ -86,8 +81,8 @@ test.each([
 
   fireEvent.press(await screen.findByRole('tab', {name}));
 
-  // Discover's tiles fade in.
-  await waitFor(() => expect(screen.getByText(expectedText)).toBeVisible());
+  // toBeVisible reads only the first frame of content that Reanimated fades in.
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a notification pressed before start-up opens the inbox', async () => {
