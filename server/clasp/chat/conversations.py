@@ -17,7 +17,7 @@ from clasp.chat.service import publish_conversation_change
 from clasp.errors import InvalidInputError, NotFoundError
 from clasp.notifications.service import delete_notifications
 from clasp.pagination import TIME_CURSOR, Page, PageRequest
-from clasp.search import contains_text
+from clasp.search import contains_normalized_text
 from clasp.users.models import User, UserStatus
 from clasp.users.summaries import get_visible_user, load_user_summaries
 from clasp.visibility import VIEWER_ID
@@ -104,7 +104,8 @@ SELECT_PAGE = (
     .limit(bindparam("row_limit"))
 )
 SELECT_MATCHING_PAGE = SELECT_PAGE.where(
-    can_see_user(VIEWER_ID, Peer), contains_text(Peer.display_name, bindparam("query", type_=Text))
+    can_see_user(VIEWER_ID, Peer),
+    contains_normalized_text(Peer.normalized_name, bindparam("query", type_=Text)),
 )
 COUNT_UNREAD_MESSAGES = select(func.coalesce(func.sum(UNREAD_COUNT), 0)).where(
     Participant.user_id == VIEWER_ID, ~Participant.is_muted

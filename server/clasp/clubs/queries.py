@@ -27,8 +27,7 @@ from clasp.clubs.policy import can_see_club, can_see_club_member, is_club_admin
 from clasp.clubs.schemas import ClubDetail, ClubSearch, ClubSummary, ClubViewerStatus
 from clasp.errors import NotFoundError
 from clasp.geo import compute_distance_km
-from clasp.media.models import Media
-from clasp.media.objects import build_media_object
+from clasp.media.objects import decode_media_object, select_media_json
 from clasp.moderation.audit import load_removal_reasons
 from clasp.pagination import CursorCodec, Page, PageRequest
 from clasp.reports.models import TargetType
@@ -59,7 +58,7 @@ def has_viewer_row(model: type[ClubJoinRequest | ClubBan]) -> ColumnElement[bool
 SELECT_CLUBS: Select[*tuple[Any, ...]] = (
     select(
         Club,
-        Media,
+        select_media_json(Club.cover_key).label("cover_json"),
         select(func.count()).where(ClubMember.club_id == Club.id).label("member_count"),
         VIEWER_MEMBERSHIP.role.label("viewer_role"),
         case(
@@ -70,7 +69,6 @@ SELECT_CLUBS: Select[*tuple[Any, ...]] = (
         ).label("viewer_status"),
     )
     .select_from(Club)
-    .outerjoin(Media, Media.key == Club.cover_key)
     .outerjoin(
         VIEWER_MEMBERSHIP,
         (VIEWER_MEMBERSHIP.club_id == Club.id) & (VIEWER_MEMBERSHIP.user_id == VIEWER_ID),
@@ -144,14 +142,14 @@ SELECT_USER_CLUBS = SELECT_CLUB_PAGE.where(
 def build_club_summary(
     session: Session, row: Row[*tuple[Any, ...]], distance_km: float = UNKNOWN_DISTANCE_KM
 ) -> ClubSummary:
-    club, cover = row.Club, row.Media
+    club, cover = row.Club, row.cover_json
     return ClubSummary(
         id=club.id,
         name=club.name,
         scope=club.scope,
         state=club.state,
         city=club.city,
-        cover=build_media_object(get_runtime(session).settings, cover) if cover else None,
+        cover=decode_media_object(get_runtime(session).settings, cover) if cover else None,
         requires_approval=club.requires_approval,
         member_count=row.member_count,
         viewer_status=row.viewer_status,

@@ -17,7 +17,7 @@ from clasp.notifications.service import create_notifications
 from clasp.pagination import Page, PageRequest, load_time_page
 from clasp.reports.models import TargetType
 from clasp.reports.service import open_case
-from clasp.search import contains_text
+from clasp.search import contains_normalized_text
 from clasp.users.summaries import load_user_summaries
 from clasp.venues.models import Venue, VenueState
 from clasp.venues.schemas import ModeratedVenue, VenueDetail, VenueInput, VenueStateChange
@@ -43,7 +43,9 @@ def list_venues_in_state(
     session: Session, moderator_id: UUID, state: VenueState, query: str, paging: PageRequest
 ) -> Page[ModeratedVenue]:
     """List venues oldest first, so that suggestions are decided in order of arrival."""
-    statement = select(Venue).where(Venue.state == state, contains_text(Venue.name, query))
+    statement = select(Venue).where(
+        Venue.state == state, contains_normalized_text(Venue.normalized_name, query)
+    )
     rows, next_cursor = load_time_page(session, statement, (Venue.created_at, Venue.id), paging)
     items = build_moderated_venues(session, moderator_id, [venue for (venue,) in rows])
     return Page(items=items, next_cursor=next_cursor)
