@@ -1,7 +1,7 @@
 """Fixtures: a migrated database per test process, the API, a mail inbox and members."""
 
 import os
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import pytest
 import time_machine
@@ -134,6 +134,18 @@ def run_job(runtime):
             job.function(session, *map(str, ids))
 
     return run_named_job
+
+
+@pytest.fixture
+def purge_account(clock, run_job):
+    """Delete a member's account and run its purge once that is due."""
+
+    def delete_and_purge(member):
+        member.delete("/me").raise_for_status()
+        clock.shift(timedelta(days=8))
+        run_job("account.purge_due_accounts")
+
+    return delete_and_purge
 
 
 @pytest.fixture

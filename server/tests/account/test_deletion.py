@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 import pytest
 from sqlalchemy import select, text
 
@@ -23,13 +21,8 @@ def conversation_id(alice, bob, carol, moderator):
 
 
 @pytest.fixture
-def purge_alice(alice, clock, run_job):
-    def delete_and_purge():
-        alice.delete("/me").raise_for_status()
-        clock.shift(timedelta(days=8))
-        run_job("account.purge_due_accounts")
-
-    return delete_and_purge
+def purge_alice(alice, purge_account):
+    return lambda: purge_account(alice)
 
 
 def find_tables_mentioning(runtime, value):

@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 import pytest
 
 from clasp.users.models import UserStatus
@@ -18,13 +16,8 @@ def event_id(alice, bob):
 
 
 @pytest.fixture
-def purge_organiser(bob, clock, run_job):
-    def delete_and_purge():
-        bob.delete("/me").raise_for_status()
-        clock.shift(timedelta(days=8))
-        run_job("account.purge_due_accounts")
-
-    return delete_and_purge
+def purge_organiser(bob, purge_account):
+    return lambda: purge_account(bob)
 
 
 def get_history(viewer, year=2040):
